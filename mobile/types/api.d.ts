@@ -1,0 +1,1127 @@
+export interface paths {
+    "/healthz": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The process is up. */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readyz": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** PostgreSQL answers. `status` is `degraded` while another dependency does not. */
+        get: operations["getReadiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/places": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search the directory. */
+        get: operations["searchPlaces"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/places/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        /** Everything that the Place screen shows. It is also the offline snapshot. */
+        get: operations["getPlace"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/areas": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Areas that have places, for the filters, most places first. */
+        get: operations["listAreas"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send a 6-digit code by email. */
+        post: operations["requestSignInCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a code for a session token. The first sign-in creates the account. */
+        post: operations["verifySignInCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/saved": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The user's saved places, newest first. */
+        get: operations["listSavedPlaces"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/saved/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Save a place. An account holds at most 500. */
+        put: operations["savePlace"];
+        post?: never;
+        /** Remove a save. */
+        delete: operations["unsavePlace"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a JPEG of at most 5 MB and 2,048 pixels on its long edge. */
+        post: operations["uploadPhoto"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{key}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A photo, a poster or a clip. Supports range requests. */
+        get: operations["getMedia"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Post a review. A retry with the same `id` returns the same review. */
+        post: operations["createReview"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Edit one's own review. */
+        put: operations["updateReview"];
+        post?: never;
+        /** Delete one's own review. */
+        delete: operations["deleteReview"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/places/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        /** A place's visible reviews, newest first. */
+        get: operations["listPlaceReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/feed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Visible reviews and questions, newest first. */
+        get: operations["listFeed"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/feed/live": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A WebSocket that pushes one FeedEvent a message. */
+        get: operations["subscribeToFeed"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/questions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ask about a place or in general. A retry with the same `id` returns the same question. */
+        post: operations["createQuestion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/answers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Answer a question. A retry with the same `id` returns the same answer. */
+        post: operations["createAnswer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Error: {
+            code: string;
+            message: string;
+            /** @description A message for each invalid field. */
+            fields: {
+                [key: string]: string;
+            };
+        };
+        Health: {
+            /** @enum {string} */
+            status: "ok" | "degraded";
+            unavailable?: string[];
+        };
+        /** @enum {string} */
+        Language: "am" | "en";
+        /** Format: double */
+        Latitude: number;
+        /** Format: double */
+        Longitude: number;
+        /** @enum {string} */
+        Category: "restaurant" | "cafe" | "hotel" | "hospital" | "pharmacy" | "bank" | "school" | "market" | "fuel" | "landmark";
+        /** @enum {string} */
+        SortOrder: "rotation" | "rating" | "distance";
+        /** @enum {string} */
+        NameOrigin: "source" | "generated" | "owner";
+        /** @enum {string} */
+        AreaLevel: "region" | "zone" | "city" | "sub_city" | "neighbourhood";
+        AreaReference: string;
+        Area: {
+            id: string;
+            level: components["schemas"]["AreaLevel"];
+            nameEn: string;
+            nameAm: string;
+            regionId?: string;
+            regionEn?: string;
+            regionAm?: string;
+            placeCount?: number;
+        };
+        AreaList: {
+            areas: components["schemas"]["Area"][];
+        };
+        /** @description Minutes after midnight in Addis Ababa. `close` exceeds 1440 when it falls on the next day. */
+        OpeningInterval: {
+            /** @description 0 is Monday. */
+            day: number;
+            open: number;
+            close: number;
+        };
+        PlaceSummary: {
+            /** Format: uuid */
+            id: string;
+            nameEn: string;
+            nameAm: string;
+            category: components["schemas"]["Category"];
+            /** @description Absent in a disputed zone. */
+            region?: string;
+            city: string;
+            cityAm: string;
+            subCity?: string;
+            subCityAm?: string;
+            zoneId: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: double */
+            avgRating: number;
+            reviewCount: number;
+            coverKey?: string;
+            /** @description Absent when unknown. */
+            hours?: components["schemas"]["OpeningInterval"][];
+        };
+        PlaceDetail: components["schemas"]["PlaceSummary"] & {
+            nameEnOrigin: components["schemas"]["NameOrigin"];
+            nameAmOrigin: components["schemas"]["NameOrigin"];
+            regionId?: string;
+            regionAm?: string;
+            cityId: string;
+            subCityId?: string;
+            addressEn: string;
+            addressAm: string;
+            /** @description In E.164. */
+            phones: string[];
+            description?: string;
+            /** @description The owner's photos. */
+            photoKeys: string[];
+            source: components["schemas"]["PlaceSource"];
+            status: components["schemas"]["PlaceStatus"];
+            isClaimed: boolean;
+            /** @description Index 0 counts the 1-star reviews. */
+            ratingCounts: number[];
+            reviews: components["schemas"]["ReviewPage"];
+            questions: components["schemas"]["QuestionPage"];
+            nearby: components["schemas"]["PlaceSummary"][];
+            viewer: components["schemas"]["PlaceViewer"];
+        };
+        /** @enum {string} */
+        PlaceSource: "osm" | "registry" | "curated" | "community" | "sample";
+        /** @enum {string} */
+        PlaceStatus: "active" | "closed";
+        /** @description The signed-in user's relation to a place. */
+        PlaceViewer: {
+            isOwner: boolean;
+            hasSubmittedClaim: boolean;
+            review?: components["schemas"]["Review"];
+        };
+        /** @description The category and the area that the server read in `q`. */
+        QueryReading: {
+            category?: components["schemas"]["Category"];
+            area?: components["schemas"]["Area"];
+        };
+        SearchPage: {
+            results: components["schemas"]["PlaceSummary"][];
+            /** @description Empty after the first page. */
+            needsFirstReview: components["schemas"]["PlaceSummary"][];
+            /** @description Empty after the first page. */
+            nearby: components["schemas"]["PlaceSummary"][];
+            totalCount: number;
+            nextCursor?: string;
+            reading: components["schemas"]["QueryReading"];
+        };
+        Email: string;
+        CodeRequest: {
+            email: components["schemas"]["Email"];
+        };
+        CodeVerification: {
+            email: components["schemas"]["Email"];
+            code: string;
+        };
+        Session: {
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        User: {
+            /** Format: uuid */
+            id: string;
+            email: string;
+            displayName: string;
+            locale: components["schemas"]["Language"];
+            /** @enum {string} */
+            role: "member" | "owner" | "moderator";
+            hasAcceptedRules: boolean;
+            isSuspended: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @description Absent from a post whose author deleted the account. */
+        Author: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+        };
+        SavedPlace: {
+            place: components["schemas"]["PlaceSummary"];
+            /** Format: date-time */
+            savedAt: string;
+        };
+        SavedPlaceList: {
+            savedPlaces: components["schemas"]["SavedPlace"][];
+        };
+        MediaKey: string;
+        Upload: {
+            key: string;
+        };
+        /** @enum {string} */
+        ContentStatus: "visible" | "hidden" | "pending";
+        ReviewText: string;
+        ReviewPhotoKeys: components["schemas"]["MediaKey"][];
+        ReviewContent: {
+            rating: number;
+            text: components["schemas"]["ReviewText"];
+            photoKeys?: components["schemas"]["ReviewPhotoKeys"];
+        };
+        NewReview: components["schemas"]["ReviewContent"] & {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            placeId: string;
+        };
+        Review: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            placeId: string;
+            place?: components["schemas"]["PlaceSummary"];
+            author?: components["schemas"]["Author"];
+            rating: number;
+            text: string;
+            lang: components["schemas"]["Language"];
+            photoKeys: string[];
+            status: components["schemas"]["ContentStatus"];
+            /** @enum {string} */
+            statusReason?: "phone_number" | "link" | "reported" | "moderator" | "own_place";
+            ownerReply?: string;
+            /** Format: date-time */
+            ownerRepliedAt?: string;
+            /** Format: date-time */
+            editedAt?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ReviewPage: {
+            items: components["schemas"]["Review"][];
+            nextCursor?: string;
+        };
+        /** @description Holds either a review or a question. */
+        FeedItem: {
+            review?: components["schemas"]["Review"];
+            question?: components["schemas"]["Question"];
+        };
+        FeedPage: {
+            items: components["schemas"]["FeedItem"][];
+            nextCursor?: string;
+        };
+        FeedEvent: {
+            /** @enum {string} */
+            type: "review.created" | "question.created";
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            authorId: string;
+        };
+        QuestionText: string;
+        AnswerText: string;
+        NewQuestion: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            placeId?: string;
+            text: components["schemas"]["QuestionText"];
+        };
+        NewAnswer: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            questionId: string;
+            text: components["schemas"]["AnswerText"];
+        };
+        Question: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            placeId?: string;
+            place?: components["schemas"]["PlaceSummary"];
+            author?: components["schemas"]["Author"];
+            text: string;
+            lang: components["schemas"]["Language"];
+            status: components["schemas"]["ContentStatus"];
+            answerCount: number;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        QuestionPage: {
+            items: components["schemas"]["Question"][];
+            nextCursor?: string;
+        };
+        Answer: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            questionId: string;
+            author?: components["schemas"]["Author"];
+            text: string;
+            lang: components["schemas"]["Language"];
+            status: components["schemas"]["ContentStatus"];
+            isFromOwner: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+    };
+    responses: {
+        /** @description A refusal or a failure. */
+        Error: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/json": components["schemas"]["Error"];
+            };
+        };
+    };
+    parameters: {
+        ID: string;
+        /** @description The default is 20. */
+        Limit: number;
+        /** @description The `nextCursor` of the previous page. */
+        Cursor: string;
+    };
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Up. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getReadiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Ready. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    searchPlaces: {
+        parameters: {
+            query?: {
+                q?: string;
+                category?: components["schemas"]["Category"];
+                /** @description An area id or an English name. */
+                region?: components["schemas"]["AreaReference"];
+                /** @description An area id or an English name. */
+                city?: components["schemas"]["AreaReference"];
+                /** @description An area id or an English name. */
+                subCity?: components["schemas"]["AreaReference"];
+                zoneId?: components["schemas"]["AreaReference"];
+                lat?: components["schemas"]["Latitude"];
+                lng?: components["schemas"]["Longitude"];
+                openNow?: boolean;
+                /** @description The default is `rotation`. */
+                sort?: components["schemas"]["SortOrder"];
+                /** @description The UTC date of the rotation. The default is the server's. */
+                date?: string;
+                /** @description With `false` no word of `q` is read as a category. */
+                readCategory?: boolean;
+                /** @description With `false` no word of `q` is read as an area. */
+                readArea?: boolean;
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SearchPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getPlace: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The place. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PlaceDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listAreas: {
+        parameters: {
+            query: {
+                level: components["schemas"]["AreaLevel"];
+                region?: components["schemas"]["AreaReference"];
+                /** @description The start of a name in either script. */
+                q?: string;
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The areas. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AreaList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    requestSignInCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description The email is queued. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    verifySignInCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeVerification"];
+            };
+        };
+        responses: {
+            /** @description Signed in. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listSavedPlaces: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description All saves. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedPlaceList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    savePlace: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Saved. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    unsavePlace: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Not saved. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    uploadPhoto: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Stored. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Upload"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getMedia: {
+        parameters: {
+            query?: {
+                /** @description The default is `full`. */
+                size?: "full" | "thumbnail";
+            };
+            header?: never;
+            path: {
+                key: components["schemas"]["MediaKey"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The file. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": string;
+                };
+            };
+            /** @description The requested range. */
+            206: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": string;
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewReview"];
+            };
+        };
+        responses: {
+            /** @description The review. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReviewContent"];
+            };
+        };
+        responses: {
+            /** @description The review. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deleteReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listPlaceReviews: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listFeed: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FeedPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    subscribeToFeed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Upgraded. */
+            101: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FeedEvent"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createQuestion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewQuestion"];
+            };
+        };
+        responses: {
+            /** @description The question. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Question"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createAnswer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewAnswer"];
+            };
+        };
+        responses: {
+            /** @description The answer. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Answer"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+}
