@@ -1,0 +1,29 @@
+version: '2'
+run:
+  allow-parallel-runners: true
+linters:
+  default: standard
+  enable:
+    [bodyclose, errorlint, gocritic, misspell, nilerr, revive, unconvert, unparam, usestdlibvars, depguard]
+  settings:
+    misspell:
+      ignore-rules: [neighbourhood]
+    depguard:
+      rules:
+        production:
+          files: ['!$test', '!**/dev/**', '!**/apptest/**']
+          deny:
+            - pkg: sefer/dev
+              desc: only dev/ and tests import from dev/
+        domain:
+          files: ['!**/internal/api/**']
+          deny:
+            - pkg: github.com/gin-gonic/gin
+              desc: only internal/api knows Gin
+  exclusions:
+    presets: [std-error-handling]
+formatters:
+  enable: [gofumpt, goimports]
+  settings:
+    goimports:
+      local-prefixes: [sefer]

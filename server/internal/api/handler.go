@@ -1,0 +1,40 @@
+// Package api serves openapi.yaml over Gin: one file of handlers per resource, and the middleware.
+package api
+
+import (
+	"log/slog"
+	"time"
+
+	"sefer/internal/account"
+	"sefer/internal/area"
+	"sefer/internal/ratelimit"
+
+	"gorm.io/gorm"
+)
+
+// Handler implements every operation of openapi.yaml.
+type Handler struct {
+	StrictServerInterface
+
+	DB           *gorm.DB
+	Now          func() time.Time
+	Logger       *slog.Logger
+	Limiter      ratelimit.Shared
+	HealthChecks map[string]HealthCheck
+
+	// Directory
+	Areas *area.Service
+
+	// Map
+
+	// Accounts
+	Sessions *account.Sessions
+
+	// Media and reviews
+
+	// Feed and questions
+
+	// Guide, translation and clips
+
+	// Claims and moderation
+}

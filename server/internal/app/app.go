@@ -1,0 +1,103 @@
+// Package app builds the server from a Config and Dependencies. Both entry points call it.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"sefer/internal/account"
+	"sefer/internal/api"
+	"sefer/internal/area"
+	"sefer/internal/config"
+	"sefer/internal/database"
+	"sefer/internal/jobs"
+	"sefer/internal/ratelimit"
+
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+)
+
+const redisTimeout = time.Second
+
+// Dependencies are the parts that an entry point chooses.
+type Dependencies struct {
+	Now    func() time.Time
+	Logger *slog.Logger
+}
+
+// App is the assembled server.
+type App struct {
+	DB       *gorm.DB
+	Redis    *redis.Client
+	Services *api.Handler
+	Router   http.Handler
+	Worker   *jobs.Worker
+}
+
+// New connects to PostgreSQL and assembles the server. Close releases it.
+func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	redisClient, err := newRedisClient(settings.RedisURL)
+	if err != nil {
+		return nil, err
+	}
+	db, err := database.Open(settings.DatabaseURL)
+	if err != nil {
+		return nil, errors.Join(err, redisClient.Close())
+	}
+	app := &App{DB: db, Redis: redisClient, Worker: jobs.NewWorker(redisClient, dependencies.Logger)}
+	app.Services = app.newServices(settings, dependencies)
+	if app.Router, err = api.NewRouter(app.Services, settings); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+// Close closes the connections.
+func (a *App) Close() error {
+	return errors.Join(a.Redis.Close(), database.Close(a.DB))
+}
+
+func newRedisClient(url string) (*redis.Client, error) {
+	options, err := redis.ParseURL(url)
+	if err != nil {
+		return nil, fmt.Errorf("REDIS_URL: %w", err)
+	}
+	options.DialTimeout, options.ReadTimeout, options.WriteTimeout = redisTimeout, redisTimeout, redisTimeout
+	options.DialerRetries, options.MaxRetries = 1, 1
+	return redis.NewClient(options), nil
+}
+
+func (a *App) newServices(settings config.Config, dependencies Dependencies) *api.Handler {
+	db, now := a.DB, dependencies.Now
+	services := &api.Handler{
+		DB:      db,
+		Now:     now,
+		Logger:  dependencies.Logger,
+		Limiter: ratelimit.Shared{Redis: a.Redis, Now: now},
+		HealthChecks: map[string]api.HealthCheck{
+			"redis": func(ctx context.Context) error { return a.Redis.Ping(ctx).Err() },
+		},
+	}
+
+	// Directory
+	services.Areas = &area.Service{DB: db}
+
+	// Map
+
+	// Accounts
+	services.Sessions = &account.Sessions{DB: db, Secret: []byte(settings.JWTSecret), Now: now}
+
+	// Media and reviews
+
+	// Feed and questions
+
+	// Guide, translation and clips
+
+	// Claims and moderation
+
+	return services
+}

@@ -1,0 +1,24 @@
+-- +goose Up
+CREATE TABLE reviews (
+    id                 uuid PRIMARY KEY,
+    place_id           uuid NOT NULL REFERENCES places,
+    author_id          uuid NOT NULL REFERENCES users,
+    -- Copy of users.email_fingerprint.
+    author_fingerprint text NOT NULL,
+    rating             integer NOT NULL CHECK (rating BETWEEN 1 AND 5),
+    text               text NOT NULL,
+    lang               text NOT NULL CHECK (lang IN ('am', 'en')),
+    status             text NOT NULL CHECK (status IN ('visible', 'hidden', 'pending')),
+    -- Why status is not 'visible'; empty otherwise.
+    status_reason      text NOT NULL DEFAULT '',
+    owner_reply        text,
+    owner_reply_status text NOT NULL DEFAULT 'visible' CHECK (owner_reply_status IN ('visible', 'hidden')),
+    owner_replied_at   timestamptz,
+    edited_at          timestamptz,
+    created_at         timestamptz NOT NULL,
+    UNIQUE (place_id, author_fingerprint)
+);
+CREATE INDEX reviews_by_place ON reviews (place_id, created_at DESC, id DESC);
+CREATE INDEX reviews_by_author ON reviews (author_id, created_at DESC, id DESC);
+CREATE INDEX reviews_feed ON reviews (created_at DESC, id DESC) WHERE status = 'visible';
+CREATE INDEX reviews_pending ON reviews (created_at, id) WHERE status = 'pending';

@@ -1,0 +1,14 @@
+-- +goose Up
+CREATE TABLE claims (
+    id            uuid PRIMARY KEY,
+    place_id      uuid NOT NULL REFERENCES places,
+    user_id       uuid NOT NULL REFERENCES users,
+    claimant_role text NOT NULL,
+    phone_e164    text NOT NULL,
+    status        text NOT NULL CHECK (status IN ('submitted', 'approved', 'rejected')),
+    reason        text NOT NULL DEFAULT '',
+    reviewed_at   timestamptz,
+    created_at    timestamptz NOT NULL
+);
+CREATE UNIQUE INDEX claims_one_approved_per_place ON claims (place_id) WHERE status = 'approved';
+CREATE INDEX claims_by_user ON claims (user_id, created_at DESC, id DESC);
