@@ -221,6 +221,32 @@ paths:
       responses:
         '201': { description: The question., content: { application/json: { schema: { $ref: '#/components/schemas/Question' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /questions/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getQuestionThread
+      summary: A question and one page of its answers, oldest first.
+      security: [{}, { session: [] }]
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: The thread., content: { application/json: { schema: { $ref: '#/components/schemas/QuestionThread' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteQuestion
+      summary: Delete one's own question with its answers.
+      responses:
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /places/{id}/questions:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: listPlaceQuestions
+      summary: A place's visible questions, newest first.
+      security: [{}, { session: [] }]
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/QuestionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /answers:
     post:
       operationId: createAnswer
@@ -230,8 +256,24 @@ paths:
       responses:
         '201': { description: The answer., content: { application/json: { schema: { $ref: '#/components/schemas/Answer' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /answers/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    delete:
+      operationId: deleteAnswer
+      summary: Delete one's own answer.
+      responses:
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Guide, translation and clips
+  /translate:
+    post:
+      operationId: translatePost
+      summary: Translate a visible review, question or answer. It is 503 when the translator fails or none is configured.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/TranslationRequest' } } } }
+      responses:
+        '200': { description: The translation., content: { application/json: { schema: { $ref: '#/components/schemas/Translation' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # Claims and owners
 
@@ -549,8 +591,28 @@ components:
         status: { $ref: '#/components/schemas/ContentStatus' }
         isFromOwner: { type: boolean }
         createdAt: { type: string, format: date-time }
+    QuestionThread:
+      type: object
+      required: [question, items]
+      properties:
+        question: { $ref: '#/components/schemas/Question' }
+        items: { type: array, items: { $ref: '#/components/schemas/Answer' } }
+        nextCursor: { type: string }
 
     # Guide, translation and clips
+    TranslationSourceType: { type: string, enum: [review, question, answer] }
+    TranslationRequest:
+      type: object
+      required: [sourceType, sourceId, targetLang]
+      properties:
+        sourceType: { $ref: '#/components/schemas/TranslationSourceType' }
+        sourceId: { type: string, format: uuid }
+        targetLang: { $ref: '#/components/schemas/Language' }
+    Translation:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string }
 
     # Claims and owners
 

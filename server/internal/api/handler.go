@@ -7,6 +7,8 @@ import (
 
 	"sefer/internal/account"
 	"sefer/internal/area"
+	"sefer/internal/feed"
+	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 
 	"gorm.io/gorm"
@@ -33,6 +35,9 @@ type Handler struct {
 	// Media and reviews
 
 	// Feed and questions
+	FeedPublisher *feed.Publisher
+	FeedHub       *feed.Hub
+	Questions     *question.Service
 
 	// Guide, translation and clips
 

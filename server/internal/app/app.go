@@ -14,7 +14,9 @@ import (
 	"sefer/internal/area"
 	"sefer/internal/config"
 	"sefer/internal/database"
+	"sefer/internal/feed"
 	"sefer/internal/jobs"
+	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 
 	"github.com/redis/go-redis/v9"
@@ -58,7 +60,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 
 // Close closes the connections.
 func (a *App) Close() error {
-	return errors.Join(a.Redis.Close(), database.Close(a.DB))
+	return errors.Join(a.Services.FeedHub.Close(), a.Redis.Close(), database.Close(a.DB))
 }
 
 func newRedisClient(url string) (*redis.Client, error) {
@@ -74,10 +76,11 @@ func newRedisClient(url string) (*redis.Client, error) {
 func (a *App) newServices(settings config.Config, dependencies Dependencies) *api.Handler {
 	db, now := a.DB, dependencies.Now
 	services := &api.Handler{
-		DB:      db,
-		Now:     now,
-		Logger:  dependencies.Logger,
-		Limiter: ratelimit.Shared{Redis: a.Redis, Now: now},
+		DB:            db,
+		Now:           now,
+		Logger:        dependencies.Logger,
+		Limiter:       ratelimit.Shared{Redis: a.Redis, Now: now},
+		FeedPublisher: &feed.Publisher{Redis: a.Redis, Logger: dependencies.Logger},
 		HealthChecks: map[string]api.HealthCheck{
 			"redis": func(ctx context.Context) error { return a.Redis.Ping(ctx).Err() },
 		},
@@ -94,6 +97,8 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	// Media and reviews
 
 	// Feed and questions
+	services.FeedHub = feed.StartHub(a.Redis, feed.MaxClientCount)
+	services.Questions = &question.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
 
 	// Guide, translation and clips
 
