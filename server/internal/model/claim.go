@@ -27,7 +27,7 @@ type Claim struct {
 	PhoneE164    string `gorm:"column:phone_e164"`
 	Document     *Media
 	Status       ClaimStatus
-	Reason       string
+	Reason       Reason `gorm:"embedded;embeddedPrefix:reason_"`
 	ReviewedAt   *time.Time
 	CreatedAt    time.Time
 }
