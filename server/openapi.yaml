@@ -276,8 +276,273 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Claims and owners
+  /claims:
+    post:
+      operationId: createClaim
+      summary: Claim a place. A claim on an owned place is stored as rejected. A retry with the same `docKey` returns the same claim.
+      x-access: poster
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewClaim' } } } }
+      responses:
+        '201': { description: The claim., content: { application/json: { schema: { $ref: '#/components/schemas/Claim' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/claims:
+    get:
+      operationId: listMyClaims
+      summary: The user's claims, newest first.
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ClaimPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/places:
+    get:
+      operationId: listOwnedPlaces
+      summary: The places that the user owns.
+      responses:
+        '200': { description: All owned places., content: { application/json: { schema: { $ref: '#/components/schemas/OwnedPlaceList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/places/{id}/reviews:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: listOwnedPlaceReviews
+      summary: The visible reviews of an owned place, with or without a reply, newest first.
+      parameters:
+        - { name: answered, in: query, required: true, schema: { type: boolean } }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/OwnerReviewPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /places/{id}/listing:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    patch:
+      operationId: updateListing
+      summary: Edit a place as its owner or as a moderator. Only a moderator sets `category`, `position` and `status`.
+      x-access: poster
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ListingUpdate' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
+  /reviews/{id}/reply:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    put:
+      operationId: setOwnerReply
+      summary: Write or edit the reply to a review of an owned place.
+      x-access: poster
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OwnerReply' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteOwnerReply
+      summary: Remove the reply to a review of an owned place.
+      responses:
+        '204': { description: Removed. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Reports and moderation
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report content. A repeated report changes nothing.
+      x-access: poster
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewReport' } } } }
+      responses:
+        '204': { description: Recorded. }
+        default: { $ref: '#/components/responses/Error' }
+  /corrections:
+    post:
+      operationId: createCorrection
+      summary: Report a place as closed, duplicate, a private home or wrong. A retry with the same `id` changes nothing.
+      x-access: poster
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewCorrection' } } } }
+      responses:
+        '204': { description: Queued for a moderator. }
+        default: { $ref: '#/components/responses/Error' }
+  /suggestions:
+    post:
+      operationId: createSuggestion
+      summary: Suggest a missing place. A retry with the same `id` returns the same suggestion.
+      x-access: poster
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewSuggestion' } } } }
+      responses:
+        '201': { description: The suggestion., content: { application/json: { schema: { $ref: '#/components/schemas/Suggestion' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /suggestions/duplicates:
+    get:
+      operationId: listLikelyDuplicates
+      summary: Listed places near a position that have a similar name, nearest first.
+      parameters:
+        - { name: name, in: query, required: true, schema: { $ref: '#/components/schemas/PlaceName' } }
+        - { name: category, in: query, required: true, schema: { $ref: '#/components/schemas/Category' } }
+        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+      responses:
+        '200': { description: At most five places., content: { application/json: { schema: { $ref: '#/components/schemas/DuplicateList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/suggestions:
+    get:
+      operationId: listMySuggestions
+      summary: The user's suggested places, newest first.
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/SuggestionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/counts:
+    get:
+      operationId: getQueueCounts
+      summary: The number of items in each queue.
+      x-access: moderator
+      responses:
+        '200': { description: The counts., content: { application/json: { schema: { $ref: '#/components/schemas/QueueCounts' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/claims:
+    get:
+      operationId: listSubmittedClaims
+      summary: Undecided claims, oldest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ClaimPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/claims/{id}/decision:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: decideClaim
+      summary: Approve or reject a claim. Approval rejects the place's other claims.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Decision' } } } }
+      responses:
+        '204': { description: Decided. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/places/{id}/revocation:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: revokeOwnership
+      summary: Remove a place's owner and that owner's replies.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Justification' } } } }
+      responses:
+        '204': { description: Revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/reviews:
+    get:
+      operationId: listPendingReviews
+      summary: Pending reviews, oldest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ReviewPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/reviews/{id}/decision:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: decidePendingReview
+      summary: Publish or hide a pending review.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ReviewDecision' } } } }
+      responses:
+        '204': { description: Decided. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/reports:
+    get:
+      operationId: listReportCases
+      summary: Reported content that awaits a moderator, oldest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ReportCasePage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/hidden:
+    get:
+      operationId: listHiddenContent
+      summary: Content that a moderator hid, newest case first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ReportCasePage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/visibility:
+    put:
+      operationId: setContentVisibility
+      summary: Hide or restore content, and close its open reports.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/VisibilityChange' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/suggestions:
+    get:
+      operationId: listSubmittedSuggestions
+      summary: Undecided new places, oldest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/SuggestionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/suggestions/{id}/decision:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: decideSuggestion
+      summary: List or reject a suggested place. The place takes the suggestion's id.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Decision' } } } }
+      responses:
+        '204': { description: Decided. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/corrections:
+    get:
+      operationId: listSubmittedCorrections
+      summary: Undecided corrections, oldest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/corrections/{id}/decision:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: decideCorrection
+      summary: Apply or reject a correction.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Decision' } } } }
+      responses:
+        '204': { description: Decided. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/suspensions:
+    get:
+      operationId: listSuspendedUsers
+      summary: Suspended accounts, newest account first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/SuspendedUserPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/suspensions/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    put:
+      operationId: suspendUser
+      summary: Suspend an account. It can still read.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Justification' } } } }
+      responses:
+        '204': { description: Suspended. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: reinstateUser
+      summary: End a suspension.
+      x-access: moderator
+      responses:
+        '204': { description: Not suspended. }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/actions:
+    get:
+      operationId: listModerationActions
+      summary: The action log, newest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ModerationActionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -615,5 +880,300 @@ components:
         text: { type: string }
 
     # Claims and owners
+    SubmissionStatus: { type: string, enum: [submitted, approved, rejected] }
+    ClaimantRole: { type: string, enum: [owner, manager, employee] }
+    PhoneInput: { type: string, description: An Ethiopian number as people type it., minLength: 1, maxLength: 40 }
+    NewClaim:
+      type: object
+      required: [placeId, role, phone, docKey]
+      properties:
+        placeId: { type: string, format: uuid }
+        role: { $ref: '#/components/schemas/ClaimantRole' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+        docKey: { $ref: '#/components/schemas/MediaKey' }
+    Claim:
+      type: object
+      required: [id, placeId, place, role, phoneE164, listedPhones, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        placeId: { type: string, format: uuid }
+        place: { $ref: '#/components/schemas/PlaceSummary' }
+        claimant: { $ref: '#/components/schemas/Author' }
+        role: { $ref: '#/components/schemas/ClaimantRole' }
+        phoneE164: { type: string }
+        listedPhones: { type: array, description: The place's own numbers in E.164., items: { type: string } }
+        docKey: { type: string }
+        status: { $ref: '#/components/schemas/SubmissionStatus' }
+        reason: { type: string, description: The cause of a rejection in the language of `Accept-Language`. }
+        reviewedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    ClaimPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
+        nextCursor: { type: string }
+    OwnedPlace:
+      type: object
+      required: [place, unansweredCount]
+      properties:
+        place: { $ref: '#/components/schemas/PlaceSummary' }
+        unansweredCount: { type: integer }
+    OwnedPlaceList:
+      type: object
+      required: [places]
+      properties:
+        places: { type: array, items: { $ref: '#/components/schemas/OwnedPlace' } }
+    OwnerReview:
+      description: A review as the place's owner sees it, with the reply even while that is hidden.
+      allOf:
+        - $ref: '#/components/schemas/Review'
+        - type: object
+          required: [isReplyHidden]
+          properties:
+            isReplyHidden: { type: boolean }
+    OwnerReviewPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OwnerReview' } }
+        nextCursor: { type: string }
+    ReplyText: { type: string, minLength: 2, maxLength: 1000 }
+    OwnerReply:
+      type: object
+      required: [text]
+      properties:
+        text: { $ref: '#/components/schemas/ReplyText' }
+    PlaceName: { type: string, minLength: 2, maxLength: 120 }
+    PlaceDescription: { type: string, maxLength: 1000 }
+    PlacePhones: { type: array, maxItems: 5, items: { $ref: '#/components/schemas/PhoneInput' } }
+    PlaceHours: { type: array, description: An empty list means unknown., maxItems: 28, items: { $ref: '#/components/schemas/OpeningInterval' } }
+    PlacePhotoKeys: { type: array, description: The first is the cover., maxItems: 10, uniqueItems: true, items: { $ref: '#/components/schemas/MediaKey' } }
+    PlacePosition:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    PlaceChanges:
+      type: object
+      description: An absent field keeps its value.
+      properties:
+        nameEn: { $ref: '#/components/schemas/PlaceName' }
+        nameAm: { $ref: '#/components/schemas/PlaceName' }
+        category: { $ref: '#/components/schemas/Category' }
+        position: { $ref: '#/components/schemas/PlacePosition' }
+        phones: { $ref: '#/components/schemas/PlacePhones' }
+        hours: { $ref: '#/components/schemas/PlaceHours' }
+    ListingUpdate:
+      allOf:
+        - $ref: '#/components/schemas/PlaceChanges'
+        - type: object
+          properties:
+            description: { $ref: '#/components/schemas/PlaceDescription' }
+            photoKeys: { $ref: '#/components/schemas/PlacePhotoKeys' }
+            status: { $ref: '#/components/schemas/PlaceStatus' }
 
     # Reports and moderation
+    ModerationNote: { type: string, maxLength: 500 }
+    ReportTargetType: { type: string, enum: [review, owner_reply, question, answer] }
+    ReportReason: { type: string, enum: [hate_speech, personal_data, advertising, not_visited, inaccurate, other] }
+    ReportTarget:
+      type: object
+      required: [targetType, targetId]
+      properties:
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { type: string, format: uuid, description: For `owner_reply` it is the id of the review. }
+    NewReport:
+      allOf:
+        - $ref: '#/components/schemas/ReportTarget'
+        - type: object
+          required: [reason]
+          properties:
+            reason: { $ref: '#/components/schemas/ReportReason' }
+            note: { $ref: '#/components/schemas/ModerationNote' }
+    Report:
+      type: object
+      required: [id, reason, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        reporter: { $ref: '#/components/schemas/Author' }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: string }
+        createdAt: { type: string, format: date-time }
+    ReportCase:
+      type: object
+      description: One item of content with the reports since a moderator last checked it.
+      required: [id, targetType, targetId, text, photoKeys, isHidden, reports, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { type: string, format: uuid }
+        text: { type: string }
+        photoKeys: { type: array, items: { type: string } }
+        isHidden: { type: boolean }
+        author: { $ref: '#/components/schemas/Author' }
+        place: { $ref: '#/components/schemas/PlaceSummary' }
+        reports: { type: array, items: { $ref: '#/components/schemas/Report' } }
+        createdAt: { type: string, format: date-time }
+    ReportCasePage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ReportCase' } }
+        nextCursor: { type: string }
+    CorrectionKind: { type: string, enum: [closed, duplicate, private_home, wrong] }
+    NewCorrection:
+      type: object
+      description: The kind `wrong` needs `changes` or `note`. The other kinds ignore `changes`.
+      required: [id, placeId, kind]
+      properties:
+        id: { type: string, format: uuid }
+        placeId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/CorrectionKind' }
+        changes: { $ref: '#/components/schemas/PlaceChanges' }
+        note: { $ref: '#/components/schemas/ModerationNote' }
+    Correction:
+      type: object
+      required: [id, place, listedPhones, isClaimed, kind, changes, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        place: { $ref: '#/components/schemas/PlaceSummary' }
+        listedPhones: { type: array, items: { type: string } }
+        isClaimed: { type: boolean }
+        author: { $ref: '#/components/schemas/Author' }
+        kind: { $ref: '#/components/schemas/CorrectionKind' }
+        changes: { $ref: '#/components/schemas/PlaceChanges' }
+        note: { type: string }
+        createdAt: { type: string, format: date-time }
+    CorrectionPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Correction' } }
+        nextCursor: { type: string }
+    NewSuggestion:
+      type: object
+      required: [id, name, category, lat, lng]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/PlaceName' }
+        category: { $ref: '#/components/schemas/Category' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    Suggestion:
+      type: object
+      required: [id, name, category, lat, lng, city, cityAm, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        city: { type: string }
+        cityAm: { type: string }
+        author: { $ref: '#/components/schemas/Author' }
+        status: { $ref: '#/components/schemas/SubmissionStatus' }
+        reason: { type: string, description: The cause of a rejection in the language of `Accept-Language`. }
+        createdAt: { type: string, format: date-time }
+    SuggestionPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Suggestion' } }
+        nextCursor: { type: string }
+    DuplicateList:
+      type: object
+      required: [places]
+      properties:
+        places: { type: array, items: { $ref: '#/components/schemas/PlaceSummary' } }
+    QueueCounts:
+      type: object
+      required: [claims, reviews, reports, suggestions, corrections]
+      properties:
+        claims: { type: integer }
+        reviews: { type: integer }
+        reports: { type: integer }
+        suggestions: { type: integer }
+        corrections: { type: integer }
+    ReasonCode: { type: string, enum: [document_unreadable, document_mismatch, phone_unconfirmed, duplicate, private_home, unverified, advertising, personal_data, hate_speech] }
+    Justification:
+      type: object
+      description: A rejection, a revocation, a suspension and hiding need one field or both. `reasonCode` is translated for each reader.
+      properties:
+        reasonCode: { $ref: '#/components/schemas/ReasonCode' }
+        reason: { $ref: '#/components/schemas/ModerationNote' }
+    Decision:
+      allOf:
+        - $ref: '#/components/schemas/Justification'
+        - type: object
+          required: [outcome]
+          properties:
+            outcome: { $ref: '#/components/schemas/DecisionOutcome' }
+    DecisionOutcome: { type: string, enum: [approve, reject] }
+    ReviewDecision:
+      allOf:
+        - $ref: '#/components/schemas/Decision'
+        - type: object
+          properties:
+            editedAt: { type: string, format: date-time, description: The `editedAt` of the review as the moderator read it. A later edit gets 409. }
+    VisibilityChange:
+      allOf:
+        - $ref: '#/components/schemas/Justification'
+        - type: object
+          required: [targetType, targetId, isHidden]
+          properties:
+            targetType: { $ref: '#/components/schemas/ReportTargetType' }
+            targetId: { type: string, format: uuid }
+            isHidden: { type: boolean }
+    SuspendedUser:
+      type: object
+      required: [id, displayName, suspendedAt]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        suspendedAt: { type: string, format: date-time }
+    SuspendedUserPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SuspendedUser' } }
+        nextCursor: { type: string }
+    ModerationActionKind:
+      type: string
+      enum:
+        - claim_approved
+        - claim_rejected
+        - ownership_revoked
+        - review_approved
+        - review_rejected
+        - content_hidden
+        - content_restored
+        - suggestion_approved
+        - suggestion_rejected
+        - correction_approved
+        - correction_rejected
+        - place_edited
+        - place_closed
+        - place_reopened
+        - user_suspended
+        - user_reinstated
+    ModerationAction:
+      type: object
+      required: [id, kind, targetId, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ModerationActionKind' }
+        moderator: { $ref: '#/components/schemas/Author' }
+        targetId: { type: string }
+        label: { type: string, description: Names a target that is neither a place nor an account. }
+        place: { $ref: '#/components/schemas/PlaceSummary' }
+        user: { $ref: '#/components/schemas/Author' }
+        reason: { type: string }
+        createdAt: { type: string, format: date-time }
+    ModerationActionPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ModerationAction' } }
+        nextCursor: { type: string }

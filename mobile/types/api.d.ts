@@ -390,6 +390,485 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Claim a place. A claim on an owned place is stored as rejected. A retry with the same `docKey` returns the same claim. */
+        post: operations["createClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The user's claims, newest first. */
+        get: operations["listMyClaims"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/places": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The places that the user owns. */
+        get: operations["listOwnedPlaces"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/places/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        /** The visible reviews of an owned place, with or without a reply, newest first. */
+        get: operations["listOwnedPlaceReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/places/{id}/listing": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Edit a place as its owner or as a moderator. Only a moderator sets `category`, `position` and `status`. */
+        patch: operations["updateListing"];
+        trace?: never;
+    };
+    "/reviews/{id}/reply": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Write or edit the reply to a review of an owned place. */
+        put: operations["setOwnerReply"];
+        post?: never;
+        /** Remove the reply to a review of an owned place. */
+        delete: operations["deleteOwnerReply"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report content. A repeated report changes nothing. */
+        post: operations["createReport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/corrections": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report a place as closed, duplicate, a private home or wrong. A retry with the same `id` changes nothing. */
+        post: operations["createCorrection"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Suggest a missing place. A retry with the same `id` returns the same suggestion. */
+        post: operations["createSuggestion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/suggestions/duplicates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Listed places near a position that have a similar name, nearest first. */
+        get: operations["listLikelyDuplicates"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The user's suggested places, newest first. */
+        get: operations["listMySuggestions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The number of items in each queue. */
+        get: operations["getQueueCounts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Undecided claims, oldest first. */
+        get: operations["listSubmittedClaims"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/claims/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve or reject a claim. Approval rejects the place's other claims. */
+        post: operations["decideClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/places/{id}/revocation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Remove a place's owner and that owner's replies. */
+        post: operations["revokeOwnership"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Pending reviews, oldest first. */
+        get: operations["listPendingReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/reviews/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Publish or hide a pending review. */
+        post: operations["decidePendingReview"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Reported content that awaits a moderator, oldest first. */
+        get: operations["listReportCases"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/hidden": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Content that a moderator hid, newest case first. */
+        get: operations["listHiddenContent"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/visibility": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Hide or restore content, and close its open reports. */
+        put: operations["setContentVisibility"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Undecided new places, oldest first. */
+        get: operations["listSubmittedSuggestions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suggestions/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** List or reject a suggested place. The place takes the suggestion's id. */
+        post: operations["decideSuggestion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/corrections": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Undecided corrections, oldest first. */
+        get: operations["listSubmittedCorrections"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/corrections/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply or reject a correction. */
+        post: operations["decideCorrection"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suspensions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Suspended accounts, newest account first. */
+        get: operations["listSuspendedUsers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suspensions/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Suspend an account. It can still read. */
+        put: operations["suspendUser"];
+        post?: never;
+        /** End a suspension. */
+        delete: operations["reinstateUser"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/actions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The action log, newest first. */
+        get: operations["listModerationActions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -678,6 +1157,258 @@ export interface components {
         };
         Translation: {
             text: string;
+        };
+        /** @enum {string} */
+        SubmissionStatus: "submitted" | "approved" | "rejected";
+        /** @enum {string} */
+        ClaimantRole: "owner" | "manager" | "employee";
+        /** @description An Ethiopian number as people type it. */
+        PhoneInput: string;
+        NewClaim: {
+            /** Format: uuid */
+            placeId: string;
+            role: components["schemas"]["ClaimantRole"];
+            phone: components["schemas"]["PhoneInput"];
+            docKey: components["schemas"]["MediaKey"];
+        };
+        Claim: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            placeId: string;
+            place: components["schemas"]["PlaceSummary"];
+            claimant?: components["schemas"]["Author"];
+            role: components["schemas"]["ClaimantRole"];
+            phoneE164: string;
+            /** @description The place's own numbers in E.164. */
+            listedPhones: string[];
+            docKey?: string;
+            status: components["schemas"]["SubmissionStatus"];
+            /** @description The cause of a rejection in the language of `Accept-Language`. */
+            reason?: string;
+            /** Format: date-time */
+            reviewedAt?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ClaimPage: {
+            items: components["schemas"]["Claim"][];
+            nextCursor?: string;
+        };
+        OwnedPlace: {
+            place: components["schemas"]["PlaceSummary"];
+            unansweredCount: number;
+        };
+        OwnedPlaceList: {
+            places: components["schemas"]["OwnedPlace"][];
+        };
+        /** @description A review as the place's owner sees it, with the reply even while that is hidden. */
+        OwnerReview: components["schemas"]["Review"] & {
+            isReplyHidden: boolean;
+        };
+        OwnerReviewPage: {
+            items: components["schemas"]["OwnerReview"][];
+            nextCursor?: string;
+        };
+        ReplyText: string;
+        OwnerReply: {
+            text: components["schemas"]["ReplyText"];
+        };
+        PlaceName: string;
+        PlaceDescription: string;
+        PlacePhones: components["schemas"]["PhoneInput"][];
+        /** @description An empty list means unknown. */
+        PlaceHours: components["schemas"]["OpeningInterval"][];
+        /** @description The first is the cover. */
+        PlacePhotoKeys: components["schemas"]["MediaKey"][];
+        PlacePosition: {
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+        };
+        /** @description An absent field keeps its value. */
+        PlaceChanges: {
+            nameEn?: components["schemas"]["PlaceName"];
+            nameAm?: components["schemas"]["PlaceName"];
+            category?: components["schemas"]["Category"];
+            position?: components["schemas"]["PlacePosition"];
+            phones?: components["schemas"]["PlacePhones"];
+            hours?: components["schemas"]["PlaceHours"];
+        };
+        ListingUpdate: components["schemas"]["PlaceChanges"] & {
+            description?: components["schemas"]["PlaceDescription"];
+            photoKeys?: components["schemas"]["PlacePhotoKeys"];
+            status?: components["schemas"]["PlaceStatus"];
+        };
+        ModerationNote: string;
+        /** @enum {string} */
+        ReportTargetType: "review" | "owner_reply" | "question" | "answer";
+        /** @enum {string} */
+        ReportReason: "hate_speech" | "personal_data" | "advertising" | "not_visited" | "inaccurate" | "other";
+        ReportTarget: {
+            targetType: components["schemas"]["ReportTargetType"];
+            /**
+             * Format: uuid
+             * @description For `owner_reply` it is the id of the review.
+             */
+            targetId: string;
+        };
+        NewReport: components["schemas"]["ReportTarget"] & {
+            reason: components["schemas"]["ReportReason"];
+            note?: components["schemas"]["ModerationNote"];
+        };
+        Report: {
+            /** Format: uuid */
+            id: string;
+            reporter?: components["schemas"]["Author"];
+            reason: components["schemas"]["ReportReason"];
+            note?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @description One item of content with the reports since a moderator last checked it. */
+        ReportCase: {
+            /** Format: uuid */
+            id: string;
+            targetType: components["schemas"]["ReportTargetType"];
+            /** Format: uuid */
+            targetId: string;
+            text: string;
+            photoKeys: string[];
+            isHidden: boolean;
+            author?: components["schemas"]["Author"];
+            place?: components["schemas"]["PlaceSummary"];
+            reports: components["schemas"]["Report"][];
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ReportCasePage: {
+            items: components["schemas"]["ReportCase"][];
+            nextCursor?: string;
+        };
+        /** @enum {string} */
+        CorrectionKind: "closed" | "duplicate" | "private_home" | "wrong";
+        /** @description The kind `wrong` needs `changes` or `note`. The other kinds ignore `changes`. */
+        NewCorrection: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            placeId: string;
+            kind: components["schemas"]["CorrectionKind"];
+            changes?: components["schemas"]["PlaceChanges"];
+            note?: components["schemas"]["ModerationNote"];
+        };
+        Correction: {
+            /** Format: uuid */
+            id: string;
+            place: components["schemas"]["PlaceSummary"];
+            listedPhones: string[];
+            isClaimed: boolean;
+            author?: components["schemas"]["Author"];
+            kind: components["schemas"]["CorrectionKind"];
+            changes: components["schemas"]["PlaceChanges"];
+            note?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CorrectionPage: {
+            items: components["schemas"]["Correction"][];
+            nextCursor?: string;
+        };
+        NewSuggestion: {
+            /** Format: uuid */
+            id: string;
+            name: components["schemas"]["PlaceName"];
+            category: components["schemas"]["Category"];
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+        };
+        Suggestion: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            category: components["schemas"]["Category"];
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            city: string;
+            cityAm: string;
+            author?: components["schemas"]["Author"];
+            status: components["schemas"]["SubmissionStatus"];
+            /** @description The cause of a rejection in the language of `Accept-Language`. */
+            reason?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        SuggestionPage: {
+            items: components["schemas"]["Suggestion"][];
+            nextCursor?: string;
+        };
+        DuplicateList: {
+            places: components["schemas"]["PlaceSummary"][];
+        };
+        QueueCounts: {
+            claims: number;
+            reviews: number;
+            reports: number;
+            suggestions: number;
+            corrections: number;
+        };
+        /** @enum {string} */
+        ReasonCode: "document_unreadable" | "document_mismatch" | "phone_unconfirmed" | "duplicate" | "private_home" | "unverified" | "advertising" | "personal_data" | "hate_speech";
+        /** @description A rejection, a revocation, a suspension and hiding need one field or both. `reasonCode` is translated for each reader. */
+        Justification: {
+            reasonCode?: components["schemas"]["ReasonCode"];
+            reason?: components["schemas"]["ModerationNote"];
+        };
+        Decision: components["schemas"]["Justification"] & {
+            outcome: components["schemas"]["DecisionOutcome"];
+        };
+        /** @enum {string} */
+        DecisionOutcome: "approve" | "reject";
+        ReviewDecision: components["schemas"]["Decision"] & {
+            /**
+             * Format: date-time
+             * @description The `editedAt` of the review as the moderator read it. A later edit gets 409.
+             */
+            editedAt?: string;
+        };
+        VisibilityChange: components["schemas"]["Justification"] & {
+            targetType: components["schemas"]["ReportTargetType"];
+            /** Format: uuid */
+            targetId: string;
+            isHidden: boolean;
+        };
+        SuspendedUser: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            /** Format: date-time */
+            suspendedAt: string;
+        };
+        SuspendedUserPage: {
+            items: components["schemas"]["SuspendedUser"][];
+            nextCursor?: string;
+        };
+        /** @enum {string} */
+        ModerationActionKind: "claim_approved" | "claim_rejected" | "ownership_revoked" | "review_approved" | "review_rejected" | "content_hidden" | "content_restored" | "suggestion_approved" | "suggestion_rejected" | "correction_approved" | "correction_rejected" | "place_edited" | "place_closed" | "place_reopened" | "user_suspended" | "user_reinstated";
+        ModerationAction: {
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["ModerationActionKind"];
+            moderator?: components["schemas"]["Author"];
+            targetId: string;
+            /** @description Names a target that is neither a place nor an account. */
+            label?: string;
+            place?: components["schemas"]["PlaceSummary"];
+            user?: components["schemas"]["Author"];
+            reason?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ModerationActionPage: {
+            items: components["schemas"]["ModerationAction"][];
+            nextCursor?: string;
         };
     };
     responses: {
@@ -1333,6 +2064,724 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Translation"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createClaim: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewClaim"];
+            };
+        };
+        responses: {
+            /** @description The claim. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Claim"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listMyClaims: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClaimPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listOwnedPlaces: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description All owned places. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnedPlaceList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listOwnedPlaceReviews: {
+        parameters: {
+            query: {
+                answered: boolean;
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnerReviewPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateListing: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ListingUpdate"];
+            };
+        };
+        responses: {
+            /** @description Saved. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    setOwnerReply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OwnerReply"];
+            };
+        };
+        responses: {
+            /** @description Saved. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deleteOwnerReply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Removed. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewReport"];
+            };
+        };
+        responses: {
+            /** @description Recorded. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createCorrection: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewCorrection"];
+            };
+        };
+        responses: {
+            /** @description Queued for a moderator. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createSuggestion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewSuggestion"];
+            };
+        };
+        responses: {
+            /** @description The suggestion. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Suggestion"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listLikelyDuplicates: {
+        parameters: {
+            query: {
+                name: components["schemas"]["PlaceName"];
+                category: components["schemas"]["Category"];
+                lat: components["schemas"]["Latitude"];
+                lng: components["schemas"]["Longitude"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description At most five places. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DuplicateList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listMySuggestions: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SuggestionPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getQueueCounts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The counts. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QueueCounts"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listSubmittedClaims: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClaimPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    decideClaim: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Decision"];
+            };
+        };
+        responses: {
+            /** @description Decided. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    revokeOwnership: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Justification"];
+            };
+        };
+        responses: {
+            /** @description Revoked. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listPendingReviews: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    decidePendingReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReviewDecision"];
+            };
+        };
+        responses: {
+            /** @description Decided. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listReportCases: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportCasePage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listHiddenContent: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportCasePage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    setContentVisibility: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VisibilityChange"];
+            };
+        };
+        responses: {
+            /** @description Saved. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listSubmittedSuggestions: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SuggestionPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    decideSuggestion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Decision"];
+            };
+        };
+        responses: {
+            /** @description Decided. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listSubmittedCorrections: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CorrectionPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    decideCorrection: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Decision"];
+            };
+        };
+        responses: {
+            /** @description Decided. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listSuspendedUsers: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SuspendedUserPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    suspendUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Justification"];
+            };
+        };
+        responses: {
+            /** @description Suspended. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    reinstateUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Not suspended. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listModerationActions: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ModerationActionPage"];
                 };
             };
             default: components["responses"]["Error"];
