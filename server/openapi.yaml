@@ -101,8 +101,98 @@ paths:
       responses:
         '200': { description: Signed in., content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /auth/session:
+    delete:
+      operationId: signOut
+      summary: Revoke the request's session token.
+      responses:
+        '204': { description: Revoked. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Profile
+  /me:
+    get:
+      operationId: getProfile
+      summary: Everything that the Profile screen shows.
+      responses:
+        '200': { description: The profile., content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateProfile
+      summary: Change the name or the language, or accept the community rules.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ProfileChanges' } } } }
+      responses:
+        '200': { description: The user., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      summary: Delete the account. Posts remain, with no author, unless `deletePosts` is true.
+      parameters:
+        - { name: deletePosts, in: query, description: 'Also delete the reviews, questions and answers.', schema: { type: boolean } }
+      responses:
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/reviews:
+    get:
+      operationId: listOwnReviews
+      summary: The user's reviews in any status, newest first.
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/ReviewPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/questions:
+    get:
+      operationId: listOwnQuestions
+      summary: The user's questions in any status, newest first.
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/QuestionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/answers:
+    get:
+      operationId: listOwnAnswers
+      summary: The user's answers in any status, newest first.
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/OwnAnswerPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      summary: The user's notifications, newest first.
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/NotificationPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark the notification `newestId` and all older ones as read.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ReadMarker' } } } }
+      responses:
+        '204': { description: Marked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/blocks:
+    get:
+      operationId: listBlockedUsers
+      summary: The users that the user has blocked, newest block first.
+      responses:
+        '200': { description: All blocked users., content: { application/json: { schema: { $ref: '#/components/schemas/BlockedUserList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/blocks/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    put:
+      operationId: blockUser
+      summary: Hide a user's posts. An account blocks at most 1,000.
+      responses:
+        '204': { description: Blocked. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unblockUser
+      summary: Remove a block.
+      responses:
+        '204': { description: Not blocked. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Saved places
   /me/saved:
@@ -721,6 +811,68 @@ components:
         displayName: { type: string }
 
     # Profile
+    DisplayName: { type: string, minLength: 2, maxLength: 50 }
+    Profile:
+      type: object
+      description: The counts of posts and claims include every status.
+      required: [user, unreadCount, reviewCount, questionCount, answerCount, claimCount, ownedPlaceCount]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        unreadCount: { type: integer }
+        reviewCount: { type: integer }
+        questionCount: { type: integer }
+        answerCount: { type: integer }
+        claimCount: { type: integer }
+        ownedPlaceCount: { type: integer }
+    ProfileChanges:
+      type: object
+      properties:
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        locale: { $ref: '#/components/schemas/Language' }
+        acceptsRules: { type: boolean, description: Needs a display name. Acceptance cannot be withdrawn. }
+    OwnAnswer:
+      type: object
+      required: [id, questionId, text, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        questionId: { type: string, format: uuid }
+        questionText: { type: string, description: Absent when the question is hidden. }
+        text: { type: string }
+        status: { $ref: '#/components/schemas/ContentStatus' }
+        createdAt: { type: string, format: date-time }
+    OwnAnswerPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OwnAnswer' } }
+        nextCursor: { type: string }
+    Notification:
+      type: object
+      required: [id, kind, isRead, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [answer, owner_reply, new_review, claim_approved, claim_rejected, place_approved, place_rejected] }
+        place: { $ref: '#/components/schemas/PlaceSummary' }
+        reviewId: { type: string, format: uuid }
+        questionId: { type: string, format: uuid }
+        isRead: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    NotificationPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { type: string }
+    ReadMarker:
+      type: object
+      required: [newestId]
+      properties:
+        newestId: { type: string, format: uuid }
+    BlockedUserList:
+      type: object
+      required: [users]
+      properties:
+        users: { type: array, items: { $ref: '#/components/schemas/Author' } }
 
     # Saved places
     SavedPlace:

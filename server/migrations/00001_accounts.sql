@@ -13,6 +13,7 @@ CREATE TABLE users (
     deleted_at        timestamptz,
     created_at        timestamptz NOT NULL
 );
+CREATE INDEX users_by_fingerprint ON users (email_fingerprint, created_at DESC);
 
 CREATE TABLE sessions (
     id         uuid PRIMARY KEY,
@@ -21,6 +22,7 @@ CREATE TABLE sessions (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_id ON sessions (user_id);
+CREATE INDEX sessions_expires_at ON sessions (expires_at);
 
 CREATE TABLE blocks (
     user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -28,3 +30,4 @@ CREATE TABLE blocks (
     created_at      timestamptz NOT NULL,
     PRIMARY KEY (user_id, blocked_user_id)
 );
+CREATE INDEX blocks_blocked_user_id ON blocks (blocked_user_id);

@@ -16,7 +16,7 @@ func main() {
 		Short:        "The Sefer server. Settings come from the environment; see .env.example.",
 		SilenceUsage: true,
 	}
-	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand())
+	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newGrantModeratorCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)

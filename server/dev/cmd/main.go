@@ -15,6 +15,7 @@ import (
 	"time"
 
 	"sefer/dev/fakes"
+	"sefer/dev/sampledata"
 	"sefer/internal/app"
 	"sefer/internal/config"
 	"sefer/internal/database"
@@ -104,6 +105,7 @@ func serve(ctx context.Context, server *app.App, mailbox *fakes.Mailbox, port in
 		return err
 	}
 	fmt.Printf("Server: http://localhost:%d\n", port)
+	fmt.Println(sampledata.DescribeAccounts())
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.Worker.Run(ctx) })
 	group.Go(func() error { return app.Serve(ctx, listener, addDevRoutes(server.Router, mailbox)) })

@@ -3,14 +3,18 @@ package main
 import (
 	"context"
 
+	"sefer/dev/sampledata"
 	"sefer/internal/app"
 )
 
 // seedDatabase fills an empty database.
-func seedDatabase(_ context.Context, _ *app.App, _ devSettings) error {
+func seedDatabase(ctx context.Context, server *app.App, _ devSettings) error {
 	// Directory
 
 	// Demo accounts
+	if err := sampledata.SeedAccounts(ctx, server.Services.SignIn); err != nil {
+		return err
+	}
 
 	// Demo reviews and questions
 

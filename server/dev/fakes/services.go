@@ -43,6 +43,7 @@ func (s *Services) GetEnvironment() map[string]string {
 	return map[string]string{
 		"REDIS_URL":                         "redis://" + s.Redis.Addr(),
 		"JWT_SECRET":                        "development-only-secret-development-only-secret",
+		"FINGERPRINT_SECRET":                "development-only-fingerprint-secret",
 		"CORS_ORIGINS":                      "*",
 		"SMTP_HOST":                         "127.0.0.1",
 		"SMTP_PORT":                         strconv.Itoa(s.Mailbox.Port),
@@ -55,7 +56,8 @@ func (s *Services) GetEnvironment() map[string]string {
 		"RATE_LIMIT_READS_PER_SECOND":       unlimitedRate,
 		"RATE_LIMIT_WRITES_PER_MINUTE":      unlimitedRate,
 		"RATE_LIMIT_SIGN_IN_CODES_PER_HOUR": unlimitedRate,
-		"RATE_LIMIT_VISITOR_GUIDE_ANSWERS_PER_DAY": unlimitedRate,
+		"RATE_LIMIT_SIGN_IN_CODES_PER_EMAIL_PER_HOUR": unlimitedRate,
+		"RATE_LIMIT_VISITOR_GUIDE_ANSWERS_PER_DAY":    unlimitedRate,
 	}
 }
 

@@ -42,11 +42,25 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (*model.User,
 		return nil, apperror.ErrSignInRequired
 	}
 	var user model.User
-	err = s.DB.WithContext(ctx).Take(&user, "id = (SELECT user_id FROM sessions WHERE id = ?)", sessionID).Error
+	err = s.DB.WithContext(ctx).Take(&user, "id = (SELECT user_id FROM sessions WHERE id = ?) AND deleted_at IS NULL", sessionID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apperror.ErrSignInRequired
 	}
 	return &user, err
+}
+
+// Revoke ends the session of token.
+func (s *Sessions) Revoke(ctx context.Context, token string) error {
+	sessionID, err := s.parseSessionID(token)
+	if err != nil {
+		return apperror.ErrSignInRequired
+	}
+	return s.DB.WithContext(ctx).Delete(&model.Session{ID: sessionID}).Error
+}
+
+// DeleteExpired is a repeated job.
+func (s *Sessions) DeleteExpired(ctx context.Context) error {
+	return s.DB.WithContext(ctx).Delete(&model.Session{}, "expires_at <= ?", s.Now()).Error
 }
 
 func (s *Sessions) parseSessionID(token string) (uuid.UUID, error) {

@@ -8,6 +8,7 @@ import (
 	"sefer/internal/account"
 	"sefer/internal/area"
 	"sefer/internal/feed"
+	"sefer/internal/notification"
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 
@@ -30,7 +31,11 @@ type Handler struct {
 	// Map
 
 	// Accounts
-	Sessions *account.Sessions
+	Sessions      *account.Sessions
+	SignIn        *account.SignIn
+	Profiles      *account.Profiles
+	Blocks        *account.Blocks
+	Notifications *notification.Service
 
 	// Media and reviews
 

@@ -9,7 +9,6 @@ import (
 	"net/http"
 	"time"
 
-	"sefer/internal/account"
 	"sefer/internal/api"
 	"sefer/internal/area"
 	"sefer/internal/config"
@@ -92,7 +91,7 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	// Map
 
 	// Accounts
-	services.Sessions = &account.Sessions{DB: db, Secret: []byte(settings.JWTSecret), Now: now}
+	a.addAccountServices(services, settings)
 
 	// Media and reviews
 

@@ -2,13 +2,19 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minSecretLength = 32
+const (
+	minSecretLength = 32
+	// minDistinctCharacterCount refuses a repeated word. 32 random hexadecimal digits pass.
+	minDistinctCharacterCount = 10
+)
 
 // Database is the configuration of commands that need only PostgreSQL.
 type Database struct {
@@ -18,15 +24,16 @@ type Database struct {
 // Config is the configuration of the server and the worker.
 type Config struct {
 	Database
-	RedisURL       string   `env:"REDIS_URL,notEmpty"`
-	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
-	Port           int      `env:"PORT" envDefault:"8080"`
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	CORSOrigins    []string `env:"CORS_ORIGINS"`
-	SMTP           SMTP     `envPrefix:"SMTP_"`
-	S3             S3       `envPrefix:"S3_"`
-	LLM            LLM      `envPrefix:"LLM_"`
-	RateLimits     RateLimits
+	RedisURL          string   `env:"REDIS_URL,notEmpty"`
+	JWTSecret         string   `env:"JWT_SECRET,notEmpty"`
+	FingerprintSecret string   `env:"FINGERPRINT_SECRET,notEmpty"`
+	Port              int      `env:"PORT" envDefault:"8080"`
+	TrustedProxies    []string `env:"TRUSTED_PROXIES"`
+	CORSOrigins       []string `env:"CORS_ORIGINS"`
+	SMTP              SMTP     `envPrefix:"SMTP_"`
+	S3                S3       `envPrefix:"S3_"`
+	LLM               LLM      `envPrefix:"LLM_"`
+	RateLimits        RateLimits
 }
 
 // SMTP is the mail server that sends sign-in codes.
@@ -59,10 +66,12 @@ type LLM struct {
 
 // RateLimits are request counts per client address, which many phones of one carrier can share.
 type RateLimits struct {
-	ReadsPerSecond           int `env:"RATE_LIMIT_READS_PER_SECOND" envDefault:"200"`
-	WritesPerMinute          int `env:"RATE_LIMIT_WRITES_PER_MINUTE" envDefault:"120"`
-	SignInCodesPerHour       int `env:"RATE_LIMIT_SIGN_IN_CODES_PER_HOUR" envDefault:"60"`
-	VisitorGuideAnswersDaily int `env:"RATE_LIMIT_VISITOR_GUIDE_ANSWERS_PER_DAY" envDefault:"50"`
+	ReadsPerSecond     int `env:"RATE_LIMIT_READS_PER_SECOND" envDefault:"200"`
+	WritesPerMinute    int `env:"RATE_LIMIT_WRITES_PER_MINUTE" envDefault:"120"`
+	SignInCodesPerHour int `env:"RATE_LIMIT_SIGN_IN_CODES_PER_HOUR" envDefault:"60"`
+	// SignInCodesPerEmailPerHour alone counts per email address, from all clients.
+	SignInCodesPerEmailPerHour int `env:"RATE_LIMIT_SIGN_IN_CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
+	VisitorGuideAnswersDaily   int `env:"RATE_LIMIT_VISITOR_GUIDE_ANSWERS_PER_DAY" envDefault:"50"`
 }
 
 // Parse returns the Config that environment describes.
@@ -71,10 +80,18 @@ func Parse(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	if len(parsed.JWTSecret) < minSecretLength {
-		return Config{}, fmt.Errorf(
-			"JWT_SECRET has %d characters, expected at least %d; generate one with: openssl rand -base64 48",
-			len(parsed.JWTSecret), minSecretLength)
+	if err := errors.Join(checkSecret("JWT_SECRET", parsed.JWTSecret), checkSecret("FINGERPRINT_SECRET", parsed.FingerprintSecret)); err != nil {
+		return Config{}, err
 	}
 	return parsed, nil
+}
+
+func checkSecret(name, secret string) error {
+	distinctCount := len(slices.Compact(slices.Sorted(slices.Values([]rune(secret)))))
+	if len(secret) >= minSecretLength && distinctCount >= minDistinctCharacterCount {
+		return nil
+	}
+	return fmt.Errorf(
+		"%s has %d characters, %d of them distinct, expected at least %d and %d; generate one with: openssl rand -base64 48",
+		name, len(secret), distinctCount, minSecretLength, minDistinctCharacterCount)
 }
