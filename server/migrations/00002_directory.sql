@@ -59,6 +59,8 @@ CREATE TABLE places (
     review_count     integer NOT NULL DEFAULT 0,
     avg_rating       double precision NOT NULL DEFAULT 0,
     status           text NOT NULL CHECK (status IN ('active', 'closed', 'removed')),
+    -- An import removed the place because its source no longer lists it. Only such a place is ever restored.
+    is_withdrawn     boolean NOT NULL DEFAULT false,
     created_at       timestamptz NOT NULL,
     updated_at       timestamptz NOT NULL
 );
