@@ -8,8 +8,11 @@ import (
 )
 
 // seedDatabase fills an empty database.
-func seedDatabase(ctx context.Context, server *app.App, _ devSettings) error {
+func seedDatabase(ctx context.Context, server *app.App, dev devSettings) error {
 	// Directory
+	if err := seedDirectory(ctx, server.DB, dev); err != nil {
+		return err
+	}
 
 	// Demo accounts
 	if err := sampledata.SeedAccounts(ctx, server.Services.SignIn); err != nil {

@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"sefer/internal/model"
+	"sefer/internal/outline"
 
 	"github.com/paulmach/orb/geojson"
 	"gorm.io/gorm"
@@ -39,7 +40,7 @@ func storeAreas(tx *gorm.DB, directory Directory, changes *Changes) error {
 }
 
 func storeShapes(tx *gorm.DB, directory Directory, changes *Changes) error {
-	outlines := directory.Boundaries
+	outlines := outline.Simplify(directory.Boundaries)
 	upsertIfChanged := clause.OnConflict{
 		UpdateAll: true,
 		Where: clause.Where{Exprs: []clause.Expression{

@@ -106,6 +106,7 @@ type Place struct {
 	ReviewCount     int
 	AvgRating       float64
 	Status          PlaceStatus
+	IsWithdrawn     bool
 	CreatedAt       time.Time
 	UpdatedAt       time.Time
 }

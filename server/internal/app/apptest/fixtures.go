@@ -13,7 +13,7 @@ import (
 const (
 	AddisAbabaRegionID  = "ET14"
 	BoleID              = "ET140104"
-	KirkosID            = "ET140103"
+	KirkosID            = "ET140106"
 	AmharaID            = "ET03"
 	CentralGondarZoneID = "ET0311"
 	GondarID            = "gondar"
