@@ -11,6 +11,8 @@ CREATE TABLE reviews (
     status             text NOT NULL CHECK (status IN ('visible', 'hidden', 'pending')),
     -- Why status is not 'visible'; empty otherwise.
     status_reason      text NOT NULL DEFAULT '',
+    -- True until the feed and the owner have been told of the review, which happens once.
+    is_announcement_due boolean NOT NULL DEFAULT false,
     owner_reply        text,
     owner_reply_status text NOT NULL DEFAULT 'visible' CHECK (owner_reply_status IN ('visible', 'hidden')),
     owner_replied_at   timestamptz,

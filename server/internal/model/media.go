@@ -14,6 +14,7 @@ type Media struct {
 	PlaceID    *uuid.UUID
 	ClaimID    *uuid.UUID
 	SortIndex  int
+	IsExpired  bool
 	CreatedAt  time.Time
 }
 

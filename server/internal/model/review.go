@@ -44,6 +44,7 @@ type Review struct {
 	Photos            []Media
 	Status            ContentStatus
 	StatusReason      StatusReason
+	IsAnnouncementDue bool
 	OwnerReply        *string
 	OwnerReplyStatus  ContentStatus `gorm:"default:visible"`
 	OwnerRepliedAt    *time.Time
