@@ -243,6 +243,7 @@ paths:
       responses:
         '200': { description: The file., content: { '*/*': { schema: { type: string, format: binary } } } }
         '206': { description: The requested range., content: { '*/*': { schema: { type: string, format: binary } } } }
+        '416': { description: The range lies outside the file. }
         default: { $ref: '#/components/responses/Error' }
 
   # Reviews
@@ -250,6 +251,7 @@ paths:
     post:
       operationId: createReview
       summary: Post a review. A retry with the same `id` returns the same review.
+      description: A photo key that the server no longer has is refused with the code `photo_missing` and the field `photoKeys.<index>`.
       x-access: poster
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewReview' } } } }
       responses:

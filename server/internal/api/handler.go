@@ -8,9 +8,11 @@ import (
 	"sefer/internal/account"
 	"sefer/internal/area"
 	"sefer/internal/feed"
+	"sefer/internal/media"
 	"sefer/internal/notification"
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
+	"sefer/internal/review"
 
 	"gorm.io/gorm"
 )
@@ -38,6 +40,8 @@ type Handler struct {
 	Notifications *notification.Service
 
 	// Media and reviews
+	Media   *media.Service
+	Reviews *review.Service
 
 	// Feed and questions
 	FeedPublisher *feed.Publisher

@@ -15,8 +15,11 @@ import (
 	"sefer/internal/database"
 	"sefer/internal/feed"
 	"sefer/internal/jobs"
+	"sefer/internal/media"
+	"sefer/internal/objectstore"
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
+	"sefer/internal/review"
 
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
@@ -94,6 +97,10 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	a.addAccountServices(services, settings)
 
 	// Media and reviews
+	services.Media = media.NewService(db, objectstore.New(settings.S3), now)
+	services.HealthChecks["objectStore"] = services.Media.Store.Ping
+	a.Worker.Repeat(media.CleanupJobType, media.CleanupInterval, services.Media.RemoveUnattached)
+	services.Reviews = &review.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
 
 	// Feed and questions
 	services.FeedHub = feed.StartHub(a.Redis, feed.MaxClientCount)
