@@ -358,7 +358,10 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Post a review. A retry with the same `id` returns the same review. */
+        /**
+         * Post a review. A retry with the same `id` returns the same review.
+         * @description A photo key that the server no longer has is refused with the code `photo_missing` and the field `photoKeys.<index>`.
+         */
         post: operations["createReview"];
         delete?: never;
         options?: never;
@@ -2237,6 +2240,13 @@ export interface operations {
                 content: {
                     "*/*": string;
                 };
+            };
+            /** @description The range lies outside the file. */
+            416: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Error"];
         };
