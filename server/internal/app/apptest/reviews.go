@@ -17,7 +17,8 @@ import (
 
 // NewReviewBody returns a valid 5-star review of reviewed, after changes have modified it.
 func NewReviewBody(reviewed *model.Place, changes ...func(*api.NewReview)) api.NewReview {
-	body := api.NewReview{ID: uuid.New(), PlaceID: reviewed.ID, Rating: 5, Text: "The injera is fresh and the staff are kind."}
+	body := api.NewReview{ID: uuid.New(), PlaceID: reviewed.ID}
+	body.Rating, body.Text = 5, "The injera is fresh and the staff are kind."
 	for _, change := range changes {
 		change(&body)
 	}
