@@ -20,7 +20,7 @@ const (
 var (
 	// The digits of a date or of opening hours can add up to the length of a phone number.
 	dateOrTimeRangePattern = regexp.MustCompile(
-		`\b\d\d?[-./]\d\d?[-./](?:19|20)\d\d\b|\b\d\d?[.:][0-5][05]\s*[-–]\s*\d\d?[.:][0-5][05]\b`)
+		`(?:^|[^\d-])(?:\d\d?[-./]\d\d?[-./](?:19|20)\d\d|\d\d?[.:][0-5][05]\s*[-–]\s*\d\d?[.:][0-5][05])(?:[^\d-]|$)`)
 
 	phoneNumberPattern = regexp.MustCompile(`(?:^|\D)(?:` + strings.Join([]string{
 		`(?:0|(?:00)?251` + digitSeparator + `0?)` + digitSeparator + `[1-579]` + separatedDigit + `{8}`, // Ethiopian
