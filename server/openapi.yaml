@@ -81,6 +81,39 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Map
+  /zones:
+    get:
+      operationId: listZones
+      summary: Every zone and sub-city with its simplified outline and its counts of active places.
+      security: []
+      responses:
+        '200': { description: The zones., content: { application/json: { schema: { $ref: '#/components/schemas/ZoneList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /zones/{zoneId}/markers:
+    get:
+      operationId: listZoneMarkers
+      summary: A zone's active places inside a viewport, clustered into at most 100 markers.
+      security: []
+      parameters:
+        - { name: zoneId, in: path, required: true, schema: { $ref: '#/components/schemas/ZoneCode' } }
+        - { name: west, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - { name: south, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: east, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - { name: north, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: spacing, in: query, required: true, description: The least distance between two markers in degrees., schema: { type: number, format: double, minimum: 0.00001, maximum: 90 } }
+        - { name: subCityId, in: query, schema: { $ref: '#/components/schemas/ZoneCode' } }
+        - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
+      responses:
+        '200': { description: The markers., content: { application/json: { schema: { $ref: '#/components/schemas/MapMarkerList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /diaspora:
+    get:
+      operationId: getDiaspora
+      summary: Published counts of Ethiopians abroad. The app bundles the same table.
+      security: []
+      responses:
+        '200': { description: The table., content: { application/json: { schema: { $ref: '#/components/schemas/Diaspora' } } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # Accounts
   /auth/code:
@@ -772,6 +805,115 @@ components:
         reading: { $ref: '#/components/schemas/QueryReading' }
 
     # Map
+    ZoneCode: { type: string, pattern: '^[A-Za-z0-9-]{1,100}$' }
+    ZoneGeometry:
+      type: object
+      description: GeoJSON.
+      required: [type, coordinates]
+      properties:
+        type: { type: string, enum: [MultiPolygon] }
+        coordinates:
+          type: array
+          x-go-type: orb.MultiPolygon
+          x-go-type-import: { path: github.com/paulmach/orb }
+          items: { type: array, items: { type: array, items: { type: array, items: { type: number } } } }
+    Zone:
+      type: object
+      required: [id, nameEn, nameAm, geometry, placeCounts, isSchematic]
+      properties:
+        id: { type: string, description: The P-code. }
+        nameEn: { type: string }
+        nameAm: { type: string }
+        region: { type: string, description: Absent for a disputed zone. }
+        regionAm: { type: string }
+        zoneId: { type: string, description: The zone that contains a sub-city. }
+        geometry: { $ref: '#/components/schemas/ZoneGeometry' }
+        placeCounts: { type: object, description: A count for each of the ten categories., additionalProperties: { type: integer } }
+        isSchematic: { type: boolean, description: The geometry is not the real boundary. }
+    ZoneList:
+      type: object
+      required: [zones, subCities]
+      properties:
+        zones: { type: array, items: { $ref: '#/components/schemas/Zone' } }
+        subCities: { type: array, items: { $ref: '#/components/schemas/Zone' } }
+    MapBounds:
+      type: object
+      required: [west, south, east, north]
+      properties:
+        west: { type: number, format: double }
+        south: { type: number, format: double }
+        east: { type: number, format: double }
+        north: { type: number, format: double }
+    MapMarker:
+      type: object
+      required: [id, lat, lng, placeCount, bounds, places]
+      properties:
+        id: { type: string, format: uuid, description: The id of one of its places. }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        placeCount: { type: integer }
+        bounds: { $ref: '#/components/schemas/MapBounds' }
+        places: { type: array, description: Empty if zooming in separates the places., items: { $ref: '#/components/schemas/PlaceSummary' } }
+    MapMarkerList:
+      type: object
+      required: [markers]
+      properties:
+        markers: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/MapMarker' } }
+    DiasporaDefinition: { type: string, enum: [born_in_ethiopia, ethiopian_origin, ethiopian_citizens, imputed] }
+    DiasporaCity:
+      type: object
+      required: [id, city, cityAm, country, extent, lat, lng, population, definition, source]
+      properties:
+        id: { type: string }
+        city: { type: string }
+        cityAm: { type: string }
+        country: { type: string, description: The `country` of a DiasporaCountry. }
+        extent: { type: string, enum: [metro, municipality] }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        population: { type: integer }
+        marginOfError: { type: integer }
+        year: { type: integer, description: Absent when the source gives none. }
+        definition: { $ref: '#/components/schemas/DiasporaDefinition' }
+        source: { type: string, description: The id of a DiasporaSource. }
+    DiasporaCountry:
+      type: object
+      description: A national figure, positioned at the centroid of the country's largest landmass.
+      required: [id, country, countryAm, lat, lng, population, year, definition, source]
+      properties:
+        id: { type: string }
+        country: { type: string }
+        countryAm: { type: string }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        population: { type: integer }
+        year: { type: integer }
+        definition: { $ref: '#/components/schemas/DiasporaDefinition' }
+        includesRefugees: { type: boolean }
+        source: { type: string, description: The id of a DiasporaSource. }
+    DiasporaSource:
+      type: object
+      required: [id, nameEn, nameAm, urls]
+      properties:
+        id: { type: string }
+        nameEn: { type: string }
+        nameAm: { type: string }
+        urls: { type: array, description: Where the figures were read., items: { type: string } }
+    DiasporaTotal:
+      type: object
+      required: [population, year, source]
+      properties:
+        population: { type: integer }
+        year: { type: integer }
+        source: { type: string }
+    Diaspora:
+      type: object
+      required: [total, cities, countries, sources]
+      properties:
+        total: { $ref: '#/components/schemas/DiasporaTotal' }
+        cities: { type: array, items: { $ref: '#/components/schemas/DiasporaCity' } }
+        countries: { type: array, items: { $ref: '#/components/schemas/DiasporaCountry' } }
+        sources: { type: array, items: { $ref: '#/components/schemas/DiasporaSource' } }
 
     # Accounts
     Email: { type: string, minLength: 3, maxLength: 254 }

@@ -13,6 +13,7 @@ import (
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 	"sefer/internal/review"
+	"sefer/internal/zone"
 
 	"gorm.io/gorm"
 )
@@ -31,6 +32,7 @@ type Handler struct {
 	Areas *area.Service
 
 	// Map
+	Zones *zone.Service
 
 	// Accounts
 	Sessions      *account.Sessions

@@ -20,6 +20,7 @@ import (
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 	"sefer/internal/review"
+	"sefer/internal/zone"
 
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
@@ -92,6 +93,7 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	services.Areas = &area.Service{DB: db}
 
 	// Map
+	services.Zones = &zone.Service{DB: db}
 
 	// Accounts
 	a.addAccountServices(services, settings)

@@ -1,0 +1,106 @@
+package zone
+
+import (
+	"context"
+	"fmt"
+
+	"sefer/internal/model"
+
+	"github.com/google/uuid"
+	"github.com/paulmach/orb"
+)
+
+const (
+	// MaxMarkerCount is the most markers in one viewport.
+	MaxMarkerCount = 100
+	// maxMarkersPerSide bounds the cost of clustering when the spacing is tiny for its viewport.
+	maxMarkersPerSide = 40
+	// inseparableExtent is about 45 m in degrees. The places of a smaller cluster would still
+	// overlap at the map's highest zoom level.
+	inseparableExtent = 0.0004
+)
+
+// MarkerQuery selects the active places of a zone inside a viewport.
+type MarkerQuery struct {
+	ZoneID string
+	// SubCityID and Category are ignored when empty.
+	SubCityID string
+	Category  model.Category
+	Viewport  orb.Bound
+	// Spacing is the least distance between two markers, in degrees.
+	Spacing float64
+}
+
+// Marker stands for one or more places.
+type Marker struct {
+	// ID is the id of one of the places.
+	ID         uuid.UUID
+	Center     orb.Point
+	Bound      orb.Bound
+	PlaceCount int
+	// Places is empty if zooming in separates the places.
+	Places []model.Place
+}
+
+// ListMarkers clusters the places that match query into at most MaxMarkerCount markers.
+func (s *Service) ListMarkers(ctx context.Context, query MarkerQuery) ([]Marker, error) {
+	if query.Viewport.Left() >= query.Viewport.Right() || query.Viewport.Bottom() >= query.Viewport.Top() {
+		return nil, ErrInvertedViewport
+	}
+	points, err := s.loadPoints(ctx, query)
+	if err != nil {
+		return nil, fmt.Errorf("load positions: %w", err)
+	}
+	spacing := max(query.Spacing, getExtent(query.Viewport)/maxMarkersPerSide)
+	clusters := reduceClusters(points, spacing, MaxMarkerCount)
+
+	markers := make([]Marker, len(clusters))
+	markerByPlaceID := map[uuid.UUID]*Marker{}
+	var listedIDs []uuid.UUID
+	for index, found := range clusters {
+		markers[index] = Marker{ID: found.placeIDs[0], Center: found.center, Bound: found.bound, PlaceCount: len(found.placeIDs)}
+		if getExtent(found.bound) <= inseparableExtent {
+			listedIDs = append(listedIDs, found.placeIDs...)
+			for _, id := range found.placeIDs {
+				markerByPlaceID[id] = &markers[index]
+			}
+		}
+	}
+
+	var listed []model.Place
+	if err := s.DB.WithContext(ctx).Order("id").Find(&listed, "id IN ?", listedIDs).Error; err != nil {
+		return nil, fmt.Errorf("load places of markers: %w", err)
+	}
+	for _, place := range listed {
+		marker := markerByPlaceID[place.ID]
+		marker.Places = append(marker.Places, place)
+	}
+	return markers, nil
+}
+
+// loadPoints returns one cluster for each matching place, in a stable order.
+func (s *Service) loadPoints(ctx context.Context, query MarkerQuery) ([]cluster, error) {
+	var rows []struct {
+		ID       uuid.UUID
+		Lat, Lng float64
+	}
+	// GORM leaves the zero fields of a struct out of the condition.
+	filter := model.Place{Category: query.Category, Status: model.PlaceActive}
+	if query.SubCityID != "" {
+		filter.SubCityID = &query.SubCityID
+	}
+	viewport := query.Viewport
+	err := s.DB.WithContext(ctx).Model(&model.Place{}).Where(&filter).Where("zone_id = ?", query.ZoneID).
+		Where("point(lng, lat) <@ box(point(?, ?), point(?, ?))", viewport.Left(), viewport.Bottom(), viewport.Right(), viewport.Top()).
+		Order("id").Find(&rows).Error
+	points := make([]cluster, len(rows))
+	for index, row := range rows {
+		center := orb.Point{row.Lng, row.Lat}
+		points[index] = cluster{center: center, bound: center.Bound(), placeIDs: []uuid.UUID{row.ID}}
+	}
+	return points, err
+}
+
+func getExtent(bound orb.Bound) float64 {
+	return max(bound.Right()-bound.Left(), bound.Top()-bound.Bottom())
+}
