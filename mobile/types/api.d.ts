@@ -86,6 +86,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/zones": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Every zone and sub-city with its simplified outline and its counts of active places. */
+        get: operations["listZones"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/zones/{zoneId}/markers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A zone's active places inside a viewport, clustered into at most 100 markers. */
+        get: operations["listZoneMarkers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/diaspora": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Published counts of Ethiopians abroad. The app bundles the same table. */
+        get: operations["getDiaspora"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/code": {
         parameters: {
             query?: never;
@@ -1155,6 +1206,119 @@ export interface components {
             nextCursor?: string;
             reading: components["schemas"]["QueryReading"];
         };
+        ZoneCode: string;
+        /** @description GeoJSON. */
+        ZoneGeometry: {
+            /** @enum {string} */
+            type: "MultiPolygon";
+            coordinates: number[][][][];
+        };
+        Zone: {
+            /** @description The P-code. */
+            id: string;
+            nameEn: string;
+            nameAm: string;
+            /** @description Absent for a disputed zone. */
+            region?: string;
+            regionAm?: string;
+            /** @description The zone that contains a sub-city. */
+            zoneId?: string;
+            geometry: components["schemas"]["ZoneGeometry"];
+            /** @description A count for each of the ten categories. */
+            placeCounts: {
+                [key: string]: number;
+            };
+            /** @description The geometry is not the real boundary. */
+            isSchematic: boolean;
+        };
+        ZoneList: {
+            zones: components["schemas"]["Zone"][];
+            subCities: components["schemas"]["Zone"][];
+        };
+        MapBounds: {
+            /** Format: double */
+            west: number;
+            /** Format: double */
+            south: number;
+            /** Format: double */
+            east: number;
+            /** Format: double */
+            north: number;
+        };
+        MapMarker: {
+            /**
+             * Format: uuid
+             * @description The id of one of its places.
+             */
+            id: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            placeCount: number;
+            bounds: components["schemas"]["MapBounds"];
+            /** @description Empty if zooming in separates the places. */
+            places: components["schemas"]["PlaceSummary"][];
+        };
+        MapMarkerList: {
+            markers: components["schemas"]["MapMarker"][];
+        };
+        /** @enum {string} */
+        DiasporaDefinition: "born_in_ethiopia" | "ethiopian_origin" | "ethiopian_citizens" | "imputed";
+        DiasporaCity: {
+            id: string;
+            city: string;
+            cityAm: string;
+            /** @description The `country` of a DiasporaCountry. */
+            country: string;
+            /** @enum {string} */
+            extent: "metro" | "municipality";
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            population: number;
+            marginOfError?: number;
+            /** @description Absent when the source gives none. */
+            year?: number;
+            definition: components["schemas"]["DiasporaDefinition"];
+            /** @description The id of a DiasporaSource. */
+            source: string;
+        };
+        /** @description A national figure, positioned at the centroid of the country's largest landmass. */
+        DiasporaCountry: {
+            id: string;
+            country: string;
+            countryAm: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            population: number;
+            year: number;
+            definition: components["schemas"]["DiasporaDefinition"];
+            includesRefugees?: boolean;
+            /** @description The id of a DiasporaSource. */
+            source: string;
+        };
+        DiasporaSource: {
+            id: string;
+            nameEn: string;
+            nameAm: string;
+            /** @description Where the figures were read. */
+            urls: string[];
+        };
+        DiasporaTotal: {
+            population: number;
+            year: number;
+            source: string;
+        };
+        Diaspora: {
+            total: components["schemas"]["DiasporaTotal"];
+            cities: components["schemas"]["DiasporaCity"][];
+            countries: components["schemas"]["DiasporaCountry"][];
+            sources: components["schemas"]["DiasporaSource"][];
+        };
         Email: string;
         CodeRequest: {
             email: components["schemas"]["Email"];
@@ -1788,6 +1952,80 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AreaList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listZones: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The zones. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ZoneList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listZoneMarkers: {
+        parameters: {
+            query: {
+                west: components["schemas"]["Longitude"];
+                south: components["schemas"]["Latitude"];
+                east: components["schemas"]["Longitude"];
+                north: components["schemas"]["Latitude"];
+                /** @description The least distance between two markers in degrees. */
+                spacing: number;
+                subCityId?: components["schemas"]["ZoneCode"];
+                category?: components["schemas"]["Category"];
+            };
+            header?: never;
+            path: {
+                zoneId: components["schemas"]["ZoneCode"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The markers. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MapMarkerList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getDiaspora: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The table. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Diaspora"];
                 };
             };
             default: components["responses"]["Error"];
