@@ -1,0 +1,66 @@
+package api_test
+
+import (
+	"testing"
+
+	"sefer/internal/api"
+	"sefer/internal/app/apptest"
+	"sefer/internal/model"
+	"sefer/internal/notification"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func createNotification(t *testing.T, server *apptest.Server, recipient *apptest.Client, kind model.NotificationKind) {
+	t.Helper()
+	require.NoError(t, notification.Create(server.DB, model.Notification{
+		UserID: recipient.User.ID, Kind: kind, PlaceID: &server.CreatePlace().ID, CreatedAt: server.Now(),
+	}))
+}
+
+func listOwnNotifications(client *apptest.Client) []api.Notification {
+	return apptest.Decode[api.NotificationPage](client.Get("/me/notifications")).Items
+}
+
+func TestListNotificationsReturnsOwnNewestFirst(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	member := server.NewMember()
+	createNotification(t, server, member, model.NotificationClaimApproved)
+	createNotification(t, server, member, model.NotificationNewReview)
+	createNotification(t, server, server.NewMember(), model.NotificationAnswer)
+
+	var actual []string
+	for _, item := range listOwnNotifications(member) {
+		actual = append(actual, string(item.Kind)+": "+item.Place.NameEn)
+	}
+
+	assert.Equal(t, []string{"new_review: Sample Mesob", "claim_approved: Sample Mesob"}, actual)
+}
+
+func TestMarkReadLeavesNewerNotificationsUnread(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	member := server.NewMember()
+	createNotification(t, server, member, model.NotificationClaimApproved)
+	createNotification(t, server, member, model.NotificationNewReview)
+	newest := listOwnNotifications(member)[0]
+	createNotification(t, server, member, model.NotificationNewReview)
+
+	member.Post("/me/notifications/read", api.ReadMarker{NewestID: newest.ID}).RequireSuccess()
+
+	assert.Equal(t, 1, getProfile(member).UnreadCount)
+}
+
+func TestMarkReadIgnoresNotificationOfAnotherUser(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	member, other := server.NewMember(), server.NewMember()
+	createNotification(t, server, member, model.NotificationNewReview)
+	createNotification(t, server, other, model.NotificationNewReview)
+
+	member.Post("/me/notifications/read", api.ReadMarker{NewestID: listOwnNotifications(other)[0].ID}).RequireSuccess()
+
+	assert.Equal(t, []int{1, 1}, []int{getProfile(member).UnreadCount, getProfile(other).UnreadCount})
+}
