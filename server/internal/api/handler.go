@@ -6,6 +6,8 @@ import (
 	"time"
 
 	"sefer/internal/account"
+	"sefer/internal/accountdeletion"
+	"sefer/internal/activity"
 	"sefer/internal/area"
 	"sefer/internal/feed"
 	"sefer/internal/media"
@@ -35,11 +37,13 @@ type Handler struct {
 	Zones *zone.Service
 
 	// Accounts
-	Sessions      *account.Sessions
-	SignIn        *account.SignIn
-	Profiles      *account.Profiles
-	Blocks        *account.Blocks
-	Notifications *notification.Service
+	Sessions        *account.Sessions
+	SignIn          *account.SignIn
+	Profiles        *account.Profiles
+	Blocks          *account.Blocks
+	Activity        *activity.Service
+	AccountDeletion *accountdeletion.Service
+	Notifications   *notification.Service
 
 	// Media and reviews
 	Media   *media.Service

@@ -40,6 +40,11 @@ func (h *Handler) UpdateProfile(ctx context.Context, request UpdateProfileReques
 	return UpdateProfile200JSONResponse(presentUser(user)), nil
 }
 
+// DeleteAccount implements DELETE /me.
+func (h *Handler) DeleteAccount(ctx context.Context, request DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+	return DeleteAccount204Response{}, h.AccountDeletion.Delete(ctx, getViewer(ctx).ID, getOrZero(request.Params.DeletePosts))
+}
+
 func presentUser(user *model.User) User {
 	return User{
 		ID:               user.ID,

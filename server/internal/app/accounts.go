@@ -4,6 +4,8 @@ import (
 	"time"
 
 	"sefer/internal/account"
+	"sefer/internal/accountdeletion"
+	"sefer/internal/activity"
 	"sefer/internal/api"
 	"sefer/internal/config"
 	"sefer/internal/jobs"
@@ -26,6 +28,8 @@ func (a *App) addAccountServices(services *api.Handler, settings config.Config) 
 	}
 	services.Profiles = &account.Profiles{DB: db, Now: now}
 	services.Blocks = &account.Blocks{DB: db, Now: now}
+	services.Activity = &activity.Service{DB: db}
+	services.AccountDeletion = &accountdeletion.Service{DB: db, Now: now}
 	services.Notifications = &notification.Service{DB: db, Now: now}
 
 	jobs.Handle(a.Worker, account.SendCodeJob, services.SignIn.SendCode)

@@ -36,11 +36,15 @@ type NewQuestion struct {
 	Text    string
 }
 
+// QueryWithAnswerCount returns a query of all questions. AnswerCount counts the answers that viewer may read.
+func QueryWithAnswerCount(db *gorm.DB, viewer *model.User) *gorm.DB {
+	answerCount := queryVisibleAnswers(db, viewer).Select("count(*)").Where("answers.question_id = questions.id")
+	return db.Model(&model.Question{}).Select("questions.*, (?) AS answer_count", answerCount)
+}
+
 // QueryVisible returns a query of the questions that viewer may read, with Author and AnswerCount.
 func QueryVisible(db *gorm.DB, viewer *model.User) *gorm.DB {
-	answerCount := queryVisibleAnswers(db, viewer).Select("count(*)").Where("answers.question_id = questions.id")
-	return db.Model(&model.Question{}).
-		Select("questions.*, (?) AS answer_count", answerCount).
+	return QueryWithAnswerCount(db, viewer).
 		Where("questions.status = ?", model.StatusVisible).
 		Scopes(account.ExcludeBlockedAuthors(viewer), place.ExcludeRemoved).
 		Preload("Author")

@@ -1,0 +1,110 @@
+// Package accountdeletion deletes an account and its personal data across all domains.
+package accountdeletion
+
+import (
+	"context"
+	"database/sql"
+	"time"
+
+	"sefer/internal/account"
+	"sefer/internal/model"
+	"sefer/internal/review"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// Service deletes accounts.
+type Service struct {
+	DB  *gorm.DB
+	Now func() time.Time
+}
+
+// Delete applies userReferences to userID and anonymizes its row, in one transaction.
+// The media cleanup job then removes the photos and claim documents that lost their row.
+func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletePosts bool) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		placeIDs, err := lockPlaces(tx, userID)
+		if err != nil {
+			return err
+		}
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		if deletePosts {
+			if err := removePosts(tx, userID, placeIDs); err != nil {
+				return err
+			}
+		}
+		if err := removePersonalData(tx, userID); err != nil {
+			return err
+		}
+		return tx.Model(user).Updates(map[string]any{
+			"email": nil, "display_name": "", "role": model.RoleMember, "rules_accepted_at": nil, "deleted_at": s.Now(),
+		}).Error
+	})
+}
+
+// lockPlaces takes the lock of place.Lock on each place that userID has reviewed or claimed.
+// Places come before the user and in id order, as in every other transaction, to avoid deadlocks.
+func lockPlaces(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
+	var placeIDs []uuid.UUID
+	err := tx.Raw(`
+		SELECT id FROM places WHERE id IN (
+			SELECT place_id FROM reviews WHERE author_id = @user UNION SELECT place_id FROM claims WHERE user_id = @user)
+		ORDER BY id FOR NO KEY UPDATE`, sql.Named("user", userID)).Scan(&placeIDs).Error
+	return placeIDs, err
+}
+
+func removePosts(tx *gorm.DB, userID uuid.UUID, placeIDs []uuid.UUID) error {
+	if err := removeOwnerPosts(tx, userID); err != nil {
+		return err
+	}
+	if err := deleteRows(tx, userID, deleteWithPosts); err != nil {
+		return err
+	}
+	for _, placeID := range placeIDs {
+		if err := review.RefreshPlace(tx, placeID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// removeOwnerPosts removes the replies on the places that userID owns, and its listing photos.
+func removeOwnerPosts(tx *gorm.DB, userID uuid.UUID) error {
+	for _, statement := range []string{
+		`UPDATE reviews SET owner_reply = NULL, owner_replied_at = NULL, owner_reply_status = DEFAULT
+			WHERE place_id IN (SELECT id FROM places WHERE owner_id = ?)`,
+		`UPDATE places SET owner_cover_key = NULL
+			WHERE (id, owner_cover_key) IN (SELECT place_id, key FROM media WHERE uploader_id = ?)`,
+		`UPDATE media SET place_id = NULL WHERE place_id IS NOT NULL AND uploader_id = ?`,
+	} {
+		if err := tx.Exec(statement, userID).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func removePersonalData(tx *gorm.DB, userID uuid.UUID) error {
+	if err := tx.Exec("UPDATE places SET owner_id = NULL WHERE owner_id = ?", userID).Error; err != nil {
+		return err
+	}
+	return deleteRows(tx, userID, deleteAlways)
+}
+
+func deleteRows(tx *gorm.DB, userID uuid.UUID, selected policy) error {
+	for _, reference := range userReferences {
+		if reference.policy != selected {
+			continue
+		}
+		err := tx.Exec("DELETE FROM ? WHERE ? = ?", clause.Table{Name: reference.table}, clause.Column{Name: reference.column}, userID).Error
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
