@@ -17,6 +17,11 @@ type Catalog struct {
 	// Areas is ordered by descending population.
 	Areas []model.Area
 	byID  map[string]*model.Area
+	// names holds the names and aliases of each area, parallel to Areas.
+	names       [][]name
+	byNameKey   map[string][]name
+	byNameEn    map[levelAndName]*model.Area
+	placeCounts map[string]int
 }
 
 // Get returns the area with id, or nil.
@@ -32,6 +37,11 @@ func (c *Catalog) GetOptional(id *string) *model.Area {
 	return c.byID[*id]
 }
 
+// GetPlaceCount returns the number of active places in the area with id.
+func (c *Catalog) GetPlaceCount(id string) int {
+	return c.placeCounts[id]
+}
+
 // Service keeps the Catalog of the current directory version in memory.
 type Service struct {
 	DB      *gorm.DB
@@ -45,20 +55,56 @@ func (s *Service) LoadCatalog(ctx context.Context) (*Catalog, error) {
 	if err := s.DB.WithContext(ctx).Raw("SELECT version FROM directory_state").Row().Scan(&version); err != nil {
 		return nil, fmt.Errorf("read directory version: %w", err)
 	}
+	return s.LoadCatalogAt(ctx, version)
+}
+
+// LoadCatalogAt is LoadCatalog for a caller that has already read the directory version.
+func (s *Service) LoadCatalogAt(ctx context.Context, version int64) (*Catalog, error) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if s.catalog != nil && s.catalog.Version >= version {
 		return s.catalog, nil
 	}
-	catalog := &Catalog{Version: version, byID: map[string]*model.Area{}}
-	if err := s.DB.WithContext(ctx).Order("population DESC, id").Find(&catalog.Areas).Error; err != nil {
+	var areas []model.Area
+	if err := s.DB.WithContext(ctx).Order("population DESC, id").Find(&areas).Error; err != nil {
 		return nil, fmt.Errorf("load areas: %w", err)
 	}
-	for index := range catalog.Areas {
-		catalog.byID[catalog.Areas[index].ID] = &catalog.Areas[index]
+	placeCounts, err := countPlaces(s.DB.WithContext(ctx))
+	if err != nil {
+		return nil, fmt.Errorf("count places per area: %w", err)
 	}
-	s.catalog = catalog
-	return catalog, nil
+	s.catalog = NewCatalog(areas, placeCounts)
+	s.catalog.Version = version
+	return s.catalog, nil
+}
+
+// NewCatalog indexes areas, which are ordered by descending population. placeCounts is keyed by area id.
+func NewCatalog(areas []model.Area, placeCounts map[string]int) *Catalog {
+	catalog := &Catalog{Areas: areas, byID: map[string]*model.Area{}, placeCounts: placeCounts}
+	for index := range areas {
+		catalog.byID[areas[index].ID] = &areas[index]
+	}
+	catalog.indexNames()
+	return catalog
+}
+
+func countPlaces(db *gorm.DB) (map[string]int, error) {
+	var rows []struct {
+		AreaID     string
+		PlaceCount int
+	}
+	err := db.Raw(`
+		SELECT area_id, sum(place_count) AS place_count
+		FROM (
+			SELECT ARRAY[region_id, zone_id, city_id, sub_city_id, neighbourhood_id] AS area_ids, count(*) AS place_count
+			FROM search_entries GROUP BY region_id, zone_id, city_id, sub_city_id, neighbourhood_id
+		) AS groups, unnest(area_ids) AS area_id
+		WHERE area_id IS NOT NULL GROUP BY area_id`).Scan(&rows).Error
+	placeCounts := make(map[string]int, len(rows))
+	for _, row := range rows {
+		placeCounts[row.AreaID] = row.PlaceCount
+	}
+	return placeCounts, err
 }
 
 // IncrementVersion invalidates every cache of the directory, in all instances, when tx commits.

@@ -1,0 +1,92 @@
+package term
+
+import (
+	"strings"
+
+	"sefer/internal/amharic"
+)
+
+// soundReplacer writes each sound with one letter: C is ch, S is sh and N is gn. The first rule that applies wins.
+var soundReplacer = strings.NewReplacer(
+	"tion", "Sin", "sch", "sk", "tch", "C", "chr", "kr", "ch", "C", "sh", "S", "zh", "j", "dj", "j", "gn", "N",
+	"ph", "f", "th", "t", "dh", "d", "kh", "k", "gh", "g", "wh", "w", "ts", "s", "tz", "s",
+	"ck", "k", "ce", "se", "ci", "si", "cy", "si", "c", "k", "qua", "kwa", "q", "k", "x", "ks",
+	"ou", "u", "ie", "e", "ua", "wa",
+)
+
+// consonantClasses merges the consonants that the scripts, or Oromo and English spelling, confuse.
+var consonantClasses = map[byte]byte{'p': 'b', 'v': 'b', 'z': 's', 'S': 's', 'C': 'k', 'j': 'g', 'N': 'n'}
+
+// getSound returns the pronunciation of word in ASCII, without doubled letters.
+func getSound(word string) string {
+	if amharic.HasEthiopic(word) {
+		word = amharic.Romanize(word)
+	}
+	spelled := soundReplacer.Replace(word)
+	sound := make([]byte, 0, len(spelled))
+	for index := range len(spelled) {
+		letter := spelled[index]
+		if letter == 'y' && (index+1 == len(spelled) || !isVowel(spelled[index+1])) {
+			letter = 'i'
+		}
+		if len(sound) == 0 || letter != sound[len(sound)-1] || isDigit(letter) {
+			sound = append(sound, letter)
+		}
+	}
+	return string(sound)
+}
+
+// GetVariantKey returns the key that all usual spellings of word share, in both scripts:
+// Gondar, Gonder and ጎንደር have one key, and Bole and Bale have two.
+func GetVariantKey(word string) string {
+	return getVariantKeyOfSound(getSound(word))
+}
+
+// getVariantKeyOfSound merges a with e, which both spell the first order, and drops the i of the sixth order.
+func getVariantKeyOfSound(sound string) string {
+	if strings.HasPrefix(sound, "haw") {
+		sound = sound[1:]
+	}
+	key := make([]byte, 0, len(sound))
+	for index := range len(sound) {
+		switch letter := sound[index]; {
+		case letter == 'a' && index+1 < len(sound), letter == 'i' && index == 0:
+			key = append(key, 'e')
+		case letter == 'i' && index+1 < len(sound) && !isVowel(sound[index-1]) && !isVowel(sound[index+1]):
+		default:
+			key = append(key, letter)
+		}
+	}
+	return string(key)
+}
+
+// getSkeleton returns the consonant classes of sound. Words with one skeleton are candidates for getSoundDistance.
+func getSkeleton(sound string) string {
+	skeleton := make([]byte, 0, len(sound))
+	for index := range len(sound) {
+		class := getConsonantClass(sound[index])
+		if !isVowel(class) && !isGlide(class) && (len(skeleton) == 0 || class != skeleton[len(skeleton)-1]) {
+			skeleton = append(skeleton, class)
+		}
+	}
+	return string(skeleton)
+}
+
+func getConsonantClass(letter byte) byte {
+	if class, ok := consonantClasses[letter]; ok {
+		return class
+	}
+	return letter
+}
+
+func isVowel(letter byte) bool {
+	return letter == 'a' || letter == 'e' || letter == 'i' || letter == 'o' || letter == 'u'
+}
+
+func isGlide(letter byte) bool {
+	return letter == 'w' || letter == 'y' || letter == 'h'
+}
+
+func isDigit(letter byte) bool {
+	return letter >= '0' && letter <= '9'
+}
