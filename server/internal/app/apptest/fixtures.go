@@ -1,9 +1,9 @@
 package apptest
 
 import (
-	"sefer/internal/area"
 	"sefer/internal/locale"
 	"sefer/internal/model"
+	"sefer/internal/search"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -78,7 +78,7 @@ func (s *Server) CreatePlace(changes ...func(*model.Place)) *model.Place {
 		change(created)
 	}
 	s.Insert(created)
-	require.NoError(s.t, area.IncrementVersion(s.DB))
+	require.NoError(s.t, search.IndexPlaces(s.DB, []model.Place{*created}))
 	return created
 }
 
