@@ -69,8 +69,9 @@ func run(ctx context.Context) (err error) {
 		return err
 	}
 	server, err := app.New(settings, app.Dependencies{
-		Now:    time.Now,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Now:        time.Now,
+		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Translator: fakes.Translator{Texts: sampledata.ListPostTexts()},
 	})
 	if err != nil {
 		return err

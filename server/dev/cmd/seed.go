@@ -20,6 +20,9 @@ func seedDatabase(ctx context.Context, server *app.App, dev devSettings) error {
 	}
 
 	// Demo reviews and questions
+	if err := sampledata.SeedPosts(ctx, server.Services); err != nil {
+		return err
+	}
 
 	// Demo claims and reports
 

@@ -15,6 +15,7 @@ import (
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 	"sefer/internal/review"
+	"sefer/internal/translation"
 	"sefer/internal/zone"
 
 	"gorm.io/gorm"
@@ -50,11 +51,13 @@ type Handler struct {
 	Reviews *review.Service
 
 	// Feed and questions
+	Feed          *feed.Service
 	FeedPublisher *feed.Publisher
 	FeedHub       *feed.Hub
 	Questions     *question.Service
 
 	// Guide, translation and clips
+	Translations *translation.Service
 
 	// Claims and moderation
 }

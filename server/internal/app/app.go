@@ -20,6 +20,7 @@ import (
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 	"sefer/internal/review"
+	"sefer/internal/translation"
 	"sefer/internal/zone"
 
 	"github.com/redis/go-redis/v9"
@@ -32,6 +33,8 @@ const redisTimeout = time.Second
 type Dependencies struct {
 	Now    func() time.Time
 	Logger *slog.Logger
+	// Translator is used unless LLM_BASE_URL is set. With neither, translation is unavailable.
+	Translator translation.Translator
 }
 
 // App is the assembled server.
@@ -45,6 +48,9 @@ type App struct {
 
 // New connects to PostgreSQL and assembles the server. Close releases it.
 func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	if err := dependencies.useModelEndpoint(settings.LLM); err != nil {
+		return nil, err
+	}
 	redisClient, err := newRedisClient(settings.RedisURL)
 	if err != nil {
 		return nil, err
@@ -105,10 +111,14 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	services.Reviews = &review.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
 
 	// Feed and questions
+	services.Feed = &feed.Service{DB: db}
 	services.FeedHub = feed.StartHub(a.Redis, feed.MaxClientCount)
 	services.Questions = &question.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
 
 	// Guide, translation and clips
+	services.Translations = &translation.Service{
+		DB: db, Now: now, Limiter: services.Limiter, Questions: services.Questions, Translator: dependencies.Translator,
+	}
 
 	// Claims and moderation
 

@@ -6,6 +6,7 @@ import (
 	"sefer/internal/account"
 	"sefer/internal/locale"
 	"sefer/internal/model"
+	"sefer/internal/notification"
 	"sefer/internal/page"
 
 	"github.com/google/uuid"
@@ -57,11 +58,15 @@ func (s *Service) CreateAnswer(ctx context.Context, author *model.User, input Ne
 		if err != nil {
 			return err
 		}
-		if _, err := findVisible(tx, author, input.QuestionID); err != nil {
+		question, err := findVisible(tx, author, input.QuestionID)
+		if err != nil {
 			return err
 		}
-		_, err = insertOnce(tx, answer, input.ID, author)
-		return err
+		isInserted, err := insertOnce(tx, answer, input.ID, author)
+		if err != nil || !isInserted {
+			return err
+		}
+		return notifyAsker(tx, question, answer)
 	})
 	if err != nil {
 		return nil, err
@@ -78,4 +83,20 @@ func queryVisibleAnswers(db *gorm.DB, viewer *model.User) *gorm.DB {
 	return db.Model(&model.Answer{}).
 		Where("answers.status = ?", model.StatusVisible).
 		Scopes(account.ExcludeBlockedAuthors(viewer))
+}
+
+// notifyAsker skips an answer that the asker wrote, or cannot see because of a block.
+func notifyAsker(tx *gorm.DB, question *model.Question, answer *model.Answer) error {
+	if answer.AuthorID == question.AuthorID {
+		return nil
+	}
+	var visibleCount int64
+	err := queryVisibleAnswers(tx, question.Author).Where("id = ?", answer.ID).Count(&visibleCount).Error
+	if err != nil || visibleCount == 0 {
+		return err
+	}
+	return notification.Create(tx, model.Notification{
+		UserID: question.AuthorID, Kind: model.NotificationAnswer,
+		PlaceID: question.PlaceID, QuestionID: &question.ID, CreatedAt: answer.CreatedAt,
+	})
 }
