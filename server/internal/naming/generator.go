@@ -1,14 +1,10 @@
 // Package naming generates the missing Amharic or English name of a place.
+//
+// Each word comes from the first of these that knows it: the glossary, the spellings learned from
+// bilingual names, and the transliteration rules.
 package naming
 
-import (
-	"strings"
-
-	"sefer/internal/amharic"
-
-	"golang.org/x/text/cases"
-	"golang.org/x/text/language"
-)
+import "maps"
 
 // Pair is one name in both languages.
 type Pair struct {
@@ -18,56 +14,32 @@ type Pair struct {
 
 // Generator translates generic words and transliterates proper words. It is safe for concurrent use.
 type Generator struct {
-	amharicByEnglish map[string]string
+	toAmharic dictionary
+	toEnglish dictionary
+	variants  variantIndex
 }
 
-// NewGenerator returns a Generator that has learned spellings from pairs.
+// NewGenerator returns a Generator that has learned spellings from pairs. Their order has no effect.
 func NewGenerator(pairs []Pair) *Generator {
-	generator := &Generator{amharicByEnglish: map[string]string{}}
-	for _, pair := range pairs {
-		englishWords, amharicWords := strings.Fields(strings.ToLower(pair.En)), strings.Fields(pair.Am)
-		if len(englishWords) == len(amharicWords) {
-			for index, word := range englishWords {
-				generator.amharicByEnglish[word] = amharicWords[index]
-			}
-		}
-	}
-	return generator
+	toAmharic, toEnglish := learnSpellings(pairs)
+	maps.Copy(toAmharic, loadGlossary().toAmharic)
+	maps.Copy(toEnglish, loadGlossary().toEnglish)
+	return &Generator{toAmharic: toAmharic, toEnglish: toEnglish, variants: newVariantIndex(toAmharic)}
 }
 
-// ToAmharic returns name in Amharic. The result has no Latin letter.
-func (g *Generator) ToAmharic(name string) string {
-	words := strings.Fields(strings.ToLower(name))
-	for index, word := range words {
-		if spelling, ok := g.amharicByEnglish[word]; ok {
-			words[index] = spelling
-		} else {
-			words[index] = transliterateWord(word)
+// translateTokens replaces each phrase that entries knows, and passes every other token to
+// translateUnknown, with the tokens translated so far.
+func translateTokens(tokens []token, entries dictionary, translateUnknown func(unknown token, previous []token) token) []token {
+	var translated []token
+	for len(tokens) > 0 {
+		translation, tokenCount := entries.matchPhrase(tokens)
+		if tokenCount == 0 {
+			translation, tokenCount = translateUnknown(tokens[0], translated), 1
 		}
-	}
-	return strings.Join(words, " ")
-}
-
-// ToEnglish returns name in English. The result has no Ethiopic character.
-func (g *Generator) ToEnglish(name string) string {
-	return cases.Title(language.English, cases.NoLower).String(amharic.Romanize(name))
-}
-
-func transliterateWord(word string) string {
-	const consonants, vowels = "bcdfghjklmnpqrstvwxyz", "euia  o"
-	rows := []rune("በከደፈገሀጀከለመነፐቀረሰተቨወጠየዘ")
-	var syllables []rune
-	for _, letter := range word {
-		last := len(syllables) - 1
-		if index := strings.IndexRune(consonants, letter); index >= 0 {
-			syllables = append(syllables, rows[index]+rune(amharic.OrderBare))
-		} else if order := strings.IndexRune(vowels, letter); order < 0 {
-			syllables = append(syllables, letter)
-		} else if last >= 0 && amharic.IsEthiopicLetter(syllables[last]) && syllables[last]%8 == rune(amharic.OrderBare) {
-			syllables[last] += rune(order) - rune(amharic.OrderBare)
-		} else {
-			syllables = append(syllables, 'አ'+rune(order))
+		if translation.text != "" {
+			translated = append(translated, translation)
 		}
+		tokens = tokens[tokenCount:]
 	}
-	return string(syllables)
+	return translated
 }
