@@ -33,7 +33,7 @@ var (
 	oromoPattern = regexp.MustCompile(`aa|ii|uu|..(ee|oo)$|^dh|[aiou]dh|^x[aeiou]|^ny|q.*(ee|oo)`)
 	// These spellings occur in English words and not in romanized Ethiopian ones.
 	englishPattern = regexp.MustCompile(
-		`^th|th$|ph|ght|wh|chr|str|ee|oo|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|[ts]ion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
+		`^th|th$|ph|ght|wh|chr|str|ee|oo|ea[dmnrt]|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|[ts]ion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
 )
 
 // ethiopianRules read Amharic and Tigrinya words in everyday and in gazetteer (K'ale) spelling.
@@ -49,7 +49,7 @@ var ethiopianRules = []rule{
 	newRule(`he`, "hé"), newRule(`([auo])e`, "${1}é"),
 	// A short i in a closed syllable is the sixth order (Girma).
 	newRule(`(`+consonant+`)i([lrnmsšfkbgz][^aeiouéɨy])`, "${1}ɨ$2"),
-	newRule(`yi`, "yɨ"),
+	newRule(`yi`, "yɨ"), newRule(`^wo`, "we"),
 }
 
 var oromoRules = []rule{

@@ -39,6 +39,8 @@ func (g *Generator) transliterateToken(unknown token, previous []token) token {
 	functionWord, isFunctionWord := functionWords[strings.ToLower(unknown.text)]
 	digits, isRomanNumeral := romanNumerals[unknown.text]
 	switch {
+	case unknown.text == ",":
+		unknown.text = "፣"
 	case !hasLatin(unknown.text):
 	case isFunctionWord:
 		unknown.text = functionWord
