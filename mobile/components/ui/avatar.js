@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORIES } from '../../constants/categories';
+import { RADIUS } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { addOpacity } from '../../utils/color';
+import { hashText } from '../../utils/text';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const PALETTE = Object.values(CATEGORIES);
+
+const getTextVariant = (size) => {
+  if (size >= 56) return 'title';
+  return size >= 36 ? 'bodyStrong' : 'captionStrong';
+};
+
+/** The first letter of `name` in a colour of its own, or a neutral figure without a name. */
+export const Avatar = ({ name, size = 40 }) => {
+  const { colors, isDark } = useTheme();
+  const swatch = name && PALETTE[hashText(name) % PALETTE.length];
+  const color = swatch ? swatch[isDark ? 'lightColor' : 'color'] : colors.textSecondary;
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: addOpacity(color, 0.14) }]}
+    >
+      {name ? (
+        <Text variant={getTextVariant(size)} allowFontScaling={false} isVerbatim style={{ color }}>
+          {Array.from(name)[0].toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="person" size={size / 2} color={color} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+});

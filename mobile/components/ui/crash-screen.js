@@ -1,0 +1,18 @@
+import { useTranslation } from '../../hooks/use-translation';
+import { Screen } from './screen';
+import { StateView } from './state-view';
+
+export const CrashScreen = ({ onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StateView
+        tone="error"
+        icon="alert-circle-outline"
+        title={t('common.error.title')}
+        message={t('common.error.message')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { TONES } from '../../constants/tones';
+import { useTheme } from '../../hooks/use-theme';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const DEFAULT_ICONS = {
+  neutral: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'time-outline',
+  error: 'alert-circle-outline',
+};
+
+/** An inline note or error. `children` go below the message. */
+export const Notice = ({ title, message, tone = 'neutral', icon = DEFAULT_ICONS[tone], style, children }) => {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon} color={foreground} />
+      <View style={styles.texts}>
+        {Boolean(title) && <Text variant="detailStrong">{title}</Text>}
+        {Boolean(message) && <Text variant="detail">{message}</Text>}
+        {children}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.control },
+  texts: { flex: 1, gap: 2 },
+});

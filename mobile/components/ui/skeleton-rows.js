@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { Skeleton } from './skeleton';
+import { SkeletonBlock } from './skeleton-block';
+
+/** The loading state of a list. */
+export const SkeletonRows = ({ rowCount = 7 }) => (
+  <Skeleton style={styles.list}>
+    {Array.from({ length: rowCount }, (_, index) => (
+      <View key={index} style={styles.row}>
+        <SkeletonBlock width={64} height={64} radius={RADIUS.control} />
+        <View style={styles.lines}>
+          <SkeletonBlock width={index % 2 ? '55%' : '75%'} height={16} />
+          <SkeletonBlock width="45%" height={12} />
+          <SkeletonBlock width="60%" height={12} />
+        </View>
+      </View>
+    ))}
+  </Skeleton>
+);
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1, overflow: 'hidden', gap: SPACING.xl, padding: SCREEN_MARGIN },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { flex: 1, gap: SPACING.sm },
+});

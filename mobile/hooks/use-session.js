@@ -1,0 +1,31 @@
+import { useAppStore, useRuntime } from './use-runtime';
+
+/** @returns {import('../types/api').components['schemas']['User'] | null} null for a visitor. */
+export const useUser = () => useAppStore('session', (session) => session.user);
+
+/** Returns the id of the account whose data the device holds, also after its session expired. */
+export const useAccountId = () => useAppStore('session', (session) => session.accountId);
+
+/** Returns a function that runs `action` now for a member, and after signing in for a visitor. */
+export const useRequireAccount = () => {
+  const { navigationRef, stores } = useRuntime();
+  return (action) => {
+    const { user, setPendingAction } = stores.session.getState();
+    if (user?.hasAcceptedRules) {
+      action();
+      return;
+    }
+    setPendingAction(action);
+    navigationRef.navigate('SignIn');
+  };
+};
+
+/** Returns a function that ends the session on this device and calls `clearAccountData` on every store. */
+export const useSignOut = () => {
+  const { stores } = useRuntime();
+  return async () => {
+    const { accountId, endSession } = stores.session.getState();
+    await endSession();
+    await Promise.all(Object.values(stores).map((store) => store.getState().clearAccountData?.(accountId)));
+  };
+};

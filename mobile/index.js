@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+
+import { getApiUrl } from './adapters/api-url';
+import { createCrashReporter } from './adapters/crash-reporter';
+import { fileStore } from './adapters/file-store';
+import { tokenStore } from './adapters/token-store';
+import { createApp } from './App';
+
+const { App } = createApp({
+  apiUrl: getApiUrl(),
+  crashReporter: createCrashReporter(),
+  fileStore,
+  tokenStore,
+});
+
+registerRootComponent(App);

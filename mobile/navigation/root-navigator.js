@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+
+import { useRuntime } from '../hooks/use-runtime';
+import { useTheme } from '../hooks/use-theme';
+import { STACK_ROUTES } from './routes';
+import { TAB_ROUTES } from './routes/tab-routes';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createStackNavigator();
+
+const getPaths = (routes) =>
+  Object.fromEntries(routes.filter(({ path }) => path !== undefined).map(({ name, path }) => [name, path]));
+
+const LINKING = {
+  prefixes: ['sefer://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: getPaths(TAB_ROUTES) }, ...getPaths(STACK_ROUTES) },
+  },
+};
+
+export const RootNavigator = () => {
+  const { navigationRef } = useRuntime();
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING}>
+      <StatusBar style="auto" />
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTES.map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

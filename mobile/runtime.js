@@ -1,0 +1,69 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+import { createApiClient } from './services/api-client';
+import { startConnectionMonitor } from './services/connection-monitor';
+import { createQueryClient, startQuerySync } from './services/query-client';
+import { createConnectionStore } from './stores/connection-store';
+import { createDraftStore } from './stores/draft-store';
+import { createLocationStore, startLocationRefresh } from './stores/location-store';
+import { createSessionStore } from './stores/session-store';
+import { createSettingsStore } from './stores/settings-store';
+import { createToastStore } from './stores/toast-store';
+
+/**
+ * @typedef {object} Adapters What differs between the phone, the browser preview and the tests.
+ * @property {string} apiUrl
+ * @property {import('./adapters/token-store').tokenStore} tokenStore
+ * @property {import('./adapters/file-store').fileStore} fileStore
+ * @property {{ report: (error: Error) => void }} crashReporter
+ * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces axios's transport.
+ */
+
+/** Each function receives the runtime, starts a background task, and returns the function that stops it. */
+const BACKGROUND_TASKS = [
+  startConnectionMonitor,
+  startQuerySync,
+  startLocationRefresh,
+  // Saved places
+
+  // Outbox
+];
+
+/**
+ * Builds everything that lives outside the component tree.
+ * @param {Adapters} adapters
+ */
+export const createRuntime = (adapters) => {
+  const stores = {
+    connection: createConnectionStore(),
+    drafts: createDraftStore(),
+    location: createLocationStore(),
+    session: createSessionStore(adapters.tokenStore),
+    settings: createSettingsStore(),
+    toast: createToastStore(),
+    // Saved places
+
+    // Outbox
+
+    // Translations
+  };
+  return {
+    adapters,
+    stores,
+    apiClient: createApiClient(adapters, stores),
+    queryClient: createQueryClient(),
+    navigationRef: createNavigationContainerRef(),
+  };
+};
+
+/** Loads the persisted stores. A store that cannot be read starts empty. */
+export const restoreRuntime = async ({ stores }) => {
+  await Promise.all(Object.values(stores).map((store) => store.persist?.rehydrate()));
+  await stores.session.getState().restoreToken();
+};
+
+/** Starts the background tasks and returns the function that stops them. */
+export const startRuntime = (runtime) => {
+  const stopFunctions = BACKGROUND_TASKS.map((startTask) => startTask(runtime));
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+};

@@ -1,0 +1,21 @@
+/** A failed request. `status` is 0 when no response arrived. */
+export class ApiError extends Error {
+  /**
+   * @param {number} status
+   * @param {Partial<import('../types/api').components['schemas']['Error']>} [body]
+   */
+  constructor(status, body) {
+    super(`Request failed with status ${status} and code ${body?.code}`);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = body?.code;
+    /** The server's message, in the language of the request. */
+    this.userMessage = body?.message;
+    this.fields = body?.fields ?? {};
+    this.isOffline = status === 0;
+  }
+}
+
+/** Returns the sentence that a user sees for any error. */
+export const getErrorMessage = (error, t) =>
+  error.isOffline ? t('common.offline.title') : (error.userMessage ?? t('common.error.message'));
