@@ -9,11 +9,16 @@ import (
 	"sefer/internal/accountdeletion"
 	"sefer/internal/activity"
 	"sefer/internal/area"
+	"sefer/internal/claim"
+	"sefer/internal/decision"
 	"sefer/internal/feed"
+	"sefer/internal/listing"
 	"sefer/internal/media"
+	"sefer/internal/moderation"
 	"sefer/internal/notification"
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
+	"sefer/internal/reply"
 	"sefer/internal/review"
 	"sefer/internal/translation"
 	"sefer/internal/zone"
@@ -60,4 +65,9 @@ type Handler struct {
 	Translations *translation.Service
 
 	// Claims and moderation
+	ActionLog  *decision.Log
+	Claims     *claim.Service
+	Replies    *reply.Service
+	Listings   *listing.Service
+	Moderation *moderation.Service
 }

@@ -5,19 +5,21 @@ import (
 	"context"
 
 	"sefer/internal/area"
+	"sefer/internal/locale"
 	"sefer/internal/model"
 	"sefer/internal/page"
 )
 
 // presenter converts models to the API's types for one request.
 type presenter struct {
-	areas  *area.Catalog
-	viewer *model.User
+	areas    *area.Catalog
+	viewer   *model.User
+	language locale.Language
 }
 
 func (h *Handler) newPresenter(ctx context.Context) (presenter, error) {
 	areas, err := h.Areas.LoadCatalog(ctx)
-	return presenter{areas: areas, viewer: getViewer(ctx)}, err
+	return presenter{areas: areas, viewer: getViewer(ctx), language: getLanguage(ctx)}, err
 }
 
 // presentAll applies present to each item. The result is never nil, so it encodes as an array.

@@ -121,6 +121,7 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	}
 
 	// Claims and moderation
+	addModerationServices(services)
 
 	return services
 }

@@ -30,7 +30,15 @@ type Decision struct {
 
 // Validate refuses a rejection without a reason.
 func (d Decision) Validate() error {
-	if !d.IsApproved && d.Reason == (model.Reason{}) {
+	if d.IsApproved {
+		return nil
+	}
+	return RequireReason(d.Reason)
+}
+
+// RequireReason refuses an empty reason.
+func RequireReason(reason model.Reason) error {
+	if reason == (model.Reason{}) {
 		return ErrReasonRequired
 	}
 	return nil
