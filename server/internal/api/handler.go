@@ -16,10 +16,12 @@ import (
 	"sefer/internal/media"
 	"sefer/internal/moderation"
 	"sefer/internal/notification"
+	"sefer/internal/placepage"
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 	"sefer/internal/reply"
 	"sefer/internal/review"
+	"sefer/internal/saved"
 	"sefer/internal/translation"
 	"sefer/internal/zone"
 
@@ -37,7 +39,9 @@ type Handler struct {
 	HealthChecks map[string]HealthCheck
 
 	// Directory
-	Areas *area.Service
+	PlacePages  *placepage.Service
+	SavedPlaces *saved.Service
+	Areas       *area.Service
 
 	// Map
 	Zones *zone.Service

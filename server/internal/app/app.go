@@ -17,9 +17,11 @@ import (
 	"sefer/internal/jobs"
 	"sefer/internal/media"
 	"sefer/internal/objectstore"
+	"sefer/internal/placepage"
 	"sefer/internal/question"
 	"sefer/internal/ratelimit"
 	"sefer/internal/review"
+	"sefer/internal/saved"
 	"sefer/internal/translation"
 	"sefer/internal/zone"
 
@@ -114,6 +116,10 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	services.Feed = &feed.Service{DB: db}
 	services.FeedHub = feed.StartHub(a.Redis, feed.MaxClientCount)
 	services.Questions = &question.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
+
+	// Place pages and saved places
+	services.PlacePages = &placepage.Service{DB: db, Reviews: services.Reviews, Questions: services.Questions}
+	services.SavedPlaces = &saved.Service{DB: db, Now: now}
 
 	// Guide, translation and clips
 	services.Translations = &translation.Service{

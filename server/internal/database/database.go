@@ -19,6 +19,7 @@ import (
 const (
 	maxConnectionCount = 16
 	maxConnectionAge   = 30 * time.Minute
+	maxIdleTime        = time.Minute
 )
 
 // Open connects to the PostgreSQL database at url.
@@ -39,6 +40,7 @@ func Open(url string) (*gorm.DB, error) {
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxLifetime(maxConnectionAge)
+	pool.SetConnMaxIdleTime(maxIdleTime)
 	return db, nil
 }
 
