@@ -9,17 +9,12 @@ import (
 	"sefer/internal/hours"
 	"sefer/internal/model"
 	"sefer/internal/search/lexicon"
+	"sefer/internal/search/rank"
 	"sefer/internal/search/term"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
-)
-
-const (
-	nameSeparator = "|"
-	// wholeNameMarker starts a term that is a whole name without spaces. The vocabulary omits these terms.
-	wholeNameMarker = "="
 )
 
 const deleteInactiveEntriesSQL = `
@@ -55,8 +50,8 @@ func IndexPlaces(tx *gorm.DB, places []model.Place) error {
 		placeNames := listNames(place)
 		ids = append(ids, place.ID)
 		openMinutes = append(openMinutes, formatOpenMinutes(place.Hours))
-		names = append(names, strings.Join(placeNames, nameSeparator))
-		terms = append(terms, strings.Join(listTerms(placeNames), " "))
+		names = append(names, strings.Join(placeNames, rank.NameSeparator))
+		terms = append(terms, strings.Join(rank.ListEntryTerms(placeNames), " "))
 		if place.ReviewCount > 0 {
 			reviewedIDs = append(reviewedIDs, place.ID)
 		}
@@ -109,25 +104,6 @@ func listNames(place *model.Place) []string {
 		}
 	}
 	return sortUnique(names)
-}
-
-// listTerms returns each word, each whole name, and the pairs of words that people also write as one.
-func listTerms(names []string) []string {
-	var terms []string
-	for _, name := range names {
-		words := strings.Fields(name)
-		terms = append(append(terms, words...), wholeNameMarker+term.Join(words))
-		for index := range len(words) - 1 {
-			pair := words[index] + words[index+1]
-			_, isPairKnown := lexicon.Get(pair)
-			_, isFirstKnown := lexicon.Get(words[index])
-			_, isSecondKnown := lexicon.Get(words[index+1])
-			if isPairKnown || !isFirstKnown && !isSecondKnown {
-				terms = append(terms, pair)
-			}
-		}
-	}
-	return sortUnique(terms)
 }
 
 // formatOpenMinutes returns week as an int4multirange. An interval past Sunday midnight also covers Monday.

@@ -1,0 +1,80 @@
+package query
+
+import (
+	"maps"
+	"slices"
+
+	"sefer/internal/model"
+	"sefer/internal/search/lexicon"
+	"sefer/internal/search/term"
+)
+
+// listWords returns the words of current with their variants, and with their synonyms if it was understood.
+func (p Parser) listWords(current phrase, role Role) []Word {
+	if role == RoleCategory || role == RoleTopic {
+		word := Word{Text: term.Join(current.words), Role: role}
+		word.Matches = p.Names.MatchVariants(word.Text)
+		for _, synonym := range lexicon.ListPhrases(current.meaning) {
+			word.Matches.Add(synonym, term.Variant)
+		}
+		return []Word{word}
+	}
+	var words []Word
+	for _, text := range current.words {
+		words = append(words, Word{Text: text, Role: role, Matches: p.Names.MatchVariants(text)})
+	}
+	return words
+}
+
+// matchNames adds the matches that are less certain than variants.
+func (p Parser) matchNames(parsed *Query) {
+	for index := range parsed.Words {
+		word := &parsed.Words[index]
+		if word.Role != RoleName && word.Role != RoleArea {
+			continue
+		}
+		if word.Role == RoleName {
+			p.Names.AddTypos(word.Matches, word.Text)
+			p.Names.AddSoundAlikes(word.Matches, word.Text)
+			p.removeOtherAreas(word)
+		}
+		if index+1 == len(parsed.Words) {
+			p.Names.AddCompletions(word.Matches, word.Text)
+		}
+		if index > 0 {
+			p.matchJoined(&parsed.Words[index-1], word)
+		}
+	}
+	for index := range parsed.Words {
+		word := &parsed.Words[index]
+		for match := range word.Matches {
+			word.Frequency += p.Names.GetFrequency(match)
+		}
+	}
+}
+
+// matchJoined lets two typed words match one word of a name: "Wolde Mariam" matches ወልደማርያም.
+func (p Parser) matchJoined(first, second *Word) {
+	if first.Role != RoleName && first.Role != RoleArea {
+		return
+	}
+	for match, similarity := range p.Names.MatchVariants(first.Text + second.Text) {
+		first.Matches.Add(match, similarity)
+		second.Matches.Add(match, similarity)
+	}
+}
+
+// removeOtherAreas keeps a word that names an area from being read as another area: Adama is no typo of Adaba.
+func (p Parser) removeOtherAreas(word *Word) {
+	named := p.Areas.FindByName(word.Text)
+	if len(named) == 0 {
+		return
+	}
+	maps.DeleteFunc(word.Matches, func(match string, similarity term.Similarity) bool {
+		if similarity <= term.Variant {
+			return false
+		}
+		others := p.Areas.FindByName(match)
+		return len(others) > 0 && !slices.ContainsFunc(others, func(other *model.Area) bool { return slices.Contains(named, other) })
+	})
+}
