@@ -22,6 +22,7 @@ import (
 	"sefer/internal/reply"
 	"sefer/internal/review"
 	"sefer/internal/saved"
+	"sefer/internal/search"
 	"sefer/internal/translation"
 	"sefer/internal/zone"
 
@@ -42,6 +43,7 @@ type Handler struct {
 	PlacePages  *placepage.Service
 	SavedPlaces *saved.Service
 	Areas       *area.Service
+	Search      *search.Service
 
 	// Map
 	Zones *zone.Service

@@ -22,6 +22,7 @@ import (
 	"sefer/internal/ratelimit"
 	"sefer/internal/review"
 	"sefer/internal/saved"
+	"sefer/internal/search"
 	"sefer/internal/translation"
 	"sefer/internal/zone"
 
@@ -99,6 +100,7 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 
 	// Directory
 	services.Areas = &area.Service{DB: db}
+	services.Search = search.NewService(db, services.Areas, now)
 
 	// Map
 	services.Zones = &zone.Service{DB: db}

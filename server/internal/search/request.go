@@ -123,5 +123,5 @@ func newPageKey(request Request, now time.Time) (pageKey, error) {
 
 func (o order) isValid() bool {
 	return slices.Contains([]Sort{SortRotation, SortRating, SortDistance}, o.Sort) &&
-		 math.Abs(o.Origin.Lat()) <= 90 && math.Abs(o.Origin.Lon()) <= 180
+		math.Abs(o.Origin.Lat()) <= 90 && math.Abs(o.Origin.Lon()) <= 180
 }
