@@ -15,7 +15,7 @@ var (
 	ErrTooManyPixels = apperror.New(apperror.TooLarge, "photo_too_many_pixels",
 		"A photo can be at most 2,048 pixels wide or high.", "የፎቶው ስፋት ወይም ቁመት ከ2,048 ፒክሰል መብለጥ የለበትም።")
 	ErrNotJPEG = apperror.New(apperror.UnsupportedMedia, "photo_not_jpeg",
-		"We couldn't read this photo. Please choose a JPEG.", "ይህን ፎቶ ማንበብ አልቻልንም። እባክዎ የJPEG ፎቶ ይምረጡ።")
+		"We couldn't read this photo. Please choose a JPEG.", "ይህን ፎቶ ማንበብ አልቻልንም። እባክዎ የጄፔግ ፎቶ ይምረጡ።")
 	ErrTooManyUploads = apperror.New(apperror.RateLimited, "too_many_uploads",
 		"You've uploaded many photos today. Please try again tomorrow.", "ዛሬ ብዙ ፎቶዎችን ጭነዋል። እባክዎ ነገ እንደገና ይሞክሩ።")
 )
@@ -23,5 +23,5 @@ var (
 // newMissingPhotoError names the index of the key in its field, so that a client uploads only that photo again.
 func newMissingPhotoError(index int) error {
 	return apperror.NewFieldError(fmt.Sprintf("photoKeys.%d", index), "photo_missing",
-		"A photo is no longer available. Please add it again.", "አንድ ፎቶ ሊገኝ አልቻለም። እባክዎ እንደገና ያክሉት።")
+		"A photo is no longer available. Please add it again.", "አንድ ፎቶ ሊገኝ አልቻለም። እባክዎ እንደገና ይጨምሩት።")
 }
