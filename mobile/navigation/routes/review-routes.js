@@ -1,1 +1,9 @@
-export const REVIEW_ROUTES = [];
+import { PhotoViewerScreen } from '../../screens/review/photo-viewer-screen';
+
+export const REVIEW_ROUTES = [
+  {
+    name: 'PhotoViewer',
+    component: PhotoViewerScreen,
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+];
