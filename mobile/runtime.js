@@ -6,6 +6,7 @@ import { createQueryClient, startQuerySync } from './services/query-client';
 import { createConnectionStore } from './stores/connection-store';
 import { createDraftStore } from './stores/draft-store';
 import { createLocationStore, startLocationRefresh } from './stores/location-store';
+import { createPhotoPickerStore, startPhotoRecovery } from './stores/photo-picker-store';
 import { createSessionStore } from './stores/session-store';
 import { createSettingsStore } from './stores/settings-store';
 import { createToastStore } from './stores/toast-store';
@@ -27,6 +28,7 @@ const BACKGROUND_TASKS = [
   // Saved places
 
   // Outbox
+  startPhotoRecovery,
 ];
 
 /**
@@ -44,6 +46,7 @@ export const createRuntime = (adapters) => {
     // Saved places
 
     // Outbox
+    photoPicker: createPhotoPickerStore(),
 
     // Translations
   };
