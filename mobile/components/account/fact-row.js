@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { Text } from '../ui/text';
+import { ToneIcon } from './tone-icon';
+
+/** An icon beside a short title and its explanation. */
+export const FactRow = ({ icon, tone, title, message }) => (
+  <View style={styles.row}>
+    <ToneIcon icon={icon} tone={tone} />
+    <View style={styles.texts}>
+      <Text variant="bodyStrong">{title}</Text>
+      <Text variant="detail" color="textSecondary">
+        {message}
+      </Text>
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '../../constants/theme';
+import { TONES } from '../../constants/tones';
+import { useTheme } from '../../hooks/use-theme';
+import { Icon } from '../ui/icon';
+
+/** An icon on a tinted tile. */
+export const ToneIcon = ({ icon, tone = 'success' }) => {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 38,
+    height: 38,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,103 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+  deleteAccount,
+  fetchOwnPosts,
+  fetchProfile,
+  revokeSession,
+  updateProfile,
+} from '../services/account-service';
+import { usePagedQuery } from './use-paged-query';
+import { useApiClient, useAppStore, useRuntime } from './use-runtime';
+import { useSignOut, useUser } from './use-session';
+
+export const PROFILE_KEY = ['me', 'profile'];
+/** The queries that show authors' names. */
+const POST_KEYS = [['me'], ['feed'], ['place'], ['question']];
+const UNREAD_POLL_INTERVAL_MS = 60_000;
+
+/** Loads the profile, and keeps the session's user up to date with a new role or a suspension. */
+export const useProfile = (options) => {
+  const { apiClient, stores } = useRuntime();
+  return useQuery({
+    queryKey: PROFILE_KEY,
+    queryFn: async ({ signal }) => {
+      const profile = await fetchProfile(apiClient, signal);
+      const { user, setUser } = stores.session.getState();
+      if (user?.id === profile.user.id) setUser(profile.user);
+      return profile;
+    },
+    enabled: Boolean(useUser()),
+    ...options,
+  });
+};
+
+export const useUnreadCount = () =>
+  useProfile({ refetchInterval: UNREAD_POLL_INTERVAL_MS }).data?.unreadCount ?? 0;
+
+/** `mutate` takes the body of PATCH /me. */
+export const useUpdateProfile = () => {
+  const { apiClient, queryClient, stores } = useRuntime();
+  return useMutation({
+    mutationFn: (changes) => updateProfile(apiClient, changes),
+    onSuccess: async (user) => {
+      // A response that left the server before the change must not overwrite it.
+      await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
+      stores.session.getState().setUser(user);
+      POST_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+    },
+  });
+};
+
+/** Returns a function that switches the interface at once, and tells the server when it can be reached. */
+export const useChangeLanguage = () => {
+  const client = useApiClient();
+  const user = useUser();
+  const setLanguage = useAppStore('settings', (settings) => settings.setLanguage);
+  const { mutate: saveLocale } = useMutation({
+    mutationFn: (locale) => updateProfile(client, { locale }),
+    networkMode: 'online',
+    scope: { id: 'locale' },
+  });
+  return (language) => {
+    setLanguage(language);
+    if (user) saveLocale(language);
+  };
+};
+
+/** @param {'reviews' | 'questions' | 'answers'} postType */
+export const useOwnPosts = (postType) => {
+  const client = useApiClient();
+  return usePagedQuery({
+    queryKey: ['me', postType],
+    fetchPage: (options) => fetchOwnPosts(client, postType, options),
+    staleTime: 0,
+  });
+};
+
+/** Returns a function that signs out without waiting for the server, so that it works offline too. */
+export const useRevokeAndSignOut = () => {
+  const { apiClient, stores } = useRuntime();
+  const signOut = useSignOut();
+  const { mutate: revoke } = useMutation({
+    mutationFn: (token) => revokeSession(apiClient, token),
+    networkMode: 'online',
+  });
+  return () => {
+    revoke(stores.session.getState().token);
+    return signOut();
+  };
+};
+
+/** `mutate` takes whether to delete the user's posts too. */
+export const useDeleteAccount = ({ onSuccess }) => {
+  const client = useApiClient();
+  const signOut = useSignOut();
+  return useMutation({
+    mutationFn: (deletePosts) => deleteAccount(client, deletePosts),
+    onSuccess: () => {
+      onSuccess();
+      return signOut();
+    },
+  });
+};
