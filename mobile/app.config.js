@@ -1,6 +1,11 @@
+import nativeStrings from './locales/native/en.json';
+
 const { SEFER_API_URL, SEFER_CONTACT_EMAIL, GOOGLE_MAPS_ANDROID_KEY, SENTRY_DSN } = process.env;
 
 const APPLICATION_ID = 'et.sefer.app';
+const BRAND_COLOR = '#078930';
+const DARK_BRAND_COLOR = '#065F46';
+const MARK_IMAGE = './assets/adaptive-icon-foreground.png';
 
 export default {
   name: 'Sefer',
@@ -10,16 +15,50 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios'],
+  icon: './assets/icon.png',
+  locales: { am: './locales/native/am.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: MARK_IMAGE,
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
   },
   plugins: [
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'am'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: MARK_IMAGE,
+        imageWidth: 280,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: DARK_BRAND_COLOR },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: nativeStrings.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: nativeStrings.ios.NSCameraUsageDescription,
+        photosPermission: nativeStrings.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
   ],

@@ -3,13 +3,16 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 
-import { useRuntime } from '../hooks/use-runtime';
+import { useAppStore, useRuntime } from '../hooks/use-runtime';
 import { useTheme } from '../hooks/use-theme';
 import { STACK_ROUTES } from './routes';
+import { ONBOARDING_ROUTES } from './routes/onboarding-routes';
 import { TAB_ROUTES } from './routes/tab-routes';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createStackNavigator();
+
+const MAIN_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES];
 
 const getPaths = (routes) =>
   Object.fromEntries(routes.filter(({ path }) => path !== undefined).map(({ name, path }) => [name, path]));
@@ -25,15 +28,23 @@ const LINKING = {
 export const RootNavigator = () => {
   const { navigationRef } = useRuntime();
   const { colors, isDark } = useTheme();
+  const hasCompletedOnboarding = useAppStore('settings', (settings) => settings.hasCompletedOnboarding);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
+  const routes = hasCompletedOnboarding ? MAIN_ROUTES : ONBOARDING_ROUTES;
+
+  // The key mounts a new container after onboarding, which then opens the link that started the app.
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING}>
+    <NavigationContainer
+      key={routes[0].name}
+      ref={navigationRef}
+      theme={theme}
+      linking={{ ...LINKING, enabled: hasCompletedOnboarding }}
+    >
       <StatusBar style="auto" />
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {STACK_ROUTES.map(({ name, component, options }) => (
+        {routes.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
