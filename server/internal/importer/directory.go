@@ -98,3 +98,7 @@ const coordinateFactor = 1e6
 func roundCoordinate(degrees float64) float64 {
 	return math.Round(degrees*coordinateFactor) / coordinateFactor
 }
+
+func roundPosition(position orb.Point) orb.Point {
+	return orb.Point{roundCoordinate(position.Lon()), roundCoordinate(position.Lat())}
+}

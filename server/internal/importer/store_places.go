@@ -5,8 +5,8 @@ import (
 	"reflect"
 	"slices"
 
-	"sefer/internal/area"
 	"sefer/internal/model"
+	"sefer/internal/search"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -79,11 +79,7 @@ func storePlaces(tx *gorm.DB, directory Directory, options StoreOptions, changes
 	changes.AddedCount, changes.UpdatedCount, changes.UnchangedCount = len(added), len(updated), len(importedByID)-len(updated)
 	changes.WithdrawnCount, changes.RetainedCount = len(withdrawn), len(missingIDs)-len(withdrawn)
 
-	written := slices.Concat(added, updated, withdrawn)
-	if len(written) == 0 {
-		return nil
-	}
-	return area.IncrementVersion(tx)
+	return search.IndexPlaces(tx, slices.Concat(added, updated, withdrawn))
 }
 
 // findStored returns the stored place that has one of ids, preferring one that is not withdrawn.

@@ -1,0 +1,97 @@
+package importer
+
+import (
+	"cmp"
+	"regexp"
+	"strings"
+
+	"sefer/internal/amharic"
+	"sefer/internal/hours"
+	"sefer/internal/importer/placename"
+	"sefer/internal/importer/source"
+	"sefer/internal/model"
+	"sefer/internal/phone"
+
+	"github.com/paulmach/osm"
+)
+
+var (
+	nameKeys  = []string{"name:en", "name:am", "name"}
+	aliasKeys = []string{"alt_name", "alt_name:en", "alt_name:am", "old_name", "short_name", "official_name", "name:om", "name:ti", "name:so"}
+	phoneKeys = []string{"phone", "contact:phone", "phone:mobile", "contact:mobile", "mobile"}
+	// streetCodePattern matches the city's survey codes, such as "GL 09 1971 St", which no resident uses.
+	streetCodePattern = regexp.MustCompile(`(?i)^[a-z]{1,3} ?\d+ \d+`)
+	branchWords       = placename.NewWordSet("branch ቅርንጫፍ")
+)
+
+func isRelevantObject(tags osm.Tags) bool {
+	return len(tags) > 0 && (findTagRule(tags) != nil || isSettlement(tags))
+}
+
+func convertOSMObjects(objects []source.OSMObject, report *Report) []*record {
+	var records []*record
+	for _, object := range objects {
+		rule := findTagRule(object.Tags)
+		if rule == nil {
+			continue
+		}
+		converted, rejection := convertOSMObject(object, rule)
+		if rejection != accepted {
+			report.RejectionCounts[rejection]++
+			continue
+		}
+		records = append(records, converted)
+	}
+	return records
+}
+
+func convertOSMObject(object source.OSMObject, rule *tagRule) (*record, Rejection) {
+	tags := object.Tags
+	nameValues := findValues(tags, nameKeys...)
+	names, rejection := splitPlaceNames(nameValues...)
+	if rejection != accepted && tags.HasTag("brand") {
+		names, rejection = splitPlaceNames(tags.Find("brand"))
+	}
+	// The checks read the cleaned names for their spelling, and the raw ones for their generic parts.
+	fullName := strings.Join(append(nameValues, names.En, names.Am), " ")
+	if rejection = cmp.Or(rejection, checkOperating(fullName, tags), rule.check(fullName, tags)); rejection != accepted {
+		return nil, rejection
+	}
+	appendBranch(&names, tags.Find("branch"))
+	aliases := placename.Split(placename.IsGeneric, findValues(tags, aliasKeys...)...)
+	for _, alias := range aliases.List() {
+		names.AddAlias(alias)
+	}
+	// Hours that Parse rejects are unknown.
+	week, _ := hours.Parse(tags.Find("opening_hours"))
+	return &record{
+		source: model.SourceOSM, sourceID: object.ID, category: rule.category, position: object.Position, names: names,
+		street:   placename.Split(isUnusableAddress, findValues(tags, "addr:street:en", "addr:street:am", "addr:street")...),
+		landmark: placename.Split(isUnusableAddress, findValues(tags, "addr:description:am", "addr:description")...),
+		phones:   phone.ParseList(strings.Join(findValues(tags, phoneKeys...), ";")),
+		hours:    week,
+	}, accepted
+}
+
+// appendBranch turns "Tsehay Bank" with branch=Lafto into "Tsehay Bank Lafto Branch".
+func appendBranch(names *placename.Names, value string) {
+	branch := placename.Clean(value)
+	if branch == "" || names.En == "" || amharic.HasEthiopic(branch) || branchWords.OccursIn(names.En) || strings.Contains(names.En, branch) {
+		return
+	}
+	names.En += " " + strings.TrimSuffix(branch, " Branch") + " Branch"
+}
+
+func isUnusableAddress(text string) bool {
+	return placename.IsGeneric(text) || streetCodePattern.MatchString(text)
+}
+
+func findValues(tags osm.Tags, keys ...string) []string {
+	var values []string
+	for _, key := range keys {
+		if value := tags.Find(key); value != "" {
+			values = append(values, value)
+		}
+	}
+	return values
+}
