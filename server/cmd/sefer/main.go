@@ -17,6 +17,7 @@ func main() {
 		SilenceUsage: true,
 	}
 	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newGrantModeratorCommand())
+	root.AddCommand(newDownloadCommand(), newImportCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)
