@@ -26,7 +26,10 @@ const simplifyArc = (arc, tolerance) => {
   const maxDistance = Math.max(...distances);
   if (maxDistance <= tolerance) return [arc[0], arc.at(-1)];
   const index = distances.indexOf(maxDistance);
-  return [...simplifyArc(arc.slice(0, index + 1), tolerance), ...simplifyArc(arc.slice(index), tolerance).slice(1)];
+  return [
+    ...simplifyArc(arc.slice(0, index + 1), tolerance),
+    ...simplifyArc(arc.slice(index), tolerance).slice(1),
+  ];
 };
 
 /** Simplifies the topology's arcs, which neighbours share, so that no gap opens between countries. */
@@ -37,7 +40,9 @@ const getCountries = (topology, tolerance) => {
 };
 
 const getOuterRings = ({ geometry }) =>
-  (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).map(([outerRing]) => outerRing);
+  (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).map(
+    ([outerRing]) => outerRing,
+  );
 
 const isLargeEnough = (ring) => {
   const area = geoArea({ type: 'Polygon', coordinates: [ring] });
@@ -58,9 +63,15 @@ const topologyPath = createRequire(import.meta.url).resolve('world-atlas/countri
 const topology = JSON.parse(await readFile(topologyPath, 'utf8'));
 const ethiopia = getCountries(topology, ETHIOPIA_TOLERANCE_DEGREES).find(({ id }) => id === ETHIOPIA_ID);
 const world = {
-  land: getCountries(topology, TOLERANCE_DEGREES).flatMap(getOuterRings).filter(isLargeEnough).map(encodeRing),
+  land: getCountries(topology, TOLERANCE_DEGREES)
+    .flatMap(getOuterRings)
+    .filter(isLargeEnough)
+    .map(encodeRing),
   ethiopia: getOuterRings(ethiopia).map(encodeRing),
 };
 
 await writeFile(resolvePath('mobile/assets/globe/world.json'), `${JSON.stringify(world)}\n`);
-await copyFile(resolvePath('server/internal/diaspora/diaspora.json'), resolvePath('mobile/assets/globe/diaspora.json'));
+await copyFile(
+  resolvePath('server/internal/diaspora/diaspora.json'),
+  resolvePath('mobile/assets/globe/diaspora.json'),
+);

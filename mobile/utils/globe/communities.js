@@ -15,7 +15,9 @@ export const listCommunities = ({ cities, countries, sources }) => {
     nation: countries.find(({ country }) => country === row.country),
     source: sources.find(({ id }) => id === row.source),
   });
-  const countriesWithoutCities = countries.filter(({ country }) => !cities.some((city) => city.country === country));
+  const countriesWithoutCities = countries.filter(
+    ({ country }) => !cities.some((city) => city.country === country),
+  );
   return [...cities, ...countriesWithoutCities]
     .map(createCommunity)
     .sort((first, second) => second.population - first.population);

@@ -3,6 +3,7 @@
 
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 19;
+export const FLIGHT_DURATION_MS = 600;
 
 /** The least distance between two markers, in points. */
 const MARKER_SPACING = 50;
@@ -23,7 +24,8 @@ export const getMaxPitch = (zoom) => clamp(30 + (zoom - 10) * 3.75, 30, 45);
 /** Returns the pitched camera that shows all of `bounds` in `frame`, at no more than `maxZoom`. */
 export const fitCamera = ({ west, south, east, north }, frame, maxZoom = MAX_ZOOM) => {
   const lat = (south + north) / 2;
-  const projectedHeight = ((north - south) / Math.cos(toRadians(lat))) * Math.cos(toRadians(getMaxPitch(MIN_ZOOM)));
+  const projectedHeight =
+    ((north - south) / Math.cos(toRadians(lat))) * Math.cos(toRadians(getMaxPitch(MIN_ZOOM)));
   const degreesPerPoint = Math.max((east - west) / frame.width, projectedHeight / frame.height);
   const zoom = clamp(Math.log2(getDegreesPerPoint(0) / degreesPerPoint), MIN_ZOOM, maxZoom);
   return { lat, lng: (west + east) / 2, zoom, pitch: getMaxPitch(zoom) };
@@ -35,7 +37,8 @@ export const getMarkerViewport = (camera, frame) => {
   const degreesPerPoint = getDegreesPerPoint(camera.zoom) * VIEWPORT_OVERSCAN;
   const halfWidth = (frame.width / 2) * degreesPerPoint;
   const halfHeight = ((frame.height / 2) * degreesPerPoint) / Math.cos(toRadians(camera.pitch));
-  const snap = (degrees, round, limit) => Number(clamp(round(degrees / spacing) * spacing, -limit, limit).toFixed(6));
+  const snap = (degrees, round, limit) =>
+    Number(clamp(round(degrees / spacing) * spacing, -limit, limit).toFixed(6));
   return {
     west: snap(camera.lng - halfWidth, Math.floor, 180),
     south: snap(camera.lat - halfHeight, Math.floor, 90),

@@ -27,7 +27,9 @@ const getCrossings = (polygon, lat) =>
 
 /** A position inside a hole is not contained. */
 export const containsPosition = (multiPolygon, { lat, lng }) =>
-  multiPolygon.some((polygon) => getCrossings(polygon, lat).filter((crossing) => crossing < lng).length % 2 === 1);
+  multiPolygon.some(
+    (polygon) => getCrossings(polygon, lat).filter((crossing) => crossing < lng).length % 2 === 1,
+  );
 
 export const compareByDescendingArea = ([firstRing], [secondRing]) =>
   Math.abs(getSignedArea(secondRing)) - Math.abs(getSignedArea(firstRing));
@@ -43,7 +45,8 @@ export const getInteriorPosition = (multiPolygon) => {
   return { lat, lng: (west + east) / 2 };
 };
 
-export const translateNorth = (polygon, degrees) => polygon.map((ring) => ring.map(([lng, lat]) => [lng, lat + degrees]));
+export const translateNorth = (polygon, degrees) =>
+  polygon.map((ring) => ring.map(([lng, lat]) => [lng, lat + degrees]));
 
 /** Outer rings become counterclockwise and holes clockwise, so neighbours pass a shared edge in opposite directions. */
 const orientRings = (polygon) =>

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { addOpacity } from '../../utils/color';
+import { Text } from '../ui/text';
+
+/** A name on the map. `isCompact` fits several side by side. */
+export const MapLabel = ({ text, isCompact = false }) => {
+  const { colors } = useTheme();
+  const backgroundColor = isCompact ? addOpacity(colors.surface, 0.88) : colors.inverse;
+  return (
+    <View collapsable={false} style={[styles.label, isCompact && styles.compact, { backgroundColor }]}>
+      <Text
+        variant="captionStrong"
+        color={isCompact ? 'text' : 'onInverse'}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={isCompact && styles.compactText}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADIUS.pill },
+  compact: { paddingHorizontal: 5, paddingVertical: 0 },
+  compactText: { fontSize: 10 },
+});

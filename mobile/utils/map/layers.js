@@ -1,0 +1,91 @@
+// The native maps cannot extrude. With north always up, a wall is a shape repeated southwards
+// beneath its top, so the top stays at its true position, under its pins.
+import { addOpacity, mixColors } from '../color';
+import { compareByDescendingArea, mergePolygons, translateNorth } from './geometry';
+import { createShading } from './shading';
+
+/** @typedef {{ rings: number[][][], fillColor: string, strokeColor: string, strokeWidth: number }} MapPolygon */
+
+const COUNTRY_WALL_DEGREES = 0.48;
+const WALL_SLICE_COUNT = 6;
+const SHADOW_OFFSETS = [1.7, 1.35];
+const SHADOW_OPACITY = 0.1;
+const BORDER_WIDTH = 0.7;
+const RAISED_BORDER_WIDTH = 1.5;
+const STREET_FILL_OPACITY = 0.1;
+
+/** @returns {MapPolygon} */
+export const createPolygon = (rings, fillColor, strokeColor = fillColor, strokeWidth = 1) => ({
+  rings,
+  fillColor,
+  strokeColor,
+  strokeWidth,
+});
+
+const createWall = (polygons, heightDegrees, [bottomColor, topColor], shadowColor) => {
+  const createSlice = (offset, color, strokeColor) =>
+    polygons.map((rings) =>
+      createPolygon(translateNorth(rings, -heightDegrees * offset), color, strokeColor),
+    );
+  const shadow = SHADOW_OFFSETS.flatMap((offset) =>
+    createSlice(offset, addOpacity(shadowColor, SHADOW_OPACITY), addOpacity(shadowColor, 0)),
+  );
+  const slices = Array.from({ length: WALL_SLICE_COUNT }, (_, index) =>
+    createSlice(1 - index / WALL_SLICE_COUNT, mixColors(bottomColor, topColor, index / WALL_SLICE_COUNT)),
+  );
+  return [...shadow, ...slices.flat()];
+};
+
+/** Larger polygons come first, so that an enclave shows even where a platform drops the hole around it. */
+export const createAreaPolygons = (areas, getFillColor, strokeColor, strokeWidth = BORDER_WIDTH) =>
+  areas
+    .flatMap((area) =>
+      area.polygons.map((rings) => createPolygon(rings, getFillColor(area), strokeColor, strokeWidth)),
+    )
+    .sort((first, second) => compareByDescendingArea(first.rings, second.rings));
+
+export const createCountryWall = (zones, colors) =>
+  createWall(
+    mergePolygons(zones.flatMap(({ polygons }) => polygons)),
+    COUNTRY_WALL_DEGREES,
+    colors.wall,
+    colors.shadow,
+  );
+
+export const createShadedZones = (zones, category, colors) =>
+  createAreaPolygons(zones, createShading(zones, category, colors.shades, colors.empty), colors.border);
+
+/** Draws `area` on a wall. The top of a zone that has sub-cities is divided into them. */
+export const createRaisedArea = (area, heightDegrees, category, colors) => {
+  const getSubCityColor = createShading(
+    area.subCities,
+    category,
+    colors.raisedShades,
+    colors.raisedShades[0],
+  );
+  return [
+    ...createWall(area.polygons, heightDegrees, colors.raisedWall, colors.shadow),
+    ...createAreaPolygons([area], () => colors.raised, colors.raisedBorder, RAISED_BORDER_WIDTH),
+    ...createAreaPolygons(area.subCities, getSubCityColor, colors.raisedBorder, RAISED_BORDER_WIDTH),
+  ];
+};
+
+/** Draws the sub-cities around a selected one, level with the zones. */
+export const createLevelSubCities = (subCities, category, colors) =>
+  createAreaPolygons(
+    subCities,
+    createShading(subCities, category, colors.shades, colors.empty),
+    colors.border,
+    RAISED_BORDER_WIDTH,
+  );
+
+/** Draws borders only, and a faint tint on `selectedArea`, so that the base map's streets show. */
+export const createStreetLevelBorders = (areas, selectedArea, colors) => [
+  ...createAreaPolygons(areas, () => addOpacity(colors.ground, 0), colors.shades[3], 1),
+  ...createAreaPolygons(
+    selectedArea ? [selectedArea] : [],
+    () => addOpacity(colors.raised, STREET_FILL_OPACITY),
+    colors.raised,
+    3,
+  ),
+];
