@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { getApiUrl } from './adapters/api-url';
 import { createCrashReporter } from './adapters/crash-reporter';
 import { fileStore } from './adapters/file-store';
+import { createMapAdapter } from './adapters/map';
 import { tokenStore } from './adapters/token-store';
 import { createApp } from './App';
 
@@ -10,6 +11,7 @@ const { App } = createApp({
   apiUrl: getApiUrl(),
   crashReporter: createCrashReporter(),
   fileStore,
+  map: createMapAdapter(),
   tokenStore,
 });
 

@@ -16,6 +16,7 @@ import { createToastStore } from './stores/toast-store';
  * @property {string} apiUrl
  * @property {import('./adapters/token-store').tokenStore} tokenStore
  * @property {import('./adapters/file-store').fileStore} fileStore
+ * @property {ReturnType<import('./adapters/map').createMapAdapter>} map
  * @property {{ report: (error: Error) => void }} crashReporter
  * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces axios's transport.
  */

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '../App';
 import { browserFileStore } from './browser-file-store';
 import { browserTokenStore } from './browser-token-store';
+import { previewMap } from './map';
 
 const DEFAULT_API_PORT = '8080';
 
@@ -21,6 +22,7 @@ const { App } = createApp({
   apiUrl: `http://${window.location.hostname}:${apiPort}`,
   crashReporter: { report: console.error },
   fileStore: browserFileStore,
+  map: previewMap,
   tokenStore: browserTokenStore,
 });
 

@@ -38,6 +38,7 @@ export const createMemoryAdapters = (server) => ({
   apiUrl: 'http://sefer.test',
   httpAdapter: server.httpAdapter,
   fileStore: createMemoryFileStore(),
+  map: { isAvailable: true, hasStreets: true, MapView: () => null },
   tokenStore: createMemoryTokenStore(),
   crashReporter: {
     report: (error) => {
