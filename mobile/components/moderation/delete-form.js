@@ -1,0 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useTranslation } from '../../hooks/use-translation';
+import { SheetForm } from './sheet-form';
+
+export const DeleteForm = ({ onDelete, onDone }) => {
+  const { t } = useTranslation();
+  const deletion = useMutation({ mutationFn: async () => onDelete(), onSuccess: onDone });
+  return (
+    <SheetForm
+      message={t('moderation.delete.message')}
+      error={deletion.error}
+      submit={{
+        variant: 'danger',
+        label: t('moderation.menu.delete'),
+        isLoading: deletion.isPending,
+        onPress: () => deletion.mutate(),
+      }}
+    />
+  );
+};

@@ -1,0 +1,17 @@
+import { REASON_CODES } from '../../constants/moderation';
+import { useHideContent } from '../../hooks/use-moderation';
+import { useTranslation } from '../../hooks/use-translation';
+import { ReasonForm } from './reason-form';
+
+export const HideForm = ({ target, onDone }) => {
+  const { t } = useTranslation();
+  return (
+    <ReasonForm
+      message={t('moderation.hide.message')}
+      reasonCodes={REASON_CODES.content}
+      submitLabel={t('moderation.action.hide')}
+      mutation={useHideContent(target)}
+      onDone={onDone}
+    />
+  );
+};

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { REPORT_REASONS } from '../../constants/moderation';
+import { useReport } from '../../hooks/use-moderation';
+import { useTranslation } from '../../hooks/use-translation';
+import { ChoiceList } from './choice-list';
+import { NoteField } from './note-field';
+import { SheetForm } from './sheet-form';
+
+/** Reports one item of content, from inside a Sheet. */
+export const ReportForm = ({ target, onDone }) => {
+  const { t } = useTranslation();
+  const report = useReport(target);
+  const [reason, setReason] = useState();
+  const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
+  const options = REPORT_REASONS.filter(
+    (value) => value !== 'not_visited' || target.targetType === 'review',
+  ).map((value) => ({ value, title: t(`moderation.report.reason.${value}`) }));
+
+  return (
+    <SheetForm
+      message={t('moderation.report.message')}
+      error={report.error}
+      submit={{
+        label: t('moderation.report.send'),
+        isDisabled: !reason,
+        isLoading: report.isPending,
+        onPress: handleSubmit(({ note }) => report.mutate({ reason, note }, { onSuccess: onDone })),
+      }}
+    >
+      <ChoiceList options={options} value={reason} onChange={setReason} />
+      {reason && <NoteField control={control} name="note" label={t('moderation.report.note')} />}
+    </SheetForm>
+  );
+};

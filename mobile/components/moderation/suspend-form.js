@@ -1,0 +1,17 @@
+import { REASON_CODES } from '../../constants/moderation';
+import { useSuspendUser } from '../../hooks/use-moderation';
+import { useTranslation } from '../../hooks/use-translation';
+import { ReasonForm } from './reason-form';
+
+export const SuspendForm = ({ author, onDone }) => {
+  const { t } = useTranslation();
+  return (
+    <ReasonForm
+      message={t('moderation.suspend.message')}
+      reasonCodes={REASON_CODES.content}
+      submitLabel={t('moderation.action.suspend')}
+      mutation={useSuspendUser(author.id)}
+      onDone={onDone}
+    />
+  );
+};
