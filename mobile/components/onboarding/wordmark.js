@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
   wordmark: { flexGrow: 1, justifyContent: 'flex-end', padding: SPACING.xxl, paddingTop: SPACING.sm },
   amharicName: { fontSize: 64, lineHeight: 84, marginBottom: -SPACING.sm },
   // Both languages get two lines, so that choosing one does not move the screen.
-  tagline: { maxWidth: 280, minHeight: 48, marginTop: SPACING.xs },
+  tagline: { maxWidth: 270, minHeight: 48, marginTop: SPACING.xs },
 });
