@@ -2,6 +2,7 @@ package review
 
 import (
 	"sefer/internal/model"
+	"sefer/internal/search"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,9 @@ import (
 // RefreshPlace recomputes a place's review count, average rating and review cover from its visible
 // reviews. Call it after place.Lock, in the transaction that changed them.
 func RefreshPlace(tx *gorm.DB, placeID uuid.UUID) error {
+	if err := search.IndexReviews(tx, placeID); err != nil {
+		return err
+	}
 	return tx.Exec(`
 		UPDATE places SET
 			(review_count, avg_rating) = (
