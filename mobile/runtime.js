@@ -10,6 +10,7 @@ import { createPhotoPickerStore, startPhotoRecovery } from './stores/photo-picke
 import { createSessionStore } from './stores/session-store';
 import { createSettingsStore } from './stores/settings-store';
 import { createToastStore } from './stores/toast-store';
+import { createTranslationStore } from './stores/translation-store';
 
 /**
  * @typedef {object} Adapters What differs between the phone, the browser preview and the tests.
@@ -49,7 +50,7 @@ export const createRuntime = (adapters) => {
     // Outbox
     photoPicker: createPhotoPickerStore(),
 
-    // Translations
+    translations: createTranslationStore(),
   };
   return {
     adapters,

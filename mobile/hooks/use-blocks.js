@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { blockUser, fetchBlockedUsers, unblockUser } from '../services/block-service';
 import { useApiClient } from './use-runtime';
+import { useUser } from './use-session';
 
 const BLOCKS_KEY = ['me', 'blocks'];
 /** The queries whose results depend on the blocks. */
@@ -9,10 +10,12 @@ const AFFECTED_KEYS = [BLOCKS_KEY, ['feed'], ['place'], ['question']];
 
 export const useBlockedUsers = () => {
   const client = useApiClient();
+  const user = useUser();
   return useQuery({
     queryKey: BLOCKS_KEY,
     queryFn: ({ signal }) => fetchBlockedUsers(client, signal),
     select: ({ users }) => users,
+    enabled: Boolean(user),
   });
 };
 

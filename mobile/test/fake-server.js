@@ -26,7 +26,7 @@ const findHandler = (handlers, route) => {
  */
 export const createFakeServer = (handlers = {}) => {
   const server = {
-    handlers: { 'GET /healthz': { status: 'ok' }, ...handlers },
+    handlers: { 'GET /healthz': { status: 'ok' }, 'GET /feed': { items: [] }, ...handlers },
     isReachable: true,
     requests: [],
     /** Returns the requests to `route`, such as 'GET /places', oldest first. */

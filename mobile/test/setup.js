@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { FakeWebSocket } from './fake-web-socket';
+
 configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -33,5 +35,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
 }));
+
+global.WebSocket = FakeWebSocket;
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,0 +1,8 @@
+import { usePlace } from '../../hooks/use-places';
+import { QuestionSubject } from './question-subject';
+
+/** The subject of the Ask screen. The Place screen behind it has already loaded the place. */
+export const AskedPlace = ({ placeId }) => {
+  const { data: place } = usePlace(placeId);
+  return place ? <QuestionSubject place={place} /> : null;
+};

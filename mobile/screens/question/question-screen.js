@@ -1,0 +1,47 @@
+import { useRef } from 'react';
+
+import { AnswerCard } from '../../components/question/answer-card';
+import { AnswerComposer } from '../../components/question/answer-composer';
+import { ThreadHeader } from '../../components/question/thread-header';
+import { PagedList } from '../../components/ui/paged-list';
+import { QueryView } from '../../components/ui/query-view';
+import { Screen } from '../../components/ui/screen';
+import { StateView } from '../../components/ui/state-view';
+import { useThread } from '../../hooks/use-questions';
+import { useTranslation } from '../../hooks/use-translation';
+
+export const QuestionScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const thread = useThread(route.params.questionId);
+  const listRef = useRef(null);
+  // A question that was deleted, hidden or blocked since it loaded must not stay on screen.
+  const data = thread.error?.status === 404 ? undefined : thread.data;
+
+  return (
+    <Screen
+      title={t('question.title')}
+      footer={
+        data && <AnswerComposer question={data.question} onPosted={() => listRef.current?.scrollToEnd()} />
+      }
+    >
+      <QueryView query={{ ...thread, data }}>
+        {({ question, answers }) => (
+          <PagedList
+            ref={listRef}
+            query={thread}
+            data={answers}
+            renderItem={({ item }) => <AnswerCard question={question} answer={item} />}
+            ListHeaderComponent={<ThreadHeader question={question} />}
+            ListEmptyComponent={
+              <StateView
+                icon="chatbubbles-outline"
+                title={t('question.noAnswers')}
+                message={t('question.noAnswersMessage')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
