@@ -1,7 +1,9 @@
 package api_test
 
 import (
+	"fmt"
 	"net/url"
+	"strings"
 	"testing"
 
 	"sefer/internal/api"
@@ -39,4 +41,18 @@ func listPlaceNames(places []api.PlaceSummary) []string {
 		names = append(names, listed.NameEn)
 	}
 	return names
+}
+
+// createCity stores a city of the Amhara region and returns its id. Create its places afterwards.
+func (s searchServer) createCity(nameEn, nameAm string, aliases ...string) string {
+	city := &model.Area{
+		ID: strings.ToLower(nameEn), Level: model.LevelCity, NameEn: nameEn, NameAm: nameAm, Aliases: aliases,
+		RegionID: new(apptest.AmharaID), Population: 60_000,
+	}
+	s.Insert(city)
+	return city.ID
+}
+
+func formatDateParameter(dayOfJanuary int) string {
+	return fmt.Sprintf("&date=2027-01-%02d", dayOfJanuary)
 }
