@@ -122,11 +122,11 @@ func TestSearchOrdersByRelevanceOnEveryDate(t *testing.T) {
 		expected []string
 		isArea   bool
 	}{
-		"word before prefix":                 {text: "Goba", expected: []string{"Goba Hotel", "Gobana Hotel"}},
+		"word before prefix":                  {text: "Goba", expected: []string{"Goba Hotel", "Gobana Hotel"}},
 		"word before prefix, of a known town": {text: "Goba", expected: []string{"Goba Hotel", "Gobana Hotel"}, isArea: true},
-		"homophone before variant":           {text: "ሰላም", expected: []string{"ሠላም ሆቴል", "ሳላም ሆቴል"}},
-		"variant before typo":                {text: "Sheraton", expected: []string{"Shereton Hotel", "Sheratok Hotel"}},
-		"whole name before longer name":      {text: "Lucy", expected: []string{"Lucy Hotel", "Lucy Garden Hotel"}},
+		"homophone before variant":            {text: "ሰላም", expected: []string{"ሠላም ሆቴል", "ሳላም ሆቴል"}},
+		"variant before typo":                 {text: "Sheraton", expected: []string{"Shereton Hotel", "Sheratok Hotel"}},
+		"whole name before longer name":       {text: "Lucy", expected: []string{"Lucy Hotel", "Lucy Garden Hotel"}},
 	} {
 		t.Run(kind, func(t *testing.T) {
 			t.Parallel()

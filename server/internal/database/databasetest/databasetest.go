@@ -33,7 +33,7 @@ func New(t testing.TB) *gorm.DB {
 // NewURL returns the address of a new, migrated database on the server at TEST_DATABASE_URL.
 func NewURL(t testing.TB) string {
 	t.Helper()
-	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL))
+	server, err := pgx.ParseConfig(GetServerURL())
 	require.NoError(t, err)
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName:                "pgx",
@@ -45,6 +45,11 @@ func NewURL(t testing.TB) string {
 		Options:                   "sslmode=disable&synchronous_commit=off",
 		ForceTerminateConnections: true,
 	}, migrator{}).URL()
+}
+
+// GetServerURL returns the address of the PostgreSQL server on which tests create databases.
+func GetServerURL() string {
+	return cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL)
 }
 
 type migrator struct{}
