@@ -1,8 +1,9 @@
+import { HomeScreen } from '../../screens/home/home-screen';
 import { SavedScreen } from '../../screens/saved/saved-screen';
 
 /** `useBadgeCount` is an optional hook that returns the number on the tab's badge. */
 export const TAB_ROUTES = [
-  // Home: icon 'home'
+  { name: 'Home', component: HomeScreen, icon: 'home', path: '' },
 
   // Search
 

@@ -1,13 +1,13 @@
+import { AccountGate } from '../../components/account/account-gate';
 import { AskedPlace } from '../../components/question/asked-place';
 import { Button } from '../../components/ui/button';
 import { Notice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
-import { StateView } from '../../components/ui/state-view';
 import { TextField } from '../../components/ui/text-field';
 import INPUT_LIMITS from '../../constants/input-limits.json';
 import { usePostForm } from '../../hooks/use-post-form';
 import { useCreateQuestion } from '../../hooks/use-questions';
-import { useRequireAccount, useUser } from '../../hooks/use-session';
+import { useUser } from '../../hooks/use-session';
 import { useToast } from '../../hooks/use-toast';
 import { useTranslation } from '../../hooks/use-translation';
 
@@ -19,7 +19,6 @@ export const AskQuestionScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const user = useUser();
-  const requireAccount = useRequireAccount();
   const form = usePostForm({
     draftKey: `question:${placeId ?? 'general'}`,
     limits: LIMITS,
@@ -30,15 +29,10 @@ export const AskQuestionScreen = ({ navigation, route }) => {
     },
   });
 
-  if (!user?.hasAcceptedRules) {
+  if (!user) {
     return (
       <Screen title={t('question.ask.title')}>
-        <StateView
-          icon="person-outline"
-          title={t('question.ask.signInTitle')}
-          message={t('question.ask.signInMessage')}
-          action={{ label: t('question.ask.signIn'), onPress: () => requireAccount(() => {}) }}
-        />
+        <AccountGate />
       </Screen>
     );
   }
