@@ -3,10 +3,12 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { createApiClient } from './services/api-client';
 import { startConnectionMonitor } from './services/connection-monitor';
 import { createQueryClient, startQuerySync } from './services/query-client';
+import { startSavedSync } from './services/saved-sync';
 import { createConnectionStore } from './stores/connection-store';
 import { createDraftStore } from './stores/draft-store';
 import { createLocationStore, startLocationRefresh } from './stores/location-store';
 import { createPhotoPickerStore, startPhotoRecovery } from './stores/photo-picker-store';
+import { createSavedStore } from './stores/saved-store';
 import { createSessionStore } from './stores/session-store';
 import { createSettingsStore } from './stores/settings-store';
 import { createToastStore } from './stores/toast-store';
@@ -27,7 +29,7 @@ const BACKGROUND_TASKS = [
   startConnectionMonitor,
   startQuerySync,
   startLocationRefresh,
-  // Saved places
+  startSavedSync,
 
   // Outbox
   startPhotoRecovery,
@@ -45,7 +47,7 @@ export const createRuntime = (adapters) => {
     session: createSessionStore(adapters.tokenStore),
     settings: createSettingsStore(),
     toast: createToastStore(),
-    // Saved places
+    saved: createSavedStore(adapters.fileStore),
 
     // Outbox
     photoPicker: createPhotoPickerStore(),

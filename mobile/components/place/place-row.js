@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName, getSecondaryName } from '../../utils/names';
+import { SaveButton } from '../saved/save-button';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { PlaceCover } from './place-cover';
@@ -36,6 +37,7 @@ export const PlaceRow = memo(({ place, origin, details, onOpen, style }) => {
           {details ?? <PlaceDetailsLine place={place} origin={origin} />}
         </View>
       </Touchable>
+      <SaveButton place={place} />
     </View>
   );
 });

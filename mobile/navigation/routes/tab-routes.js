@@ -1,11 +1,12 @@
 import { HomeScreen } from '../../screens/home/home-screen';
 import { SavedScreen } from '../../screens/saved/saved-screen';
+import { SearchScreen } from '../../screens/search/search-screen';
 
 /** `useBadgeCount` is an optional hook that returns the number on the tab's badge. */
 export const TAB_ROUTES = [
   { name: 'Home', component: HomeScreen, icon: 'home', path: '' },
 
-  // Search
+  { name: 'Search', component: SearchScreen, icon: 'search', path: 'search' },
 
   // Map: icon 'map'
 

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useRequireAccount } from '../../hooks/use-session';
+import { useTranslation } from '../../hooks/use-translation';
+import { Text } from '../ui/text';
+import { FactRow } from './fact-row';
+
+/** Leads an owner to the dashboard, and anyone to claim a place that has no owner. */
+export const OwnershipRow = ({ place }) => {
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const { t } = useTranslation();
+  const params = { placeId: place.id };
+
+  if (place.viewer.isOwner) {
+    return (
+      <FactRow icon="storefront-outline" onPress={() => navigation.navigate('OwnerDashboard', params)}>
+        <Text variant="detailStrong" color="primaryText">
+          {t('place.manage')}
+        </Text>
+      </FactRow>
+    );
+  }
+  if (place.isClaimed || place.status === 'closed') return null;
+  if (place.viewer.hasSubmittedClaim) {
+    return (
+      <FactRow icon="hourglass-outline" disabled>
+        {t('place.claimSubmitted')}
+      </FactRow>
+    );
+  }
+  return (
+    <FactRow
+      icon="storefront-outline"
+      onPress={() => requireAccount(() => navigation.navigate('Claim', params))}
+    >
+      {`${t('place.claimQuestion')} `}
+      <Text variant="detailStrong" color="primaryText">
+        {t('place.claim')}
+      </Text>
+    </FactRow>
+  );
+};

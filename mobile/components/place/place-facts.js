@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { usePlaceActions } from '../../hooks/use-place-actions';
+import { useRequireAccount } from '../../hooks/use-session';
+import { useTranslation } from '../../hooks/use-translation';
+import { formatPhone, getAddress } from '../../utils/place-links';
+import { Text } from '../ui/text';
+import { FactRow } from './fact-row';
+import { OpeningHours } from './opening-hours';
+import { OwnershipRow } from './ownership-row';
+
+/** Hours, address, phones and ownership. Unknown hours invite a correction. */
+export const PlaceFacts = ({ place }) => {
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const { t, language } = useTranslation();
+  const { callPhone, openInMaps } = usePlaceActions(place);
+  const editRoute = place.viewer.isOwner ? 'OwnerDashboard' : 'ReportPlace';
+
+  const renderHours = () => {
+    if (place.hours?.length) return <OpeningHours hours={place.hours} />;
+    return (
+      <FactRow
+        icon="time-outline"
+        onPress={() => requireAccount(() => navigation.navigate(editRoute, { placeId: place.id }))}
+      >
+        {`${t('place.hours.unknown')} · `}
+        <Text variant="detailStrong" color="primaryText">
+          {t('place.hours.add')}
+        </Text>
+      </FactRow>
+    );
+  };
+
+  return (
+    <View>
+      {place.status === 'active' && renderHours()}
+      <FactRow icon="location-outline" trailingIcon="map-outline" onPress={openInMaps}>
+        {getAddress(place, language)}
+      </FactRow>
+      {place.phones.map((phone) => (
+        <FactRow key={phone} icon="call-outline" onPress={() => callPhone(phone)}>
+          {formatPhone(phone)}
+        </FactRow>
+      ))}
+      <OwnershipRow place={place} />
+    </View>
+  );
+};

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { useTranslation } from '../../hooks/use-translation';
+import { Notice } from '../ui/notice';
+import { Text } from '../ui/text';
+import { UnderlineTabs } from '../ui/underline-tabs';
+import { NearbyPlaces } from './nearby-places';
+import { PlaceAbout } from './place-about';
+import { PlaceActions } from './place-actions';
+import { PlaceFacts } from './place-facts';
+import { COVER_HEIGHT, PlaceHeading } from './place-heading';
+import { PlaceTopBar } from './place-top-bar';
+
+const TABS = { about: PlaceAbout };
+const TOP_BAR_HEIGHT = 60;
+
+const getGeneratedLanguage = ({ nameEnOrigin, nameAmOrigin }) => {
+  if (nameAmOrigin === 'generated') return 'am';
+  return nameEnOrigin === 'generated' ? 'en' : null;
+};
+
+/** @param {{ place: import('../../types/api').components['schemas']['PlaceDetail'] }} props */
+export const PlacePage = ({ place }) => {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('about');
+  const [isPastCover, setIsPastCover] = useState(false);
+  const TabContent = TABS[tab];
+  const generatedLanguage = getGeneratedLanguage(place);
+
+  return (
+    <View style={[styles.page, { backgroundColor: colors.background }]}>
+      <PlaceTopBar place={place} isSolid={isPastCover} />
+      <ScrollView
+        scrollEventThrottle={32}
+        contentContainerStyle={styles.content}
+        onScroll={({ nativeEvent }) =>
+          setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - TOP_BAR_HEIGHT)
+        }
+      >
+        <PlaceHeading place={place} />
+        {place.status === 'closed' && (
+          <Notice
+            tone="warning"
+            icon="close-circle-outline"
+            message={t('place.closedForGood')}
+            style={styles.inset}
+          />
+        )}
+        <PlaceActions place={place} />
+        <PlaceFacts place={place} />
+        <View>
+          <UnderlineTabs
+            options={Object.keys(TABS).map((value) => ({ value, label: t(`place.tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+          <TabContent place={place} />
+        </View>
+        <NearbyPlaces title={t('place.nearby')} places={place.nearby} origin={place} />
+        {generatedLanguage && (
+          <Text variant="caption" color="textSecondary" style={styles.inset}>
+            {t(`place.generatedName.${generatedLanguage}`)}
+          </Text>
+        )}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg },
+  inset: { marginHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+
+import { useSaves } from '../../hooks/use-saved-places';
+import { useTranslation } from '../../hooks/use-translation';
+import { searchSavedPlaces } from '../../utils/offline-search';
+import { PlaceRow } from '../place/place-row';
+import { SectionHeader } from '../ui/section-header';
+import { StateView } from '../ui/state-view';
+import { NoMatches } from './no-matches';
+
+/** Search while offline: the saved places that match the text and the filters. */
+export const OfflineResults = ({ search }) => {
+  const { t } = useTranslation();
+  const savedPlaces = useSaves().map((save) => save.place);
+  const places = searchSavedPlaces(savedPlaces, search.text, search.filters);
+
+  if (savedPlaces.length === 0) {
+    return (
+      <StateView
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={t('search.offline.emptyTitle')}
+        message={t('search.offline.emptyMessage')}
+      />
+    );
+  }
+  if (places.length === 0) return <NoMatches search={search} message={t('search.offline.note')} />;
+  return (
+    <FlashList
+      data={places}
+      keyExtractor={(place) => place.id}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item }) => <PlaceRow place={item} />}
+      ListHeaderComponent={
+        <SectionHeader
+          title={t('common.placeCount', { count: places.length })}
+          subtitle={t('search.offline.note')}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORIES } from '../../constants/categories';
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/use-translation';
+import { getName } from '../../utils/names';
+import { Chip } from '../ui/chip';
+import { Text } from '../ui/text';
+
+/** The category and the area that the server read in the text. Removing one searches its words as a name. */
+export const ReadingChips = ({ reading: { category, area }, onRemove }) => {
+  const { t, language } = useTranslation();
+  const chips = [
+    category && {
+      paramName: 'readCategory',
+      icon: CATEGORIES[category].icon,
+      label: t(`common.categories.${category}`),
+    },
+    area && { paramName: 'readArea', icon: 'location', label: getName(area, language) },
+  ].filter(Boolean);
+  if (chips.length === 0) return null;
+
+  return (
+    <View style={styles.row}>
+      <Text variant="detail" color="textSecondary">
+        {t('search.understoodAs')}
+      </Text>
+      {chips.map(({ paramName, icon, label }) => (
+        <Chip
+          key={paramName}
+          icon={icon}
+          label={label}
+          trailingIcon="close"
+          aria-label={t('search.removeChip', { name: label })}
+          onPress={() => onRemove(paramName)}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+});

@@ -1,0 +1,47 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { fetchAreas, fetchPlace, searchPlaces } from '../services/place-service';
+import { useApiClient } from './use-runtime';
+import { useSnapshot } from './use-saved-places';
+
+const AREA_LIST_LIMIT = 40;
+
+const getUtcDate = () => new Date().toISOString().slice(0, 10);
+
+const mergePages = ({ pages }) => ({ ...pages[0], results: pages.flatMap((page) => page.results) });
+
+/** Searches on the device's UTC date. `data` is the first page, with the results of all loaded pages. */
+export const usePlaceSearch = (params) => {
+  const client = useApiClient();
+  const datedParams = { ...params, date: getUtcDate() };
+  return useInfiniteQuery({
+    queryKey: ['places', datedParams],
+    queryFn: ({ pageParam, signal }) =>
+      searchPlaces(client, { ...datedParams, cursor: pageParam ?? undefined }, signal),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: mergePages,
+    placeholderData: keepPreviousData,
+  });
+};
+
+/** Loads a place. A saved place shows its snapshot at once, until the server answers. */
+export const usePlace = (placeId) => {
+  const client = useApiClient();
+  const snapshot = useSnapshot(placeId);
+  const query = useQuery({
+    queryKey: ['place', placeId],
+    queryFn: ({ signal }) => fetchPlace(client, placeId, signal),
+  });
+  const isRemoved = query.error?.status === 404;
+  return { ...query, data: isRemoved ? undefined : (query.data ?? snapshot?.place) };
+};
+
+export const useAreas = (params) => {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['areas', params],
+    queryFn: ({ signal }) => fetchAreas(client, { ...params, limit: AREA_LIST_LIMIT }, signal),
+    placeholderData: keepPreviousData,
+  });
+};

@@ -1,0 +1,21 @@
+import { PlacePage } from '../../components/place/place-page';
+import { PlaceSkeleton } from '../../components/place/place-skeleton';
+import { QueryView } from '../../components/ui/query-view';
+import { Screen } from '../../components/ui/screen';
+import { usePlace } from '../../hooks/use-places';
+import { useTranslation } from '../../hooks/use-translation';
+
+export const PlaceScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = usePlace(route.params.placeId);
+  if (query.data) return <PlacePage place={query.data} />;
+  return (
+    <Screen title={t('place.title')}>
+      <QueryView
+        query={query}
+        skeleton={<PlaceSkeleton />}
+        offline={{ message: t('place.offlineMessage') }}
+      />
+    </Screen>
+  );
+};
