@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
-
-import { create as parseFont } from 'fontkit';
+import { TextDecoder } from 'node:util';
 
 import { CATALOGS } from '../locales';
 import { listCatalogEntries } from '../test/catalog-entries';
@@ -9,6 +8,10 @@ import { getFontStyle } from '../utils/font-style';
 import { hasEthiopic } from '../utils/text';
 import { FONT_ASSETS } from './fonts';
 import { TEXT_VARIANTS } from './theme';
+
+// Expo replaces TextDecoder with one that reads only UTF-8, and fontkit creates others as it loads.
+global.TextDecoder = TextDecoder;
+const { create: parseFont } = require('fontkit');
 
 const FONT_PACKAGES = {
   Inter: { packageName: 'inter', filePrefix: 'Inter' },

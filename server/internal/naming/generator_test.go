@@ -105,6 +105,7 @@ func TestToAmharicKeepsEthiopicWords(t *testing.T) {
 func TestToEnglishTranslatesGenericWords(t *testing.T) {
 	assertConversions(t, untrained.ToEnglish, map[string]string{
 		"ፋና የመጀመሪያ ደረጃ ት/ቤት": "Fana Primary School",
+		"ደ/ገነት ቤተክርስቲያን":     "Debre Genet Church",
 		"ሰገነት ምግብ ቤት":        "Segenet Restaurant",
 		"ቅ/ገብርኤል ቤ/ክ":        "St. Gabriel Church",
 		"ንግድ ባንክ ቦሌ ቅርንጫፍ":   "Commercial Bank of Ethiopia Bole Branch",

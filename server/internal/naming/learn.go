@@ -47,7 +47,7 @@ func learnSpellings(pairs []Pair) (toAmharic, toEnglish dictionary) {
 		for _, englishWord := range listWords(pair.En, hasLatin) {
 			if amharicWord, ok := findSameSound(englishWord, amharicWords); ok {
 				key := buildWordKey(englishWord)
-				amharicVotes.addVote(key, amharicWord)
+				amharicVotes.addVote(key, strings.ReplaceAll(amharicWord, "ኣ", "አ")) // ኣ is Tigrinya's spelling.
 				englishVotes.addVote(buildWordKey(amharicWord), capitalizeWord(key))
 			}
 		}

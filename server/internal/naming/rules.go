@@ -33,14 +33,15 @@ var (
 	oromoPattern = regexp.MustCompile(`aa|ii|uu|..(ee|oo)$|^dh|[aiou]dh|^x[aeiou]|^ny|q.*(ee|oo)`)
 	// These spellings occur in English words and not in romanized Ethiopian ones.
 	englishPattern = regexp.MustCompile(
-		`^th|th$|ph|ght|wh|chr|str|ee|oo|ea[dmnrt]|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|[ts]ion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
+		`^th|th$|ph|ght|wh|chr|str|ee|oo|ea[cdfklmnprtv]|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|[ts]ion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
 )
 
 // ethiopianRules read Amharic and Tigrinya words in everyday and in gazetteer (K'ale) spelling.
 var ethiopianRules = []rule{
 	newRule(`ch'`, "ċ"), newRule(`ts'?|tz`, "ṣ"), newRule(`k'`, "q"), newRule(`t'`, "ṭ"), newRule(`p'`, "ṗ"),
 	newRule(`'`, ""),
-	newRule(`sh`, "š"), newRule(`t?ch`, "č"), newRule(`zh`, "ž"), newRule(`gn`, "ñ"), newRule(`([gk])h`, "$1"),
+	newRule(`sh`, "š"), newRule(`t?ch`, "č"), newRule(`zh`, "ž"), newRule(`dj`, "j"),
+	newRule(`gn`, "ñ"), newRule(`([gk])h`, "$1"),
 	newRule(`ie`, "é"), newRule(`ou`, "u"),
 	// A final e is the fifth order (Bole), except in verbs such as Kebede.
 	newRule(`([ae]`+consonant+`+e`+consonant+`+)e$`, "${1}ä"),

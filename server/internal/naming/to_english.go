@@ -14,15 +14,19 @@ import (
 const minStemLength = 3
 
 // foundingPattern matches "founded in the year ...", which many church names end in.
-var foundingPattern = regexp.MustCompile(`\sበ\s?[፩-፼\d]+\s*ዓ\s?[./]\s?ም\.?(\s*የ?ተመ[ሠሰ]ረተ)?`)
+var foundingPattern = regexp.MustCompile(`\sበ?\s?[፩-፼\d]+\s*ዓ\s?[./]\s?ም\.?(\s*የ?ተመ[ሠሰ]ረተ)?`)
+
+// debrePattern matches the abbreviation of ደብረ in the names of churches.
+var debrePattern = regexp.MustCompile(`(^|\s)ደ/`)
 
 // prefixWords maps a prefix to its English word. English has none for the genitive የ.
 var prefixWords = map[string]string{"የ": "", "ወ": "and"}
 
 // ToEnglish returns name in English. The result has no Ethiopic character. Latin words are kept.
 func (g *Generator) ToEnglish(name string) string {
+	name = debrePattern.ReplaceAllString(foundingPattern.ReplaceAllString(name, ""), " ደብረ ")
 	var tokens []token
-	for _, current := range splitName(foundingPattern.ReplaceAllString(name, "")) {
+	for _, current := range splitName(name) {
 		tokens = append(tokens, g.splitAffixes(current)...)
 	}
 	return joinTokens(translateTokens(tokens, g.toEnglish, romanizeToken))
@@ -30,10 +34,10 @@ func (g *Generator) ToEnglish(name string) string {
 
 // splitAffixes separates the prefixes, and the suffix ና ("and"), from a stem that is a known word.
 func (g *Generator) splitAffixes(word token) []token {
-	switch {
-	case word.text == "ና":
+	switch word.text {
+	case "ና":
 		word.text = "and"
-	case word.text == genitiveMarker:
+	case genitiveMarker:
 		return nil
 	}
 	if _, isKnown := g.toEnglish[buildWordKey(word.text)]; isKnown {
