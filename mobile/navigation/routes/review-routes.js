@@ -1,6 +1,10 @@
 import { PhotoViewerScreen } from '../../screens/review/photo-viewer-screen';
+import { PlaceReviewsScreen } from '../../screens/review/place-reviews-screen';
+import { ReviewComposerScreen } from '../../screens/review/review-composer-screen';
 
 export const REVIEW_ROUTES = [
+  { name: 'ReviewComposer', component: ReviewComposerScreen, path: 'place/:placeId/review' },
+  { name: 'PlaceReviews', component: PlaceReviewsScreen, path: 'place/:placeId/reviews' },
   {
     name: 'PhotoViewer',
     component: PhotoViewerScreen,
