@@ -2,11 +2,13 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 import { createApiClient } from './services/api-client';
 import { startConnectionMonitor } from './services/connection-monitor';
+import { startOutbox } from './services/outbox';
 import { createQueryClient, startQuerySync } from './services/query-client';
 import { startSavedSync } from './services/saved-sync';
 import { createConnectionStore } from './stores/connection-store';
 import { createDraftStore } from './stores/draft-store';
 import { createLocationStore, startLocationRefresh } from './stores/location-store';
+import { createOutboxProgressStore, createOutboxStore } from './stores/outbox-store';
 import { createPhotoPickerStore, startPhotoRecovery } from './stores/photo-picker-store';
 import { createSavedStore } from './stores/saved-store';
 import { createSessionStore } from './stores/session-store';
@@ -32,6 +34,7 @@ const BACKGROUND_TASKS = [
   startSavedSync,
 
   // Outbox
+  startOutbox,
   startPhotoRecovery,
 ];
 
@@ -50,6 +53,8 @@ export const createRuntime = (adapters) => {
     saved: createSavedStore(adapters.fileStore),
 
     // Outbox
+    outbox: createOutboxStore(adapters),
+    outboxProgress: createOutboxProgressStore(),
     photoPicker: createPhotoPickerStore(),
 
     translations: createTranslationStore(),
