@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import {
   deleteAccount,
@@ -30,6 +32,16 @@ export const useProfile = (options) => {
     enabled: Boolean(useUser()),
     ...options,
   });
+};
+
+/** Reloads the user's own data whenever the screen comes to the front, since a moderator can change it. */
+export const useProfileRefreshOnFocus = () => {
+  const { queryClient } = useRuntime();
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.invalidateQueries({ queryKey: ['me'] }, { cancelRefetch: false });
+    }, [queryClient]),
+  );
 };
 
 export const useUnreadCount = () =>

@@ -1,0 +1,35 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { Card } from '../ui/card';
+import { Divider } from '../ui/divider';
+import { Text } from '../ui/text';
+
+/** A titled card with a divider between its rows. It draws nothing without rows. */
+export const Section = ({ title, children }) => {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      {Boolean(title) && (
+        <Text variant="subheading" role="heading">
+          {title}
+        </Text>
+      )}
+      <Card isFlush>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  divider: { marginLeft: SCREEN_MARGIN },
+});

@@ -1,0 +1,28 @@
+import { AccountSection } from '../../components/profile/account-section';
+import { LanguageToggle } from '../../components/profile/language-toggle';
+import { LinkRow } from '../../components/profile/link-row';
+import { MemberOverview } from '../../components/profile/member-overview';
+import { Section } from '../../components/profile/section';
+import { VisitorCard } from '../../components/profile/visitor-card';
+import { Screen } from '../../components/ui/screen';
+import { useUser } from '../../hooks/use-session';
+import { useTranslation } from '../../hooks/use-translation';
+
+export const ProfileScreen = () => {
+  const { t } = useTranslation();
+  const user = useUser();
+  return (
+    <Screen title={t('common.tabs.Profile')} isTab isScrollable>
+      {user ? <MemberOverview user={user} /> : <VisitorCard />}
+      <LanguageToggle />
+      <Section>
+        {user?.hasAcceptedRules && (
+          <LinkRow icon="add-circle-outline" title={t('profile.addPlace')} routeName="AddPlace" />
+        )}
+        <LinkRow icon="people-outline" title={t('account.rules.title')} routeName="Rules" />
+        <LinkRow icon="information-circle-outline" title={t('profile.about.title')} routeName="About" />
+      </Section>
+      {user && <AccountSection user={user} />}
+    </Screen>
+  );
+};
