@@ -1,0 +1,124 @@
+const { randomUUID } = require('node:crypto');
+
+const { callApi, createAccount, signIn } = require('../support/api');
+const { getButton, getText } = require('../support/app');
+
+const locateText =
+  (key) =>
+  ({ page, t }) =>
+    getText(page, t(key));
+const pressButton =
+  (key) =>
+  ({ page, t }) =>
+    getButton(page, t(key)).click();
+
+const post = (account, path, body) => callApi('POST', path, { account, body: { id: randomUUID(), ...body } });
+
+/** Gives `account` a question, an answer of its own and two notifications. */
+const createThread = async ({ account }) => {
+  const question = await post(account, '/questions', { text: 'Which markets are open on Sunday morning?' });
+  const neighbour = await createAccount();
+  await post(neighbour, '/answers', { questionId: question.id, text: 'Most open after church, around ten.' });
+  await post(neighbour, '/answers', { questionId: question.id, text: 'The spice stalls open earlier.' });
+  await post(account, '/answers', {
+    questionId: question.id,
+    text: 'Thank you. I went at ten and it was busy.',
+  });
+};
+
+/** Gives `account` the session of a sample reviewer, who has reviews. */
+const signInAsReviewer = async ({ account }) => {
+  Object.assign(account, await signIn('reviewer1@sefer.test'));
+};
+
+const blockUsers = async ({ account }) => {
+  for (const name of ['Test Advertiser', 'ናሙና ተጠቃሚ']) {
+    const { user } = await createAccount(name);
+    await callApi('PUT', `/me/blocks/${user.id}`, { account });
+  }
+};
+
+const ACTIVITY_SCENES = [
+  {
+    name: 'activity-reviews',
+    path: '/activity',
+    prepare: signInAsReviewer,
+    locate: ({ page }) => page.getByRole('img', { name: /5/ }).filter({ visible: true }),
+  },
+  ...['questions', 'answers'].map((postType) => ({
+    name: `activity-${postType}`,
+    path: `/activity?postType=${postType}`,
+    prepare: createThread,
+    locate: locateText('profile.activity.visible'),
+  })),
+  ...['reviews', 'questions', 'answers'].map((postType) => ({
+    name: `activity-${postType}-empty`,
+    path: `/activity?postType=${postType}`,
+    locate: locateText(`profile.activity.${postType}.emptyTitle`),
+    request: postType === 'reviews' ? /^\/me\/reviews$/ : undefined,
+  })),
+];
+
+const MEMBER_SCENES = [
+  {
+    name: 'profile-member',
+    path: '/profile',
+    prepare: createThread,
+    locate: ({ page }) => getText(page, '2', { exact: true }),
+  },
+  {
+    name: 'profile-name',
+    path: '/profile',
+    open: pressButton('profile.name.title'),
+    locate: locateText('account.name.hint'),
+  },
+  {
+    name: 'profile-sign-out',
+    path: '/profile',
+    open: pressButton('profile.signOut.action'),
+    locate: locateText('profile.signOut.title'),
+  },
+  {
+    name: 'notifications',
+    path: '/notifications',
+    prepare: createThread,
+    locate: locateText('profile.notifications.kinds.answer'),
+  },
+  {
+    name: 'notifications-empty',
+    path: '/notifications',
+    locate: locateText('profile.notifications.emptyTitle'),
+    request: /^\/me\/notifications$/,
+  },
+  {
+    name: 'blocked-users',
+    path: '/blocked-users',
+    prepare: blockUsers,
+    locate: locateText('profile.blocks.explanation'),
+  },
+  {
+    name: 'blocked-users-empty',
+    path: '/blocked-users',
+    locate: locateText('profile.blocks.emptyTitle'),
+    request: /^\/me\/blocks$/,
+  },
+];
+
+module.exports = [
+  { name: 'profile-visitor', path: '/profile', locate: locateText('profile.visitor.new.title') },
+  { name: 'profile-owner', account: 'owner', path: '/profile', locate: locateText('profile.claims.title') },
+  {
+    name: 'profile-moderator',
+    account: 'moderator',
+    path: '/profile',
+    locate: locateText('profile.moderation'),
+  },
+  { name: 'about', path: '/about', locate: locateText('profile.about.collectedTitle') },
+  {
+    name: 'about-credits',
+    path: '/about',
+    open: ({ page, t }) => getText(page, t('profile.about.credits.design')).scrollIntoViewIfNeeded(),
+    locate: locateText('profile.about.creditsTitle'),
+  },
+  ...[...MEMBER_SCENES, ...ACTIVITY_SCENES].map((scene) => ({ ...scene, account: 'new' })),
+];
