@@ -12,10 +12,9 @@ import {
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useAppStore, useRuntime } from './use-runtime';
 import { useSignOut, useUser } from './use-session';
+import { CONTENT_QUERY_KEYS } from './use-write';
 
 export const PROFILE_KEY = ['me', 'profile'];
-/** The queries that show authors' names. */
-const POST_KEYS = [['me'], ['feed'], ['place'], ['question']];
 const UNREAD_POLL_INTERVAL_MS = 60_000;
 
 /** Loads the profile, and keeps the session's user up to date with a new role or a suspension. */
@@ -56,7 +55,7 @@ export const useUpdateProfile = () => {
       // A response that left the server before the change must not overwrite it.
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       stores.session.getState().setUser(user);
-      POST_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      CONTENT_QUERY_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
     },
   });
 };
