@@ -61,6 +61,12 @@ const ACTIVITY_SCENES = [
 
 const MEMBER_SCENES = [
   {
+    name: 'my-claims-empty',
+    path: '/my-claims',
+    locate: locateText('profile.claims.emptyTitle'),
+    request: /^\/me\/claims$/,
+  },
+  {
     name: 'profile-member',
     path: '/profile',
     prepare: createThread,
@@ -112,6 +118,12 @@ module.exports = [
     account: 'moderator',
     path: '/profile',
     locate: locateText('profile.moderation'),
+  },
+  {
+    name: 'my-claims',
+    account: 'owner',
+    path: '/my-claims',
+    locate: ({ page }) => getButton(page, /Sample|ሳምፕል/),
   },
   { name: 'about', path: '/about', locate: locateText('profile.about.collectedTitle') },
   {

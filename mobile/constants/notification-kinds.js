@@ -17,5 +17,5 @@ export const NOTIFICATION_KINDS = {
   },
   claim_rejected: { icon: 'close-circle', tone: 'error', getRoute: () => ['MyClaims'] },
   place_approved: { icon: 'location', tone: 'success', getRoute: getPlaceRoute },
-  place_rejected: { icon: 'close-circle', tone: 'error', getRoute: () => ['AddPlace'] },
+  place_rejected: { icon: 'close-circle', tone: 'error', getRoute: () => ['MySuggestions'] },
 };

@@ -8,7 +8,7 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { OptionRow } from '../ui/option-row';
-import { FactRow } from './fact-row';
+import { FeatureRow } from '../ui/feature-row';
 
 const CONSEQUENCES = [
   { name: 'removed', icon: 'trash', tone: 'error' },
@@ -34,7 +34,7 @@ export const DeleteAccountForm = () => {
     <>
       <Card>
         {CONSEQUENCES.map(({ name, icon, tone }) => (
-          <FactRow
+          <FeatureRow
             key={name}
             icon={icon}
             tone={tone}

@@ -1,6 +1,6 @@
 import { useTranslation } from '../../hooks/use-translation';
 import { Card } from '../ui/card';
-import { FactRow } from './fact-row';
+import { FeatureRow } from '../ui/feature-row';
 
 const RULE_ICONS = {
   experience: 'footsteps',
@@ -14,7 +14,7 @@ export const RuleList = () => {
   return (
     <Card>
       {Object.entries(RULE_ICONS).map(([rule, icon]) => (
-        <FactRow
+        <FeatureRow
           key={rule}
           icon={icon}
           title={t(`account.rules.items.${rule}.title`)}

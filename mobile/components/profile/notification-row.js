@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatRelativeTime } from '../../utils/format-date';
 import { getName, joinDetails } from '../../utils/names';
-import { ToneIcon } from '../account/tone-icon';
+import { ToneIcon } from '../ui/tone-icon';
 import { Badge } from '../ui/badge';
 import { ListRow } from '../ui/list-row';
 

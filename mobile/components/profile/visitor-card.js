@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAccountId } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
-import { FactRow } from '../account/fact-row';
+import { FeatureRow } from '../ui/feature-row';
 import { TibebBand } from '../onboarding/tibeb-band';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -32,7 +32,7 @@ export const VisitorCard = () => {
       <TibebBand />
       <View style={styles.body}>
         {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
-          <FactRow
+          <FeatureRow
             key={benefit}
             icon={icon}
             title={t(`profile.visitor.benefits.${benefit}.title`)}

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { FactRow } from '../../components/account/fact-row';
+import { FeatureRow } from '../../components/ui/feature-row';
 import { TibebBand } from '../../components/onboarding/tibeb-band';
 import { Wordmark } from '../../components/onboarding/wordmark';
 import { CreditRow } from '../../components/profile/credit-row';
@@ -58,7 +58,7 @@ export const AboutScreen = () => {
       <Section title={t('profile.about.collectedTitle')}>
         <View style={styles.facts}>
           {Object.entries(COLLECTED_DATA_ICONS).map(([kind, icon]) => (
-            <FactRow
+            <FeatureRow
               key={kind}
               icon={icon}
               title={t(`profile.about.collected.${kind}.title`)}

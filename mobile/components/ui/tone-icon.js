@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { useTheme } from '../../hooks/use-theme';
-import { Icon } from '../ui/icon';
+import { Icon } from './icon';
 
 /** An icon on a tinted tile. */
 export const ToneIcon = ({ icon, tone = 'success' }) => {

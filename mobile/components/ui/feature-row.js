@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { Text } from '../ui/text';
+import { Text } from './text';
 import { ToneIcon } from './tone-icon';
 
 /** An icon beside a short title and its explanation. */
-export const FactRow = ({ icon, tone, title, message }) => (
+export const FeatureRow = ({ icon, tone, title, message }) => (
   <View style={styles.row}>
     <ToneIcon icon={icon} tone={tone} />
     <View style={styles.texts}>
