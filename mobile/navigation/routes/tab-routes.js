@@ -1,4 +1,6 @@
+import { useUnreadCount } from '../../hooks/use-profile';
 import { HomeScreen } from '../../screens/home/home-screen';
+import { ProfileScreen } from '../../screens/profile/profile-screen';
 import { SavedScreen } from '../../screens/saved/saved-screen';
 import { SearchScreen } from '../../screens/search/search-screen';
 
@@ -11,5 +13,11 @@ export const TAB_ROUTES = [
   // Map: icon 'map'
 
   { name: 'Saved', component: SavedScreen, icon: 'bookmark', path: 'saved' },
-  // Profile: icon 'person'
+  {
+    name: 'Profile',
+    component: ProfileScreen,
+    icon: 'person',
+    path: 'profile',
+    useBadgeCount: useUnreadCount,
+  },
 ];

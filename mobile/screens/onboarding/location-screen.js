@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Benefit } from '../../components/onboarding/benefit';
 import { NearbyIllustration } from '../../components/onboarding/nearby-illustration';
 import { OnboardingLayout } from '../../components/onboarding/onboarding-layout';
 import { Button } from '../../components/ui/button';
+import { FeatureRow } from '../../components/ui/feature-row';
 import { IconButton } from '../../components/ui/icon-button';
 import { SPACING } from '../../constants/theme';
 import { useAppStore } from '../../hooks/use-runtime';
@@ -40,12 +40,12 @@ export const LocationScreen = ({ navigation }) => {
         </>
       }
     >
-      <Benefit
+      <FeatureRow
         icon="walk-outline"
         title={t('onboarding.location.nearby.title')}
         message={t('onboarding.location.nearby.message')}
       />
-      <Benefit
+      <FeatureRow
         icon="lock-closed-outline"
         title={t('onboarding.location.privacy.title')}
         message={t('onboarding.location.privacy.message')}
