@@ -3,7 +3,7 @@ import { TextDecoder } from 'node:util';
 
 import { CATALOGS } from '../locales';
 import { listCatalogEntries } from '../test/catalog-entries';
-import { readSourceFiles } from '../test/source-files';
+import { listServerMessages } from '../test/source-files';
 import { getFontStyle } from '../utils/font-style';
 import { hasEthiopic } from '../utils/text';
 import { FONT_ASSETS } from './fonts';
@@ -59,9 +59,7 @@ describe('the bundled fonts', () => {
   });
 
   it("have every character of the server's Amharic messages", () => {
-    const messages = readSourceFiles('server/internal', '.go').flatMap((source) =>
-      (source.match(/"[^"\n]*"/g) ?? []).filter((literal) => hasEthiopic(literal) && literal.includes('።')),
-    );
+    const messages = listServerMessages();
 
     expect(messages).not.toEqual([]);
     expect(findMissingCharacters(messages)).toEqual([]);

@@ -1,5 +1,5 @@
 import { listCatalogEntries } from '../test/catalog-entries';
-import { readSourceFiles } from '../test/source-files';
+import { listServerMessages, readSourceFiles } from '../test/source-files';
 import { hasEthiopic } from '../utils/text';
 import { CATALOGS } from './index';
 import nativeAmharic from './native/am.json';
@@ -85,5 +85,11 @@ describe('the string catalogs', () => {
     );
 
     expect(actual).toEqual([]);
+  });
+});
+
+describe("the server's Amharic messages", () => {
+  it('have no Latin letter', () => {
+    expect(listServerMessages().filter((text) => /\p{Script=Latin}/u.test(text))).toEqual([]);
   });
 });

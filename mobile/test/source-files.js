@@ -9,3 +9,10 @@ export const readSourceFiles = (directory, extension) =>
   readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
     .filter((file) => file.endsWith(extension) && !EXCLUDED_PATH_PATTERN.test(file))
     .map((file) => readFileSync(path.join(ROOT_DIRECTORY, directory, file), 'utf8'));
+
+/** Returns the server's Amharic messages: its `Am` fields, and its string literals that end a sentence. */
+export const listServerMessages = () =>
+  readSourceFiles('server/internal', '.go')
+    .flatMap((source) => [...source.matchAll(/(\bAm: +)?"((?:[^"\\\n]|\\.)*)"/g)])
+    .filter(([, fieldName, text]) => fieldName || text.includes('።'))
+    .map(([, , text]) => text.replace(/%(\[\d\])?[a-z]|\\n/g, ' '));
