@@ -25,5 +25,7 @@ linters:
 formatters:
   enable: [gofumpt, goimports]
   settings:
+    gofumpt:
+      module-path: sefer
     goimports:
       local-prefixes: [sefer]
