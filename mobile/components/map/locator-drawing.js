@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useMapColors } from '../../hooks/use-map-colors';
 import { useAtlas } from '../../hooks/use-zones';
 import { findAreaAt, getArea } from '../../utils/map/atlas';
+import { toSvgPath } from '../../utils/map/geometry';
 import { createShading } from '../../utils/map/shading';
 import { Pattern } from '../ui/pattern';
 
@@ -21,13 +22,7 @@ export const LocatorDrawing = ({ place }) => {
 
   const { west, south, east, north } = ownArea.bounds;
   const scale = (2 * HALF_HEIGHT * AREA_SHARE) / Math.max(north - south, (east - west) / 2);
-  const toPoint = ([lng, lat]) =>
-    `${Math.round((lng - place.lng) * scale)} ${Math.round((place.lat - lat) * scale)}`;
-  const toPath = ({ polygons }) =>
-    polygons
-      .flat()
-      .map((ring) => `M${ring.map(toPoint).join(' ')}Z`)
-      .join('');
+  const toPath = ({ polygons }) => toSvgPath(polygons, place, scale);
   const isVisible = ({ bounds }) =>
     Math.max(bounds.west - place.lng, place.lng - bounds.east) * scale < HALF_WIDTH &&
     Math.max(bounds.south - place.lat, place.lat - bounds.north) * scale < HALF_HEIGHT;

@@ -22,3 +22,8 @@ export const listCommunities = ({ cities, countries, sources }) => {
     .map(createCommunity)
     .sort((first, second) => second.population - first.population);
 };
+
+export const getWorldTotal = ({ total, sources }) => ({
+  ...total,
+  source: sources.find(({ id }) => id === total.source),
+});

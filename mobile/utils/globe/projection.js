@@ -11,7 +11,7 @@ const GRATICULE_STEP = 7.5;
 const ROUTE_SEGMENT_COUNT = 40;
 const ROUTE_LIFT = 0.07;
 const MIN_BUBBLE_RADIUS = 5;
-const BUBBLE_RADIUS_PER_ROOT_PERSON = 0.24;
+const BUBBLE_RADIUS_PER_ROOT_PERSON = 0.3;
 
 /** Returns the unit vector of a position: x towards 90° east, y towards the north pole. */
 export const toVector = ([lng, lat]) => {

@@ -75,3 +75,13 @@ export const mergePolygons = (polygons) => {
   }
   return rings.filter((ring) => getSignedArea(ring) > 0).map((ring) => [ring]);
 };
+
+/** Returns the flat SVG path of `multiPolygon`, with `origin` at 0 0 and `scale` units a degree. */
+export const toSvgPath = (multiPolygon, origin, scale) => {
+  const toPoint = ([lng, lat]) =>
+    `${Math.round((lng - origin.lng) * scale)} ${Math.round((origin.lat - lat) * scale)}`;
+  return multiPolygon
+    .flat()
+    .map((ring) => `M${ring.map(toPoint).join(' ')}Z`)
+    .join('');
+};

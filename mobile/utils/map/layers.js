@@ -70,15 +70,6 @@ export const createRaisedArea = (area, heightDegrees, category, colors) => {
   ];
 };
 
-/** Draws the sub-cities around a selected one, level with the zones. */
-export const createLevelSubCities = (subCities, category, colors) =>
-  createAreaPolygons(
-    subCities,
-    createShading(subCities, category, colors.shades, colors.empty),
-    colors.border,
-    RAISED_BORDER_WIDTH,
-  );
-
 /** Draws borders only, and a faint tint on `selectedArea`, so that the base map's streets show. */
 export const createStreetLevelBorders = (areas, selectedArea, colors) => [
   ...createAreaPolygons(areas, () => addOpacity(colors.ground, 0), colors.shades[3], 1),

@@ -18,6 +18,8 @@ const (
 	// inseparableExtent is about 45 m in degrees. The places of a smaller cluster would still
 	// overlap at the map's highest zoom level.
 	inseparableExtent = 0.0004
+	// closestSpacing is just above the app's spacing at its highest zoom level, where no cluster opens further.
+	closestSpacing = 0.00015
 )
 
 // MarkerQuery selects the active places of a zone inside a viewport.
@@ -59,7 +61,7 @@ func (s *Service) ListMarkers(ctx context.Context, query MarkerQuery) ([]Marker,
 	var listedIDs []uuid.UUID
 	for index, found := range clusters {
 		markers[index] = Marker{ID: found.placeIDs[0], Center: found.center, Bound: found.bound, PlaceCount: len(found.placeIDs)}
-		if getExtent(found.bound) <= inseparableExtent {
+		if getExtent(found.bound) <= inseparableExtent || query.Spacing <= closestSpacing && spacing <= inseparableExtent {
 			listedIDs = append(listedIDs, found.placeIDs...)
 			for _, id := range found.placeIDs {
 				markerByPlaceID[id] = &markers[index]

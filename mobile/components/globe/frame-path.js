@@ -1,0 +1,11 @@
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** Draws the path `name` of the shared value `frame`, without rendering again. */
+export const FramePath = ({ frame, name, ...props }) => {
+  // An empty string would leave the previous path in place on some platforms.
+  const animatedProps = useAnimatedProps(() => ({ d: frame.get()[name] || 'M0 0' }));
+  return <AnimatedPath testID={`globe-${name}`} animatedProps={animatedProps} {...props} />;
+};

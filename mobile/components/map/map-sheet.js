@@ -1,0 +1,63 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SHADOW, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { SheetHandle } from './sheet-handle';
+
+/** A sideways drag scrolls a row of cards instead of moving the sheet. */
+const GESTURE_THRESHOLD = [-8, 8];
+
+/** The sheet that stays on the Map tab, collapsed to its title or expanded. Its content scrolls. */
+export const MapSheet = ({
+  snapPoints: [collapsedHeight, expandedHeight],
+  isExpanded,
+  onToggle,
+  children,
+}) => {
+  const { colors } = useTheme();
+  const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
+  // The library's own background and handle have English accessibility labels.
+  const renderBackground = useCallback(
+    ({ style }) => (
+      <View
+        style={[style, styles.background, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      />
+    ),
+    [colors],
+  );
+
+  return (
+    <BottomSheet
+      index={isExpanded ? 1 : 0}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      activeOffsetY={GESTURE_THRESHOLD}
+      failOffsetX={GESTURE_THRESHOLD}
+      backgroundComponent={renderBackground}
+      handleComponent={SheetHandle}
+      onChange={(index) => onToggle(index === 1)}
+    >
+      <BottomSheetScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  background: {
+    ...SHADOW,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
+    pointerEvents: 'none',
+  },
+  content: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+});

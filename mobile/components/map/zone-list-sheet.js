@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { useTranslation } from '../../hooks/use-translation';
+import { SearchField } from '../ui/search-field';
+import { Sheet } from '../ui/sheet';
+import { ZoneRows } from './zone-rows';
+
+export const ZoneListSheet = ({ atlas, category, onSelect, onClose }) => {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const selectArea = (area) => {
+    onClose();
+    onSelect(area);
+  };
+  return (
+    <Sheet
+      isVisible
+      isTall
+      title={t('map.list.title')}
+      header={<SearchField value={query} placeholder={t('map.list.search')} onChangeText={setQuery} />}
+      onClose={onClose}
+    >
+      <ZoneRows atlas={atlas} query={query} category={category} onSelect={selectArea} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { createColumnPolygons, createColumns } from '../utils/map/columns';
+import {
+  createCountryWall,
+  createRaisedArea,
+  createShadedZones,
+  createStreetLevelBorders,
+} from '../utils/map/layers';
+import { getWallDegrees } from '../utils/map/layout';
+import { useMapColors } from './use-map-colors';
+
+const MAX_COLUMN_ZOOM = 7;
+
+/** Returns the map's layers, lowest first, and the columns among them. The lower layers change least often. */
+export const useMapLayers = (atlas, category, { area, areaCamera, currentCamera, isStreetLevel }) => {
+  const colors = useMapColors();
+  const hasColumns = !area && currentCamera.zoom < MAX_COLUMN_ZOOM;
+  const wallDegrees = getWallDegrees(areaCamera);
+
+  const columns = useMemo(
+    () => (hasColumns ? createColumns(atlas.zones, category) : []),
+    [atlas, category, hasColumns],
+  );
+  const wall = useMemo(() => createCountryWall(atlas.zones, colors), [atlas, colors]);
+  const zones = useMemo(() => createShadedZones(atlas.zones, category, colors), [atlas, category, colors]);
+  const subCities = useMemo(
+    () => createShadedZones(atlas.subCities, category, colors),
+    [atlas, category, colors],
+  );
+  const top = useMemo(() => {
+    if (isStreetLevel) return createStreetLevelBorders([...atlas.zones, ...atlas.subCities], area, colors);
+    return area
+      ? createRaisedArea(area, wallDegrees, category, colors)
+      : createColumnPolygons(columns, colors);
+  }, [atlas, area, category, colors, columns, isStreetLevel, wallDegrees]);
+
+  if (isStreetLevel) return { columns, layers: [top] };
+  return { columns, layers: area?.zoneId ? [wall, zones, subCities, top] : [wall, zones, top] };
+};

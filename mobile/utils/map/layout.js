@@ -1,0 +1,67 @@
+import { ETHIOPIA_BOUNDS } from './atlas';
+import { clamp, fitCamera, getDegreesPerPoint, getMaxPitch, MAX_ZOOM } from './camera';
+
+const CHIP_ROW_HEIGHT = 48;
+const COLLAPSED_SHEET_HEIGHT = 84;
+const COUNTRY_SHEET_HEIGHT = 172;
+const AREA_SHEET_HEIGHT = 368;
+const MAX_SHEET_SHARE = 0.5;
+const COUNTRY_MARGIN = 10;
+const AREA_MARGIN = 26;
+const CLUSTER_MARGIN = 56;
+const MAX_AREA_ZOOM = 13;
+const CLUSTER_ZOOM = 17;
+const MIN_STREET_ZOOM = 10;
+const WALL_HEIGHT = 15;
+
+/**
+ * @typedef {{ width: number, height: number, topInset: number, fontScale: number }} Stage
+ * The Map tab's size in points. The switch between its two views covers `topInset`.
+ */
+
+/** Returns the snap points of a sheet whose content is `contentHeight` high at the default font size. */
+export const getSnapPoints = ({ height, fontScale }, contentHeight) =>
+  [COLLAPSED_SHEET_HEIGHT, contentHeight].map((points) =>
+    Math.round(Math.min(points * Math.max(fontScale, 1), height * MAX_SHEET_SHARE)),
+  );
+
+/** Returns what covers the map. The chips make way for an area's expanded sheet. */
+export const getLayout = (stage, { hasSelection, isExpanded }) => {
+  const snapPoints = getSnapPoints(stage, hasSelection ? AREA_SHEET_HEIGHT : COUNTRY_SHEET_HEIGHT);
+  const hasChips = !(hasSelection && isExpanded);
+  const padding = {
+    top: stage.topInset + (hasChips ? CHIP_ROW_HEIGHT : 0),
+    bottom: snapPoints[isExpanded ? 1 : 0],
+  };
+  const frame = { width: stage.width, height: stage.height - padding.top - padding.bottom };
+  return { snapPoints, hasChips, padding, frame };
+};
+
+const getInsetFrame = (stage, state, margin) => {
+  const { width, height } = getLayout(stage, state).frame;
+  return { width: width - 2 * margin, height: Math.max(height - 2 * margin, height / 2) };
+};
+
+/** Returns the camera that shows `area`, or without one the whole country, above the expanded sheet. */
+export const getAreaCamera = (stage, area) => {
+  const frame = getInsetFrame(
+    stage,
+    { hasSelection: Boolean(area), isExpanded: true },
+    area ? AREA_MARGIN : COUNTRY_MARGIN,
+  );
+  return fitCamera(area?.bounds ?? ETHIOPIA_BOUNDS, frame, MAX_AREA_ZOOM);
+};
+
+/** Returns the camera that spreads a cluster's places above the collapsed sheet, at least one level closer. */
+export const getClusterCamera = (stage, bounds, currentZoom) => {
+  const frame = getInsetFrame(stage, { hasSelection: true, isExpanded: false }, CLUSTER_MARGIN);
+  const camera = fitCamera(bounds, frame, CLUSTER_ZOOM);
+  const zoom = clamp(camera.zoom, currentZoom + 1, MAX_ZOOM);
+  return { ...camera, zoom, pitch: getMaxPitch(zoom) };
+};
+
+/** From this zoom level the user is inside a town, and the fills give way to its streets. */
+export const getStreetZoom = (areaCamera) =>
+  clamp(areaCamera.zoom + 1.5, MIN_STREET_ZOOM, MAX_AREA_ZOOM + 0.5);
+
+export const getWallDegrees = (areaCamera) => WALL_HEIGHT * getDegreesPerPoint(areaCamera.zoom);
