@@ -1,5 +1,6 @@
 import { useUnreadCount } from '../../hooks/use-profile';
 import { HomeScreen } from '../../screens/home/home-screen';
+import { MapScreen } from '../../screens/map/map-screen';
 import { ProfileScreen } from '../../screens/profile/profile-screen';
 import { SavedScreen } from '../../screens/saved/saved-screen';
 import { SearchScreen } from '../../screens/search/search-screen';
@@ -10,8 +11,7 @@ export const TAB_ROUTES = [
 
   { name: 'Search', component: SearchScreen, icon: 'search', path: 'search' },
 
-  // Map: icon 'map'
-
+  { name: 'Map', component: MapScreen, icon: 'map', path: 'map' },
   { name: 'Saved', component: SavedScreen, icon: 'bookmark', path: 'saved' },
   {
     name: 'Profile',
