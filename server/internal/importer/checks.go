@@ -11,7 +11,7 @@ import (
 var (
 	lodgingWords = placename.NewWordSet(`
 		hotel hotels hoteela motel pension pention penssion guest gust guesthouse gesthouse hostel lodge resort inn suites
-		backpackers bnb ሆቴል ሞቴል ፔንሲዮን ፔንስዮን ፔንሲዬን ፔንሽን ፔንስዮንና እንግዳ ማረፊያ መኝታ አልጋ ገስት ሆስቴል ሎጅ ሪዞርት መደቀሲ መዕረፊ`)
+		backpackers bnb breakfast ሆቴል ሞቴል ፔንሲዮን ፔንስዮን ፔንሲዬን ፔንሽን ፔንስዮንና እንግዳ ማረፊያ መኝታ አልጋ ገስት ሆስቴል ሎጅ ሪዞርት መደቀሲ መዕረፊ`)
 	residenceWords = placename.NewWordSet(`
 		home homes resid residence residency residential condo condominium መኖሪያ ቤቴ ኮንዶሚኒየም`)
 	// businessWords show that a name with a residence word, such as "Home Cafe", is a business.
@@ -21,7 +21,7 @@ var (
 	// landmarkWords must name an attraction, because mappers use that tag for homes and private notes.
 	landmarkWords = placename.NewWordSet(`
 		museum gallery palace castle fort monument memorial statue stele stelae obelisk tomb tombs ruins temple baths
-		archaeological archeological paintings church cathedral monastery gedam mosque shrine square stadium zoo
+		archaeological archeological inscription paintings church cathedral monastery gedam mosque shrine square stadium zoo
 		park garden gardens forest sanctuary reserve lake falls waterfall waterfalls cave caves springs crater volcano
 		mount mountain mountains gorge canyon island gate
 		ሙዚየም ሙዝየም መንግስት ቤተመንግስት ሐውልት መታሰቢያ ክርስቲያን ክርስትያን ቤተክርስቲያን ካቴድራል ገዳም መስጊድ አደባባይ ኣደባባይ ስታዲየም
@@ -29,7 +29,7 @@ var (
 	// workplaceWords mark an industrial park, or a park's office.
 	workplaceWords = placename.NewWordSet("industrial industry technology office offices road ኢንዱስትሪ ኢንዳስትሪያል")
 	hospitalWords  = placename.NewWordSet("hospital hospitaala hoospitaala hospitala isbitaalka cusbitaalka ሆስፒታል ሆሰፒታል")
-	clinicWords    = placename.NewWordSet("clinic veterinary animal ክሊኒክ")
+	clinicWords    = placename.NewWordSet("clinic unit ward department veterinary animal ክሊኒክ")
 	terminalWords  = placename.NewWordSet("atm pos ኤቲኤም")
 	bankWords      = placename.NewWordSet("bank cbe ባንክ")
 

@@ -23,8 +23,11 @@ var matchRadii = map[model.Category]float64{
 const (
 	// curatedRadius is wide because the positions of the landmark table are approximate.
 	curatedRadius = 3000
-	// extensionRadiusShare shortens the radius for a name that only starts with the other.
+	// A name that only starts with the other matches within a share of the radius.
 	extensionRadiusShare = 1.0 / 3
+	maxExtensionRadius   = 150
+	// hospitalCompoundRadius is the distance within which two hospitals with overlapping names are one.
+	hospitalCompoundRadius = 250
 	// cellDegrees is the side of a cell of the spatial index. It exceeds every radius.
 	cellDegrees = 0.03
 )
@@ -53,10 +56,7 @@ func mergeDuplicates(records []*record, report *Report) []*record {
 	var distinct []*record
 	recordsByCell := map[cell][]keyedRecord{}
 	for _, current := range records {
-		keyed := keyedRecord{record: current}
-		for _, name := range current.names.List() {
-			keyed.keys = append(keyed.keys, placename.NewKey(name))
-		}
+		keyed := keyedRecord{current, listKeys(current)}
 		home := cell{current.category, int(current.position.Lon() / cellDegrees), int(current.position.Lat() / cellDegrees)}
 		if original := findOriginal(recordsByCell, home, keyed); original != nil {
 			original.merge(current)
@@ -67,6 +67,19 @@ func mergeDuplicates(records []*record, report *Report) []*record {
 		distinct = append(distinct, current)
 	}
 	return distinct
+}
+
+// listKeys ignores a source's aliases, which can name a brand, an owner or a former tenant.
+func listKeys(current *record) []placename.Key {
+	names := current.names
+	if current.source != model.SourceCurated {
+		names.Aliases = nil
+	}
+	var keys []placename.Key
+	for _, name := range names.List() {
+		keys = append(keys, placename.NewKey(name))
+	}
+	return keys
 }
 
 // findOriginal returns the nearest record in or around home that describes the same place as current.
@@ -88,7 +101,7 @@ func findOriginal(recordsByCell map[cell][]keyedRecord, home cell, current keyed
 
 func isSamePlace(earlier, later keyedRecord, distance float64) bool {
 	radius := matchRadii[later.category]
-	extensionRadius := radius * extensionRadiusShare
+	extensionRadius := min(radius*extensionRadiusShare, maxExtensionRadius)
 	if later.source == model.SourceCurated {
 		radius = curatedRadius
 	}
@@ -99,9 +112,11 @@ func isSamePlace(earlier, later keyedRecord, distance float64) bool {
 		// Two registry rows are two licences: Amen and Amin can be neighbours.
 		return slices.Equal(placename.ListWords(earlier.names.En), placename.ListWords(later.names.En))
 	}
+	isInCompound := later.category == model.CategoryHospital && later.source != earlier.source && distance <= hospitalCompoundRadius
 	for _, key := range earlier.keys {
 		for _, laterKey := range later.keys {
-			if key.Matches(laterKey) || distance <= extensionRadius && (key.Extends(laterKey) || laterKey.Extends(key)) {
+			isExtension := distance <= extensionRadius && (key.Extends(laterKey) || laterKey.Extends(key))
+			if isExtension || key.Matches(laterKey) || isInCompound && key.Overlaps(laterKey) {
 				return true
 			}
 		}
@@ -112,8 +127,8 @@ func isSamePlace(earlier, later keyedRecord, distance float64) bool {
 // merge adds to r what duplicate knows and r does not.
 func (r *record) merge(duplicate *record) {
 	names, otherNames := r.names, duplicate.names
-	// The landmark table and the registry have the official names.
-	if duplicate.source != r.source {
+	// The landmark table and the registry have the official names, and a bank's longer name has its branch.
+	if duplicate.source != r.source || r.category == model.CategoryBank && len(otherNames.En) > len(names.En) {
 		names, otherNames = otherNames, names
 	}
 	names.Add(&names.En, otherNames.En)

@@ -30,12 +30,16 @@ func (r *record) deriveID() uuid.UUID {
 
 // splitPlaceNames returns the names in values, or the reason why none is usable.
 func splitPlaceNames(values ...string) (placename.Names, Rejection) {
+	var trimmedValues []string
+	for _, value := range values {
+		trimmedValues = append(trimmedValues, placename.TrimRemark(value))
+	}
 	hasGenericName := false
 	names := placename.Split(func(name string) bool {
 		isGeneric := placename.IsGeneric(name)
 		hasGenericName = hasGenericName || isGeneric
 		return isGeneric
-	}, values...)
+	}, trimmedValues...)
 	switch {
 	case names.En != "" || names.Am != "":
 		return names, accepted

@@ -3,6 +3,7 @@ package importer
 import (
 	"cmp"
 	"regexp"
+	"slices"
 	"strings"
 
 	"sefer/internal/amharic"
@@ -47,13 +48,11 @@ func convertOSMObjects(objects []source.OSMObject, report *Report) []*record {
 
 func convertOSMObject(object source.OSMObject, rule *tagRule) (*record, Rejection) {
 	tags := object.Tags
-	nameValues := findValues(tags, nameKeys...)
-	names, rejection := splitPlaceNames(nameValues...)
+	names, rejection := splitPlaceNames(findValues(tags, nameKeys...)...)
 	if rejection != accepted && tags.HasTag("brand") {
 		names, rejection = splitPlaceNames(tags.Find("brand"))
 	}
-	// The checks read the cleaned names for their spelling, and the raw ones for their generic parts.
-	fullName := strings.Join(append(nameValues, names.En, names.Am), " ")
+	fullName := strings.Join(names.List(), " ")
 	if rejection = cmp.Or(rejection, checkOperating(fullName, tags), rule.check(fullName, tags)); rejection != accepted {
 		return nil, rejection
 	}
@@ -62,15 +61,23 @@ func convertOSMObject(object source.OSMObject, rule *tagRule) (*record, Rejectio
 	for _, alias := range aliases.List() {
 		names.AddAlias(alias)
 	}
-	// Hours that Parse rejects are unknown.
-	week, _ := hours.Parse(tags.Find("opening_hours"))
 	return &record{
 		source: model.SourceOSM, sourceID: object.ID, category: rule.category, position: object.Position, names: names,
 		street:   placename.Split(isUnusableAddress, findValues(tags, "addr:street:en", "addr:street:am", "addr:street")...),
 		landmark: placename.Split(isUnusableAddress, findValues(tags, "addr:description:am", "addr:description")...),
 		phones:   phone.ParseList(strings.Join(findValues(tags, phoneKeys...), ";")),
-		hours:    week,
+		hours:    parseHours(tags.Find("opening_hours")),
 	}, accepted
+}
+
+// parseHours returns nil, which means unknown, for hours that are unparsable or ambiguous. An opening
+// between 01:00 and 04:00 was probably written on the Ethiopian clock, where 2:00 is 08:00.
+func parseHours(value string) hours.Week {
+	week, err := hours.Parse(value)
+	if err != nil || slices.ContainsFunc(week, func(interval hours.Interval) bool { return 60 <= interval.Open && interval.Open <= 4*60 }) {
+		return nil
+	}
+	return week
 }
 
 // appendBranch turns "Tsehay Bank" with branch=Lafto into "Tsehay Bank Lafto Branch".

@@ -9,20 +9,28 @@ import (
 	"github.com/paulmach/orb"
 )
 
-// maxFacilitiesPerPosition allows a hospital and its pharmacy. More rows at one position were
-// entered from an office desk.
-const maxFacilitiesPerPosition = 2
+const (
+	// maxFacilitiesPerPosition allows a hospital and its pharmacy. More rows at one position have
+	// the position of the office that registered them.
+	maxFacilitiesPerPosition = 2
+	// samePositionFactor compares positions at four decimals, about 11 m, because GPS readings at one spot vary.
+	samePositionFactor = 1e4
+)
+
+func coarsenPosition(position orb.Point) orb.Point {
+	return orb.Round(position, samePositionFactor).(orb.Point)
+}
 
 func convertFacilities(facilities []source.Facility, report *Report) []*record {
 	countsByPosition := map[orb.Point]int{}
 	for _, facility := range facilities {
 		if facility.IsApproved {
-			countsByPosition[roundPosition(facility.Position)]++
+			countsByPosition[coarsenPosition(facility.Position)]++
 		}
 	}
 	var records []*record
 	for _, facility := range facilities {
-		converted, rejection := convertFacility(facility, countsByPosition[roundPosition(facility.Position)])
+		converted, rejection := convertFacility(facility, countsByPosition[coarsenPosition(facility.Position)])
 		if rejection != accepted {
 			report.RejectionCounts[rejection]++
 			continue

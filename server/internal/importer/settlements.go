@@ -40,7 +40,8 @@ var settlementKinds = map[string]settlement{
 var sameSettlementRadii = map[model.AreaLevel]float64{model.LevelCity: 10_000, model.LevelNeighbourhood: 3_000}
 
 var (
-	settlementSuffixPattern = regexp.MustCompile(` (\(.*\)|Area|Neighborhood|Town|አካባቢ)$`)
+	// settlementSuffixPattern matches qualifiers. O and S mark the Oromia and Somali halves of a border town.
+	settlementSuffixPattern = regexp.MustCompile(` (\(.*\)|Area|Neighborhood|Town|[OS]|አካባቢ)$`)
 	digitGroupReplacer      = strings.NewReplacer(",", "", " ", "")
 )
 

@@ -13,22 +13,26 @@ var (
 	punctuationReplacer = strings.NewReplacer(
 		"’", "'", "‘", "'", "`", "'", "´", "'", "“", "", "”", "", `"`, "", "_", " ", "፡", " ", "?", " ", "|", " ", "=", " ",
 		"(", " (", ")", ") ", "[", " (", "]", ") ")
-	spacingReplacer  = strings.NewReplacer("( ", "(", " )", ")", " ,", ",")
+	spacingReplacer  = strings.NewReplacer("( ", "(", " )", ")", " ,", ",", " :", ":")
 	bracketsPattern  = regexp.MustCompile(`\([^()]*[\pL\d][^()]*\)|[()]`)
 	latinWordPattern = regexp.MustCompile(`[\p{Latin}\d]+(?:'\p{Latin}*)*`)
-	initialsPattern  = regexp.MustCompile(`\b\p{Lu}\.$`)
+	// unspacedPattern matches "St.Paul" and "No.2".
+	unspacedPattern = regexp.MustCompile(`(?i)\b(st|dr|no|int)\.([\pL\d])`)
+	// ejectivePattern matches the capital after an apostrophe in "K'Idist", but not in "L'Amour".
+	ejectivePattern = regexp.MustCompile(`[\p{Ll}KPT]'\p{Lu}`)
+	initialsPattern = regexp.MustCompile(`\b\p{Lu}\.$`)
 )
 
 // minorWords stay in lower case inside a name.
 var minorWords = NewWordSet("a an and at by de del di du fi for from in of on the to")
 
 // acronyms stay in upper case. So does a word without a vowel.
-var acronyms = NewWordSet("aau atm au cbe eca ii iii iv mch noc sos taf tvet uk un usa ymca")
+var acronyms = NewWordSet("aau atm au cbe eca eecmy eotc ii iii iv mch noc sos taf tvet uk un usa ymca")
 
 // Clean returns name without stray punctuation or spacing, in title case where it was in one case.
 func Clean(name string) string {
-	name = punctuationReplacer.Replace(norm.NFKC.String(strings.Map(replaceInvisible, strings.ReplaceAll(name, "´", "'"))))
-	name = spacingReplacer.Replace(collapseSpaces(name))
+	name = punctuationReplacer.Replace(norm.NFC.String(strings.Map(dropNoise, norm.NFD.String(name))))
+	name = spacingReplacer.Replace(collapseSpaces(unspacedPattern.ReplaceAllString(name, "$1. $2")))
 	name = collapseSpaces(bracketsPattern.ReplaceAllStringFunc(name, dropUnpairedBracket))
 	if strings.HasPrefix(name, "(") {
 		name = strings.Replace(name[1:], ")", "", 1)
@@ -37,14 +41,23 @@ func Clean(name string) string {
 	if !initialsPattern.MatchString(name) {
 		name = strings.TrimRightFunc(name, func(character rune) bool { return !isAlphanumeric(character) && !strings.ContainsRune(")+", character) })
 	}
-	return fixCase(name)
+	return ejectivePattern.ReplaceAllStringFunc(fixCase(name), lowerLastLetter)
 }
 
-func replaceInvisible(character rune) rune {
+func lowerLastLetter(text string) string {
+	letters := []rune(text)
+	letters[len(letters)-1] = unicode.ToLower(letters[len(letters)-1])
+	return string(letters)
+}
+
+// combiningMacron is a gazetteer's notation, as in "Bēte Kristīyan".
+const combiningMacron = '\u0304'
+
+func dropNoise(character rune) rune {
 	switch {
 	case unicode.IsControl(character):
 		return ' '
-	case unicode.Is(unicode.Cf, character), unicode.Is(unicode.So, character):
+	case unicode.Is(unicode.Cf, character), unicode.Is(unicode.So, character), character == combiningMacron:
 		return -1
 	}
 	return character
@@ -69,7 +82,7 @@ func isAlphanumeric(character rune) bool {
 const maxAcronymLength = 4
 
 func fixCase(name string) string {
-	isUpperCase := name == strings.ToUpper(name) && len(name) > maxAcronymLength
+	isUpperCase := name == strings.ToUpper(name) && len(strings.Join(latinWordPattern.FindAllString(name, -1), "")) > maxAcronymLength
 	isFirst := true
 	return latinWordPattern.ReplaceAllStringFunc(name, func(word string) string {
 		lower, startsName := strings.ToLower(word), isFirst
@@ -83,7 +96,7 @@ func fixCase(name string) string {
 			return capitalize(word)
 		case word != strings.ToUpper(word) || !strings.ContainsAny(lower, "aeiouy"):
 			return word
-		case isUpperCase || len(word) > maxAcronymLength || genericWords[lower]:
+		case isUpperCase || len(word) > maxAcronymLength || isGenericWord(lower):
 			return capitalize(lower)
 		}
 		return word

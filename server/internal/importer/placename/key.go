@@ -13,56 +13,101 @@ import (
 
 // Key is a name reduced to what two spellings of it, in either script, have in common.
 type Key struct {
-	// Words are the consonants of each word that is not generic.
-	Words []string
-	// Numbers tell branches apart, as in "Kenema Pharmacy No. 2".
-	Numbers []string
+	// words are the words that are not generic, in Latin letters with one spelling for each sound.
+	words []string
+	// numbers tell branches apart, as in "Kenema Pharmacy No. 2".
+	numbers []string
+	// kinds are indexes of exclusiveKinds.
+	kinds []int
 }
 
-var (
-	numberPattern  = regexp.MustCompile(`\d+`)
-	soundReplacer  = strings.NewReplacer("ph", "f", "ch", "C", "sh", "S", "ts", "s", "th", "t", "dh", "d", "gn", "n", "q", "k", "c", "k", "x", "ks", "v", "b")
-	nonConsonants  = regexp.MustCompile(`[^bdfgjklmnprstwzCSh]`)
-	saintWords     = NewWordSet("st saint kidus kidist qidus ቅዱስ ቅድስት")
-	combiningMarks = regexp.MustCompile(`\pM`)
+// The consonant counts from which vowels are ignored, and from which one consonant may differ.
+const (
+	minConsonantMatchLength = 4
+	minFuzzyMatchLength     = 6
 )
 
-// The consonant counts from which a key may differ by one edit, and may be the start of another key.
-const (
-	minFuzzyLength  = 6
-	minPrefixLength = 2
+var (
+	numberPattern    = regexp.MustCompile(`\d+`)
+	nonLetterPattern = regexp.MustCompile(`[^a-zCS]`)
+	vowelPattern     = regexp.MustCompile(`[aeiouy]`)
+	soundReplacer    = strings.NewReplacer(
+		"ph", "f", "ch", "C", "sh", "S", "ts", "s", "th", "t", "dh", "d", "gn", "n", "q", "k", "c", "k", "x", "ks", "v", "b")
+	// optionalWords are often left out of a name.
+	optionalWords = NewWordSet("st saint kidus kidist qidus international int intl ቅዱስ ቅድስት ኢንተርናሽናል")
+	// exclusiveKinds keep "Bake Primary School" apart from "Bake Secondary School".
+	exclusiveKinds = []WordSet{
+		NewWordSet("primary elementary መጀመሪያ አንደኛ"),
+		NewWordSet("secondary high ሁለተኛ"),
+		NewWordSet("preparatory መሰናዶ"),
+		NewWordSet("university college ዩኒቨርሲቲ ኮሌጅ"),
+		NewWordSet("church monastery kristiyan ክርስቲያን ቤተክርስቲያን"),
+		NewWordSet("mosque masjid mesjid መስጊድ"),
+		NewWordSet("museum ሙዚየም"),
+	}
 )
 
 // NewKey returns the Key of name.
 func NewKey(name string) Key {
-	key := Key{Numbers: numberPattern.FindAllString(name, -1)}
-	for _, word := range ListWords(numberPattern.ReplaceAllString(name, " ")) {
-		if genericWords.contains(word) || saintWords[word] {
-			continue
+	key := Key{numbers: numberPattern.FindAllString(name, -1)}
+	for index, kind := range exclusiveKinds {
+		if kind.OccursIn(name) {
+			key.kinds = append(key.kinds, index)
 		}
-		latin := combiningMarks.ReplaceAllString(norm.NFD.String(amharic.Romanize(word)), "")
-		consonants := nonConsonants.ReplaceAllString(soundReplacer.Replace(latin), "")
-		key.Words = append(key.Words, string(slices.Compact([]byte(consonants))))
+	}
+	words := ListWords(numberPattern.ReplaceAllString(name, " "))
+	properWords := slices.DeleteFunc(slices.Clone(words), func(word string) bool { return isGenericWord(word) || optionalWords[word] })
+	if len(properWords) > 0 {
+		words = properWords
+	}
+	for _, word := range words {
+		letters := nonLetterPattern.ReplaceAllString(soundReplacer.Replace(norm.NFD.String(amharic.Romanize(word))), "")
+		key.words = append(key.words, string(slices.Compact([]byte(letters))))
 	}
 	return key
 }
 
 // Matches reports whether both keys are spellings of one name.
 func (k Key) Matches(other Key) bool {
-	joined, otherJoined := k.join(), other.join()
-	if joined == "" || !slices.Equal(k.Numbers, other.Numbers) {
-		return false
-	}
-	return joined == otherJoined ||
-		min(len(joined), len(otherJoined)) >= minFuzzyLength && levenshtein.ComputeDistance(joined, otherJoined) == 1
+	return k.isCompatible(other) && soundAlike(strings.Join(k.words, ""), strings.Join(other.words, ""))
 }
 
-// Extends reports whether k starts with all words of other, as "Dashen Bank Saris Branch" does with "Dashen Bank".
+// Extends reports whether k starts with the words of other, as "Dashen Bank Saris Branch" does with "Dashen Bank".
 func (k Key) Extends(other Key) bool {
-	return len(other.join()) >= minPrefixLength && len(k.Words) > len(other.Words) &&
-		slices.Equal(k.Words[:len(other.Words)], other.Words) && slices.Equal(k.Numbers, other.Numbers)
+	return len(k.words) > len(other.words) && k.isCompatible(other) &&
+		soundAlike(strings.Join(k.words[:len(other.words)], ""), strings.Join(other.words, ""))
 }
 
-func (k Key) join() string {
-	return string(slices.Compact([]byte(strings.Join(k.Words, ""))))
+// Overlaps reports whether more than half of the words of the shorter key occur in the other.
+func (k Key) Overlaps(other Key) bool {
+	sharedCount := 0
+	for _, word := range k.words {
+		if slices.ContainsFunc(other.words, func(otherWord string) bool { return soundAlike(word, otherWord) }) {
+			sharedCount++
+		}
+	}
+	return 2*sharedCount > min(len(k.words), len(other.words))
+}
+
+func (k Key) isCompatible(other Key) bool {
+	hasCommonKind := slices.ContainsFunc(k.kinds, func(kind int) bool { return slices.Contains(other.kinds, kind) })
+	return slices.Equal(k.numbers, other.numbers) && (hasCommonKind || len(k.kinds) == 0 || len(other.kinds) == 0)
+}
+
+// soundAlike tolerates more the longer the texts are. Romanizations of Amharic disagree mostly in their vowels.
+func soundAlike(text, otherText string) bool {
+	consonants, otherConsonants := vowelPattern.ReplaceAllString(text, ""), vowelPattern.ReplaceAllString(otherText, "")
+	length := min(len(consonants), len(otherConsonants))
+	switch {
+	case length == 0:
+		return false
+	case text+"s" == otherText, text == otherText+"s":
+		return true
+	case consonants != otherConsonants:
+		return length >= minFuzzyMatchLength && consonants[:2] == otherConsonants[:2] &&
+			levenshtein.ComputeDistance(consonants, otherConsonants) == 1
+	case length < minConsonantMatchLength:
+		return levenshtein.ComputeDistance(text, otherText) <= max(length-1, 1)
+	}
+	return true
 }

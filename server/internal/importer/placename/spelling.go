@@ -9,11 +9,11 @@ import (
 
 // commonlyMisspelled are long generic words, which no proper word resembles by accident.
 var commonlyMisspelled = strings.Fields(`
-	commercial community comprehensive cooperative elementary general hospital international kindergarten pharmacy
+	commercial community comprehensive cooperative elementary general hospital international kindergarten pension pharmacy
 	preparatory primary referral restaurant secondary specialized supermarket university`)
 
 // correctWords resemble a commonly misspelled word.
-var correctWords = NewWordSet("commodity elemental hospitaala hoospitaala pharma restaurante universita universite")
+var correctWords = NewWordSet("commodity communion elemental hospitaala hoospitaala pharma pharmako refera restaurante universita universite")
 
 // shortCorrections are misspellings of words too short for an edit distance.
 var shortCorrections = map[string]string{

@@ -23,9 +23,18 @@ var (
 	// scriptRunPattern matches from a letter up to the next letter of the other script.
 	scriptRunPattern = regexp.MustCompile(`[^\pL]*(?:\p{Latin}[^\p{Ethiopic}]*|\p{Ethiopic}[^\p{Latin}]*)`)
 	listPattern      = regexp.MustCompile(`;|\s/\s`)
+	// remarkPattern matches a trailing remark, as in "Nib Bank & ATM" and "Rimna Hospital near the bus station".
+	remarkPattern = regexp.MustCompile(`(?i) ((&|and|with) ATM|(near|next to) .*)$`)
+	// notePattern matches a traveller's note in the name tag.
+	notePattern = regexp.MustCompile(`(?i)\d ?(birr?\b|\$)|\bwi-?fi\b|\bfor rent\b|! `)
 	// tigrinyaWords are generic words of Tigrinya, which Amharic readers do not use.
 	tigrinyaWords = NewWordSet("ባንኪ ንግዲ ጨንፈር መደቀሲ መዕረፊ ኣጋይሽ ትምህርቲ ብርኪ ነዳዲ መዐደሊ ዕዳጋ ጥዕና ምግቢ")
 )
+
+// TrimRemark returns value without a trailing remark that is no part of the name.
+func TrimRemark(value string) string {
+	return remarkPattern.ReplaceAllString(value, "")
+}
 
 // Split cleans values, most trusted first, and sorts them by script. A value may hold several names,
 // as in "ወዜ ሆቴል / Woze Hotel". The first name of each script is chosen and the others become aliases.
@@ -77,6 +86,9 @@ func (n *Names) AddAlias(alias string) {
 func listNames(value string) []string {
 	var names []string
 	for _, item := range listPattern.Split(strings.Map(dropOtherScript, value), -1) {
+		if notePattern.MatchString(item) {
+			continue
+		}
 		for _, part := range splitScripts(Clean(item)) {
 			name := CorrectSpelling(Clean(part))
 			if strings.ContainsFunc(name, unicode.IsLetter) && len([]rune(name)) <= maxLength {

@@ -3,6 +3,7 @@ package placename
 import (
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"sefer/internal/amharic"
 )
@@ -35,34 +36,39 @@ func ListWords(name string) []string {
 	return strings.FieldsFunc(folded, func(character rune) bool { return !isAlphanumeric(character) })
 }
 
-// genericWords say what kind of place a name belongs to, and not which one.
-var genericWords = NewWordSet(`
-	a and of the local small no number unknown unnamed name place area site branch
+// fillerWords identify nothing, with any category.
+var fillerWords = NewWordSet("a and of the local small no number unknown unnamed name place area site entrance እና ና ስሙ ያልታወቀ ቁጥር")
+
+// landmarkKindWords are generic on their own, but "Park Hotel" and "Coffee Museum" are names.
+var landmarkKindWords = NewWordSet(`
+	museum park monument waterfall waterfalls falls cave ruins view viewpoint point attraction palace ሙዚየም ፓርክ ሐውልት ፏፏቴ ዋሻ`)
+
+// businessKindWords say what kind of business or institution a name belongs to, and not which one.
+var businessKindWords = NewWordSet(`
 	restaurant restaurants food fast cafe café cafeteria coffee tea juice bar house shop store bet bakery pastry
 	hotel motel pension guest guesthouse hostel lodge resort room rooms
 	hospital general primary referral specialized comprehensive teaching health center centre clinic
 	pharmacy drug drugstore rural vendor medanit medhanit medebir geter
-	bank atm school schools elementary secondary high preparatory kindergarten kg college university campus timhirt
+	bank branch atm school schools elementary secondary high preparatory kindergarten kg college university campus timhirt
 	market marketplace supermarket super mini minimarket mall open outdoor gebeya gulit
 	fuel gas petrol station filling
 	church orthodox protestant catholic mosque masjid mesjid mesgid masjiid masgiida bete kristiyan monastery
-	museum park monument waterfall waterfalls falls cave ruins view viewpoint point entrance attraction palace
 	hoteela mana barumsaa nyaataa
-	እና ና ቤት ቤተ ቤ ስሙ ያልታወቀ ቅርንጫፍ ቁጥር ምግብ ሬስቶራንት ካፌ ካፍቴሪያ ቡና ሻይ ባር ጁስ ዳቦ ኬክ
+	ቤት ቤተ ቤ ቅርንጫፍ ምግብ ሬስቶራንት ካፌ ካፍቴሪያ ቡና ሻይ ባር ጁስ ዳቦ ኬክ
 	ሆቴል ሞቴል ፔንሲዮን ፔንስዮን እንግዳ ማረፊያ መኝታ አልጋ ሎጅ ሪዞርት ሆስፒታል አጠቃላይ ጠቅላላ ሪፈራል ስፔሻላይዝድ ጤና ጣቢያ
 	ፋርማሲ መድኃኒት መደብር ባንክ ትምህርት ት መጀመሪያ አንደኛ ሁለተኛ ደረጃ መሰናዶ ኮሌጅ ዩኒቨርሲቲ
 	ገበያ ሱፐርማርኬት ሱፐር ማርኬት ሱቅ ጉሊት ነዳጅ ማደያ
-	ክርስቲያን ክርስትያን ቤተክርስቲያን ቤተክርስትያን ቤተከርስቲያን ኦርቶዶክስ ተዋህዶ መስጊድ መስጂድ መስጅድ ገዳም ሙዚየም ፓርክ ሐውልት ፏፏቴ ዋሻ`)
+	ክርስቲያን ክርስትያን ቤተክርስቲያን ቤተክርስትያን ቤተከርስቲያን ኦርቶዶክስ ተዋህዶ መስጊድ መስጂድ መስጅድ ገዳም`)
 
-// minLetterCount is the length below which a name is a mapper's note, such as "Qq" or "D".
-const minLetterCount = 2
+func isGenericWord(word string) bool {
+	return fillerWords.contains(word) || landmarkKindWords.contains(word) || businessKindWords.contains(word)
+}
 
-// IsGeneric reports whether name is only a category, such as "Primary School" or "ባንክ", or a number.
+// IsGeneric reports whether name is only a category, such as "Primary School" or "ባንክ", or a single character.
 func IsGeneric(name string) bool {
-	words := ListWords(name)
-	if len([]rune(strings.Join(words, ""))) < minLetterCount {
-		return true
+	words := slices.DeleteFunc(ListWords(name), fillerWords.contains)
+	isOnly := func(set WordSet) bool {
+		return !slices.ContainsFunc(words, func(word string) bool { return !set.contains(word) })
 	}
-	isOnlyDigits := strings.Trim(strings.Join(words, ""), "0123456789") == ""
-	return isOnlyDigits || !slices.ContainsFunc(words, func(word string) bool { return !genericWords.contains(word) })
+	return utf8.RuneCountInString(strings.Join(words, "")) <= 1 || isOnly(landmarkKindWords) || isOnly(businessKindWords)
 }
