@@ -25,6 +25,5 @@ func seedDatabase(ctx context.Context, server *app.App, dev devSettings) error {
 	}
 
 	// Demo claims and reports
-
-	return nil
+	return sampledata.SeedModeration(ctx, server.Services)
 }

@@ -1,0 +1,27 @@
+import { REASON_CODES } from '../../constants/moderation';
+import { useTranslation } from '../../hooks/use-translation';
+import { DuplicateWarning } from '../listing/duplicate-warning';
+import { SuggestionHeading } from '../listing/suggestion-heading';
+import { MiniMap } from '../map/mini-map';
+import { AuthorLine } from './author-line';
+import { DecisionButtons } from './decision-buttons';
+import { QueueCard } from './queue-card';
+
+/** @param {{ item: import('../../types/api').components['schemas']['Suggestion'] }} props */
+export const SuggestionCard = ({ item: suggestion }) => {
+  const { t } = useTranslation();
+  return (
+    <QueueCard>
+      <SuggestionHeading suggestion={suggestion} />
+      <MiniMap place={suggestion} />
+      <DuplicateWarning suggestion={suggestion} />
+      <AuthorLine author={suggestion.author} createdAt={suggestion.createdAt} />
+      <DecisionButtons
+        queue="suggestions"
+        item={suggestion}
+        reasonCodes={REASON_CODES.suggestion}
+        rejectMessage={t('moderation.reason.shown')}
+      />
+    </QueueCard>
+  );
+};

@@ -1,0 +1,61 @@
+import { useForm } from 'react-hook-form';
+
+import INPUT_LIMITS from '../../constants/input-limits.json';
+import { useDraft } from '../../hooks/use-draft';
+import { useSetOwnerReply } from '../../hooks/use-owner';
+import { useTranslation } from '../../hooks/use-translation';
+import { Quote } from '../moderation/quote';
+import { SheetForm } from '../moderation/sheet-form';
+import { FormField } from '../ui/form-field';
+import { Sheet } from '../ui/sheet';
+import { Stars } from '../ui/stars';
+import { Text } from '../ui/text';
+
+/** Writes or edits the reply to `review`. Closing the sheet keeps the text as a draft. */
+export const ReplySheet = ({ review, onClose }) => {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useDraft(`reply:${review.id}`);
+  const { control, handleSubmit, getValues } = useForm({
+    defaultValues: { text: draft ?? review.ownerReply ?? '' },
+  });
+  const mutation = useSetOwnerReply(review.id);
+
+  const closeWithDraft = (text) => {
+    setDraft(text === (review.ownerReply ?? '') ? undefined : text);
+    onClose();
+  };
+  const sendReply = ({ text }) => mutation.mutate(text, { onSuccess: () => closeWithDraft(undefined) });
+
+  return (
+    <Sheet
+      isVisible
+      title={t(review.ownerReply ? 'owner.reply.edit' : 'owner.reply.write')}
+      onClose={() => closeWithDraft(getValues('text'))}
+    >
+      <SheetForm
+        error={mutation.error}
+        submit={{
+          label: t('owner.reply.send'),
+          isLoading: mutation.isPending,
+          onPress: handleSubmit(sendReply),
+        }}
+      >
+        <Quote>
+          <Stars rating={review.rating} />
+          <Text variant="detail" numberOfLines={3} isVerbatim>
+            {review.text}
+          </Text>
+        </Quote>
+        <FormField
+          multiline
+          autoFocus
+          control={control}
+          name="text"
+          limits={INPUT_LIMITS.ReplyText}
+          label={t('owner.reply.label')}
+          hint={t('owner.reply.hint')}
+        />
+      </SheetForm>
+    </Sheet>
+  );
+};

@@ -1,0 +1,75 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import INPUT_LIMITS from '../constants/input-limits.json';
+import {
+  createCorrection,
+  createSuggestion,
+  fetchLikelyDuplicates,
+  fetchMySuggestions,
+  updateListing,
+} from '../services/listing-service';
+import { validateLength } from '../utils/text';
+import { useDebouncedValue } from './use-debounced-value';
+import { usePagedQuery } from './use-paged-query';
+import { usePhotoUpload } from './use-photo-upload';
+import { useApiClient } from './use-runtime';
+import { useTranslation } from './use-translation';
+import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
+
+/** `mutate` takes the changed fields of the listing form, and uploads new `photos` first. */
+export const useUpdateListing = (placeId) => {
+  const { getKeys, progressById } = usePhotoUpload();
+  const mutation = useWrite({
+    send: async (client, { photos, ...changes }) =>
+      updateListing(client, placeId, { ...changes, photoKeys: photos && (await getKeys(photos)) }),
+    staleKeys: [...CONTENT_QUERY_KEYS, ['zones']],
+    successMessage: useTranslation().t('owner.saved'),
+  });
+  return { ...mutation, progressById };
+};
+
+/** Every attempt from one screen has the same id, so a retry after a lost response stores nothing twice. */
+export const useSubmitCorrection = (placeId) => {
+  const [id] = useState(randomUUID);
+  return useWrite({
+    send: (client, correction) => createCorrection(client, { id, placeId, ...correction }),
+    staleKeys: [['moderation']],
+    successMessage: useTranslation().t('moderation.report.sent'),
+  });
+};
+
+/** Retries share an id, as in useSubmitCorrection. */
+export const useSubmitSuggestion = () => {
+  const [id] = useState(randomUUID);
+  return useWrite({
+    send: (client, { name, category, position }) =>
+      createSuggestion(client, { id, name, category, ...position }),
+    staleKeys: [['me', 'suggestions'], ['moderation']],
+  });
+};
+
+export const useMySuggestions = () => {
+  const apiClient = useApiClient();
+  return usePagedQuery({
+    queryKey: ['me', 'suggestions'],
+    fetchPage: (options) => fetchMySuggestions(apiClient, options),
+    staleTime: 0,
+  });
+};
+
+/** Returns the listed places that a suggestion may repeat, once it has a name, a category and a position. */
+export const useLikelyDuplicates = ({ name, category, lat, lng }) => {
+  const apiClient = useApiClient();
+  const { t } = useTranslation();
+  const params = { name: useDebouncedValue(name.trim()), category, lat, lng };
+  const { data } = useQuery({
+    queryKey: ['places', 'duplicates', params],
+    queryFn: ({ signal }) => fetchLikelyDuplicates(apiClient, params, signal),
+    placeholderData: keepPreviousData,
+    enabled:
+      !validateLength(params.name, INPUT_LIMITS.PlaceName, t) && Boolean(category) && lat !== undefined,
+  });
+  return data?.places ?? [];
+};
