@@ -14,6 +14,7 @@ import (
 	"syscall"
 	"time"
 
+	"sefer/dev/devdatabase"
 	"sefer/dev/fakes"
 	"sefer/dev/sampledata"
 	"sefer/internal/app"
@@ -51,7 +52,7 @@ func run(ctx context.Context) (err error) {
 	if err != nil {
 		return err
 	}
-	databaseName, err := createDatabase(ctx, dev)
+	databaseName, err := devdatabase.Create(ctx, dev.DatabaseURL, dev.ResetDatabase)
 	if err != nil {
 		return err
 	}

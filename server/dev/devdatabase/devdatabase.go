@@ -1,4 +1,5 @@
-package main
+// Package devdatabase creates the databases of the dev server and the benchmarks.
+package devdatabase
 
 import (
 	"context"
@@ -8,9 +9,9 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// createDatabase creates the database of dev.DatabaseURL if it is absent, and returns its name.
-func createDatabase(ctx context.Context, dev devSettings) (name string, err error) {
-	settings, err := pgx.ParseConfig(dev.DatabaseURL)
+// Create creates the database of url if it is absent, and returns its name. With reset it drops the database first.
+func Create(ctx context.Context, url string, reset bool) (name string, err error) {
+	settings, err := pgx.ParseConfig(url)
 	if err != nil {
 		return "", fmt.Errorf("DATABASE_URL: %w", err)
 	}
@@ -23,7 +24,7 @@ func createDatabase(ctx context.Context, dev devSettings) (name string, err erro
 	defer func() { err = errors.Join(err, connection.Close(ctx)) }()
 
 	identifier := pgx.Identifier{name}.Sanitize()
-	if dev.ResetDatabase {
+	if reset {
 		if _, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+identifier+" WITH (FORCE)"); err != nil {
 			return "", err
 		}
