@@ -101,4 +101,4 @@ const openScene = async (page, scene, language) => {
   await expect(scene.locate(context).first()).toBeVisible();
 };
 
-module.exports = { openScene, SCENES };
+module.exports = { createTranslator, openScene, SCENES };
