@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { fetchFeed, getPost } from '../services/feed-service';
-import { startFeedSocket } from '../services/feed-socket';
 import { useBlockedUsers } from './use-blocks';
 import { useIsOffline } from './use-connection';
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useRuntime } from './use-runtime';
 import { useUser } from './use-session';
+import { fetchFeed, getPost } from '../services/feed-service';
+import { startFeedSocket } from '../services/feed-socket';
 
 const FEED_KEY = ['feed'];
 

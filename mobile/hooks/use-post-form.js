@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../services/api-error';
-import { countCharacters, validateLength } from '../utils/text';
 import { useDraft } from './use-draft';
 import { useTranslation } from './use-translation';
+import { getErrorMessage } from '../services/api-error';
+import { countCharacters, validateLength } from '../utils/text';
 
 /**
  * The state of a form that posts one text, which stays a draft until `mutation` has stored it.

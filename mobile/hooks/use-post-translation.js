@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { translatePost } from '../services/translation-service';
-import { findTranslation } from '../stores/translation-store';
 import { useAppStore, useRuntime } from './use-runtime';
 import { useRequireAccount } from './use-session';
 import { useTranslation } from './use-translation';
+import { translatePost } from '../services/translation-service';
+import { findTranslation } from '../stores/translation-store';
 
 /**
  * Translates a post into the interface language on demand, from the device's cache if possible.

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { usePagedQuery } from './use-paged-query';
+import { useApiClient, useRuntime } from './use-runtime';
 import {
   createAnswer,
   createQuestion,
@@ -8,8 +10,6 @@ import {
   fetchPlaceQuestions,
   fetchThread,
 } from '../services/question-service';
-import { usePagedQuery } from './use-paged-query';
-import { useApiClient, useRuntime } from './use-runtime';
 
 const selectThread = ({ pages }) => ({
   question: pages[0].question,

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { cacheOwnReview, deleteReview, fetchPlaceReviews } from '../services/review-service';
 import { useDiscardOutboxItem, useOutboxItems } from './use-outbox';
 import { usePagedQuery } from './use-paged-query';
-import { useApiClient } from './use-runtime';
+import { useApiClient, useAppStore } from './use-runtime';
 
 export const usePlaceReviews = (placeId) => {
   const client = useApiClient();
@@ -19,9 +19,11 @@ export const useDeleteReview = (review) => {
   const queryClient = useQueryClient();
   const [unsentEdit] = useOutboxItems(review.placeId);
   const discardItem = useDiscardOutboxItem();
+  const deleteTranslations = useAppStore('translations', (store) => store.deleteTranslations);
   return useMutation({
     mutationFn: () => deleteReview(client, review.id),
     onSuccess: () => {
+      deleteTranslations(review.id);
       if (unsentEdit) discardItem(unsentEdit.id);
       cacheOwnReview(queryClient, review.placeId, undefined);
     },

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { FakeWebSocket } from '../test/fake-web-socket';
 import { startFeedSocket } from './feed-socket';
+import { FakeWebSocket } from '../test/fake-web-socket';
 
 const startSocket = () =>
   startFeedSocket({ apiUrl: 'https://sefer.test', onOpen: () => {}, onEvent: () => {} });

@@ -1,5 +1,5 @@
-import { buildQuestion, buildReview } from '../test/factories';
 import { createTranslationStore, findTranslation, MAX_TRANSLATION_COUNT } from './translation-store';
+import { buildQuestion, buildReview } from '../test/factories';
 
 const createStoreWith = (...sources) => {
   const store = createTranslationStore();

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { HomeGreeting } from './home-greeting';
+import { HomeTile } from './home-tile';
 import { CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTheme } from '../../hooks/use-theme';
@@ -9,8 +11,6 @@ import { Icon } from '../ui/icon';
 import { SectionHeader } from '../ui/section-header';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { HomeGreeting } from './home-greeting';
-import { HomeTile } from './home-tile';
 
 /** Everything on Home above the posts. */
 export const HomeHeader = () => {

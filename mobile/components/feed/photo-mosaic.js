@@ -12,7 +12,7 @@ export const PhotoMosaic = ({ photoKeys }) => {
   const [mainKey, ...sideKeys] = photoKeys.slice(0, MAX_SHOWN_COUNT);
   const remainingCount = photoKeys.length - MAX_SHOWN_COUNT;
   return (
-    <View aria-hidden style={styles.mosaic}>
+    <View aria-hidden style={[styles.mosaic, sideKeys.length === 0 && styles.single]}>
       <Photo mediaKey={mainKey} style={styles.main} />
       {sideKeys.length > 0 && (
         <View style={styles.side}>
@@ -34,6 +34,7 @@ const GAP = 2;
 
 const styles = StyleSheet.create({
   mosaic: { flexDirection: 'row', gap: GAP, width: '100%', aspectRatio: 1.9 },
+  single: { aspectRatio: 1.6 },
   main: { flex: 2 },
   side: { flex: 1, gap: GAP },
   sidePhoto: { flex: 1 },

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { PhotoMosaic } from './photo-mosaic';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useByline } from '../../hooks/use-byline';
 import { useTranslation } from '../../hooks/use-translation';
 import { getLocality, getName, joinDetails } from '../../utils/names';
-import { ContentMenu } from '../moderation/content-menu';
+import { ReviewMenu } from '../review/review-menu';
 import { TranslatableText } from '../translation/translatable-text';
 import { Avatar } from '../ui/avatar';
 import { Card } from '../ui/card';
 import { Stars } from '../ui/stars';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { PhotoMosaic } from './photo-mosaic';
 
 /**
  * A review with photos in the feed.
@@ -56,7 +56,7 @@ export const PhotoReviewCard = ({ review }) => {
         <Text variant="detail" color="textSecondary" numberOfLines={1} isVerbatim style={styles.fill}>
           {joinDetails(authorName, age)}
         </Text>
-        <ContentMenu key={review.id} targetType="review" targetId={review.id} author={review.author} />
+        <ReviewMenu key={review.id} review={review} />
       </View>
     </Card>
   );

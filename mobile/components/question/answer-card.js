@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { PostHeading } from './post-heading';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useDeleteAnswer } from '../../hooks/use-questions';
 import { useTheme } from '../../hooks/use-theme';
@@ -8,7 +9,6 @@ import { useTranslation } from '../../hooks/use-translation';
 import { TranslatableText } from '../translation/translatable-text';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
-import { PostHeading } from './post-heading';
 
 /** @param {{ question: object, answer: import('../../types/api').components['schemas']['Answer'] }} props */
 export const AnswerCard = ({ question, answer }) => {

@@ -1,5 +1,5 @@
-import { usePlace } from '../../hooks/use-places';
 import { QuestionSubject } from './question-subject';
+import { usePlace } from '../../hooks/use-places';
 
 /** The subject of the Ask screen. The Place screen behind it has already loaded the place. */
 export const AskedPlace = ({ placeId }) => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { QuestionRow } from './question-row';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useMorePlaceQuestions } from '../../hooks/use-questions';
 import { useRequireAccount } from '../../hooks/use-session';
@@ -10,7 +11,6 @@ import { getErrorMessage } from '../../services/api-error';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { StateView } from '../ui/state-view';
-import { QuestionRow } from './question-row';
 
 /**
  * The Q&A tab of a place.

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { PostHeading } from './post-heading';
+import { QuestionSubject } from './question-subject';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useDeleteQuestion } from '../../hooks/use-questions';
 import { useToast } from '../../hooks/use-toast';
@@ -9,8 +11,6 @@ import { TranslatableText } from '../translation/translatable-text';
 import { Badge } from '../ui/badge';
 import { Divider } from '../ui/divider';
 import { Text } from '../ui/text';
-import { PostHeading } from './post-heading';
-import { QuestionSubject } from './question-subject';
 
 /** The question above its answers. */
 export const ThreadHeader = ({ question }) => {
