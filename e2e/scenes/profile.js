@@ -1,5 +1,3 @@
-const { randomUUID } = require('node:crypto');
-
 const { callApi, createAccount, signIn } = require('../support/api');
 const { getButton, getText } = require('../support/app');
 
@@ -12,24 +10,14 @@ const pressButton =
   ({ page, t }) =>
     getButton(page, t(key)).click();
 
-const post = (account, path, body) => callApi('POST', path, { account, body: { id: randomUUID(), ...body } });
-
-/** Gives `account` a question, an answer of its own and two notifications. */
-const createThread = async ({ account }) => {
-  const question = await post(account, '/questions', { text: 'Which markets are open on Sunday morning?' });
-  const neighbour = await createAccount();
-  await post(neighbour, '/answers', { questionId: question.id, text: 'Most open after church, around ten.' });
-  await post(neighbour, '/answers', { questionId: question.id, text: 'The spice stalls open earlier.' });
-  await post(account, '/answers', {
-    questionId: question.id,
-    text: 'Thank you. I went at ten and it was busy.',
-  });
-};
-
-/** Gives `account` the session of a sample reviewer, who has reviews. */
-const signInAsReviewer = async ({ account }) => {
-  Object.assign(account, await signIn('reviewer1@sefer.test'));
-};
+/** Replaces `account` with the session of the sample reviewer `number`. */
+const signInAsReviewer =
+  (number) =>
+  async ({ account }) => {
+    Object.assign(account, await signIn(`reviewer${number}@sefer.test`));
+  };
+const signInAsAsker = signInAsReviewer(5);
+const signInAsAnswerer = signInAsReviewer(2);
 
 const blockUsers = async ({ account }) => {
   for (const name of ['Test Advertiser', 'ናሙና ተጠቃሚ']) {
@@ -42,13 +30,13 @@ const ACTIVITY_SCENES = [
   {
     name: 'activity-reviews',
     path: '/activity',
-    prepare: signInAsReviewer,
+    prepare: signInAsAsker,
     locate: ({ page }) => page.getByRole('img', { name: /5/ }).filter({ visible: true }),
   },
   ...['questions', 'answers'].map((postType) => ({
     name: `activity-${postType}`,
     path: `/activity?postType=${postType}`,
-    prepare: createThread,
+    prepare: postType === 'questions' ? signInAsAsker : signInAsAnswerer,
     locate: locateText('profile.activity.visible'),
   })),
   ...['reviews', 'questions', 'answers'].map((postType) => ({
@@ -69,8 +57,8 @@ const MEMBER_SCENES = [
   {
     name: 'profile-member',
     path: '/profile',
-    prepare: createThread,
-    locate: ({ page }) => getText(page, '2', { exact: true }),
+    prepare: signInAsAsker,
+    locate: ({ page }) => getButton(page, /^\d/),
   },
   {
     name: 'profile-name',
@@ -87,7 +75,7 @@ const MEMBER_SCENES = [
   {
     name: 'notifications',
     path: '/notifications',
-    prepare: createThread,
+    prepare: signInAsAsker,
     locate: locateText('profile.notifications.kinds.answer'),
   },
   {

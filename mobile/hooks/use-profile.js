@@ -95,7 +95,8 @@ export const useRevokeAndSignOut = () => {
     networkMode: 'online',
   });
   return () => {
-    revoke(stores.session.getState().token);
+    const { token } = stores.session.getState();
+    if (token) revoke(token);
     return signOut();
   };
 };

@@ -31,6 +31,11 @@ export const VisitorCard = () => {
       </View>
       <TibebBand />
       <View style={styles.body}>
+        <Button
+          label={t('account.signIn')}
+          style={styles.button}
+          onPress={() => navigation.navigate('SignIn')}
+        />
         {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
           <FeatureRow
             key={benefit}
@@ -39,11 +44,6 @@ export const VisitorCard = () => {
             message={t(`profile.visitor.benefits.${benefit}.message`)}
           />
         ))}
-        <Button
-          label={t('account.signIn')}
-          style={styles.button}
-          onPress={() => navigation.navigate('SignIn')}
-        />
       </View>
     </Card>
   );
@@ -52,5 +52,5 @@ export const VisitorCard = () => {
 const styles = StyleSheet.create({
   banner: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.xxl },
   body: { gap: SPACING.xs, padding: SPACING.lg },
-  button: { marginTop: SPACING.sm },
+  button: { marginBottom: SPACING.sm },
 });

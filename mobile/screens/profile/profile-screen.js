@@ -3,14 +3,16 @@ import { LanguageToggle } from '../../components/profile/language-toggle';
 import { LinkRow } from '../../components/profile/link-row';
 import { MemberOverview } from '../../components/profile/member-overview';
 import { Section } from '../../components/profile/section';
+import { SignOutRow } from '../../components/profile/sign-out-row';
 import { VisitorCard } from '../../components/profile/visitor-card';
 import { Screen } from '../../components/ui/screen';
-import { useUser } from '../../hooks/use-session';
+import { useAccountId, useUser } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 
 export const ProfileScreen = () => {
   const { t } = useTranslation();
   const user = useUser();
+  const hasExpiredSession = Boolean(useAccountId()) && !user;
   return (
     <Screen title={t('common.tabs.Profile')} isTab isScrollable>
       {user ? <MemberOverview user={user} /> : <VisitorCard />}
@@ -23,6 +25,11 @@ export const ProfileScreen = () => {
         <LinkRow icon="information-circle-outline" title={t('profile.about.title')} routeName="About" />
       </Section>
       {user && <AccountSection user={user} />}
+      {hasExpiredSession && (
+        <Section>
+          <SignOutRow />
+        </Section>
+      )}
     </Screen>
   );
 };
