@@ -999,6 +999,7 @@ components:
         place: { $ref: '#/components/schemas/PlaceSummary' }
         reviewId: { type: string, format: uuid }
         questionId: { type: string, format: uuid }
+        questionText: { type: string }
         isRead: { type: boolean }
         createdAt: { type: string, format: date-time }
     NotificationPage:

@@ -1393,6 +1393,7 @@ export interface components {
             reviewId?: string;
             /** Format: uuid */
             questionId?: string;
+            questionText?: string;
             isRead: boolean;
             /** Format: date-time */
             createdAt: string;

@@ -8,6 +8,7 @@ import (
 
 	"sefer/internal/account"
 	"sefer/internal/model"
+	"sefer/internal/reply"
 	"sefer/internal/review"
 
 	"github.com/google/uuid"
@@ -38,7 +39,10 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletePosts bool
 				return err
 			}
 		}
-		if err := removePersonalData(tx, userID); err != nil {
+		if err := releasePlaces(tx, userID); err != nil {
+			return err
+		}
+		if err := deleteRows(tx, userID, deleteAlways); err != nil {
 			return err
 		}
 		return tx.Model(user).Updates(map[string]any{
@@ -59,7 +63,7 @@ func lockPlaces(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
 }
 
 func removePosts(tx *gorm.DB, userID uuid.UUID, placeIDs []uuid.UUID) error {
-	if err := removeOwnerPosts(tx, userID); err != nil {
+	if err := detachListingPhotos(tx, userID); err != nil {
 		return err
 	}
 	if err := deleteRows(tx, userID, deleteWithPosts); err != nil {
@@ -73,27 +77,27 @@ func removePosts(tx *gorm.DB, userID uuid.UUID, placeIDs []uuid.UUID) error {
 	return nil
 }
 
-// removeOwnerPosts removes the replies on the places that userID owns, and its listing photos.
-func removeOwnerPosts(tx *gorm.DB, userID uuid.UUID) error {
-	for _, statement := range []string{
-		`UPDATE reviews SET owner_reply = NULL, owner_replied_at = NULL, owner_reply_status = DEFAULT
-			WHERE place_id IN (SELECT id FROM places WHERE owner_id = ?)`,
-		`UPDATE places SET owner_cover_key = NULL
-			WHERE (id, owner_cover_key) IN (SELECT place_id, key FROM media WHERE uploader_id = ?)`,
-		`UPDATE media SET place_id = NULL WHERE place_id IS NOT NULL AND uploader_id = ?`,
-	} {
-		if err := tx.Exec(statement, userID).Error; err != nil {
+func detachListingPhotos(tx *gorm.DB, userID uuid.UUID) error {
+	err := tx.Exec(`UPDATE places SET owner_cover_key = NULL
+		WHERE (id, owner_cover_key) IN (SELECT place_id, key FROM media WHERE uploader_id = ?)`, userID).Error
+	if err != nil {
+		return err
+	}
+	return tx.Exec("UPDATE media SET place_id = NULL WHERE place_id IS NOT NULL AND uploader_id = ?", userID).Error
+}
+
+// releasePlaces also removes the owner's replies, which would otherwise read as the next owner's.
+func releasePlaces(tx *gorm.DB, userID uuid.UUID) error {
+	var placeIDs []uuid.UUID
+	if err := tx.Raw("UPDATE places SET owner_id = NULL WHERE owner_id = ? RETURNING id", userID).Scan(&placeIDs).Error; err != nil {
+		return err
+	}
+	for _, placeID := range placeIDs {
+		if err := reply.DeleteAllOfPlace(tx, placeID); err != nil {
 			return err
 		}
 	}
 	return nil
-}
-
-func removePersonalData(tx *gorm.DB, userID uuid.UUID) error {
-	if err := tx.Exec("UPDATE places SET owner_id = NULL WHERE owner_id = ?", userID).Error; err != nil {
-		return err
-	}
-	return deleteRows(tx, userID, deleteAlways)
 }
 
 func deleteRows(tx *gorm.DB, userID uuid.UUID, selected policy) error {

@@ -7,7 +7,7 @@ const (
 	deleteAlways policy = iota
 	// deleteWithPosts rows stay, with no author, unless the user asks to delete the posts.
 	deleteWithPosts
-	// clearColumn rows stay, and removePersonalData sets the column to NULL.
+	// clearColumn rows stay, and releasePlaces sets the column to NULL.
 	clearColumn
 	// keep rows stay and reference the anonymized user.
 	keep

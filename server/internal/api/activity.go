@@ -42,9 +42,13 @@ func presentOwnAnswer(answer *model.Answer) OwnAnswer {
 	return OwnAnswer{
 		ID:           answer.ID,
 		QuestionID:   answer.QuestionID,
-		QuestionText: presentOptional(answer.Question, func(question *model.Question) string { return question.Text }),
+		QuestionText: presentOptional(answer.Question, getQuestionText),
 		Text:         answer.Text,
 		Status:       ContentStatus(answer.Status),
 		CreatedAt:    answer.CreatedAt,
 	}
+}
+
+func getQuestionText(question *model.Question) string {
+	return question.Text
 }

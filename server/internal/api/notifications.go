@@ -31,12 +31,13 @@ func (h *Handler) MarkNotificationsRead(
 
 func (p presenter) presentNotification(notification *model.Notification) Notification {
 	return Notification{
-		ID:         notification.ID,
-		Kind:       NotificationKind(notification.Kind),
-		Place:      presentOptional(notification.Place, p.presentPlace),
-		ReviewID:   notification.ReviewID,
-		QuestionID: notification.QuestionID,
-		IsRead:     notification.ReadAt != nil,
-		CreatedAt:  notification.CreatedAt,
+		ID:           notification.ID,
+		Kind:         NotificationKind(notification.Kind),
+		Place:        presentOptional(notification.Place, p.presentPlace),
+		ReviewID:     notification.ReviewID,
+		QuestionID:   notification.QuestionID,
+		QuestionText: presentOptional(notification.Question, getQuestionText),
+		IsRead:       notification.ReadAt != nil,
+		CreatedAt:    notification.CreatedAt,
 	}
 }

@@ -8,6 +8,7 @@ import (
 	"sefer/internal/model"
 	"sefer/internal/notification"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -63,4 +64,17 @@ func TestMarkReadIgnoresNotificationOfAnotherUser(t *testing.T) {
 	member.Post("/me/notifications/read", api.ReadMarker{NewestID: listOwnNotifications(other)[0].ID}).RequireSuccess()
 
 	assert.Equal(t, []int{1, 1}, []int{getProfile(member).UnreadCount, getProfile(other).UnreadCount})
+}
+
+func TestAnswerNotificationQuotesQuestion(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	asker := server.NewMember()
+	asked := server.CreateQuestion(asker.User)
+	server.NewMember().Post("/answers", api.NewAnswer{ID: uuid.New(), QuestionID: asked.ID, Text: "Yes, behind the bank."}).RequireSuccess()
+
+	actual := listOwnNotifications(asker)
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, &asked.Text, actual[0].QuestionText)
 }

@@ -29,6 +29,7 @@ type Notification struct {
 	Place      *Place
 	ReviewID   *uuid.UUID
 	QuestionID *uuid.UUID
+	Question   *Question
 	ReadAt     *time.Time
 	CreatedAt  time.Time
 }

@@ -15,7 +15,7 @@ import (
 // Create inserts notification with a new id. Call it in the transaction of the event, with CreatedAt set.
 func Create(tx *gorm.DB, notification model.Notification) error {
 	notification.ID = uuid.New()
-	return tx.Omit("Place").Create(&notification).Error
+	return tx.Create(&notification).Error
 }
 
 // Service reads a user's notifications.
@@ -24,9 +24,9 @@ type Service struct {
 	Now func() time.Time
 }
 
-// List returns one page of the notifications of userID, newest first, with their places.
+// List returns one page of the notifications of userID, newest first, with their places and questions.
 func (s *Service) List(ctx context.Context, userID uuid.UUID, request page.Request) (page.Page[model.Notification], error) {
-	query := s.DB.WithContext(ctx).Preload("Place").Where("user_id = ?", userID)
+	query := s.DB.WithContext(ctx).Preload("Place").Preload("Question").Where("user_id = ?", userID)
 	return page.Find[model.Notification](query, page.NewestFirst, request)
 }
 
