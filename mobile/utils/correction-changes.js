@@ -1,28 +1,21 @@
-import { formatTime, formatWeekday } from './format-date';
-import { DAY_INDEXES, getShifts, isAllDay } from './hours-editing';
+import { formatWeekday } from './format-date';
+import { formatDayHours } from './format-hours';
+import { DAY_INDEXES } from './hours-editing';
 import { formatPosition } from './map/position-text';
 import { joinDetails } from './names';
 import { formatPhone } from './phone';
 
-const formatShifts = (shifts, { t, language }) => {
-  if (shifts.length === 0) return t('owner.hours.closed');
-  if (isAllDay(shifts)) return t('owner.hours.allDay');
-  return joinDetails(
-    ...shifts.map(({ open, close }) => `${formatTime(open, language)} – ${formatTime(close, language)}`),
-  );
-};
-
 /** Returns a line for each run of days with the same hours. */
-const formatWeek = (hours, translation) => {
+const formatWeek = (hours, { language }) => {
   if (!hours?.length) return '';
   const runs = [];
   DAY_INDEXES.forEach((day) => {
-    const text = formatShifts(getShifts(hours, day), translation);
+    const text = formatDayHours(hours, day, language).replaceAll('\n', ', ');
     if (runs.at(-1)?.text === text) runs.at(-1).lastDay = day;
     else runs.push({ firstDay: day, lastDay: day, text });
   });
   const formatDays = ({ firstDay, lastDay }) =>
-    [...new Set([firstDay, lastDay])].map((day) => formatWeekday(day, translation.language)).join(' – ');
+    [...new Set([firstDay, lastDay])].map((day) => formatWeekday(day, language)).join(' – ');
   return runs.map((run) => `${formatDays(run)}: ${run.text}`).join('\n');
 };
 

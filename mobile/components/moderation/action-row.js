@@ -35,7 +35,7 @@ export const ActionRow = ({ item: action }) => {
   );
 
   return (
-    <View style={styles.row}>
+    <View testID="action-row" style={styles.row}>
       <ToneIcon {...(STYLE_BY_VERB[action.kind.split('_').at(-1)] ?? NEUTRAL)} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{t(`moderation.log.${action.kind}`)}</Text>

@@ -27,6 +27,7 @@ export const ClaimScreen = ({ navigation, route }) => {
 
   const renderPlace = (place) => {
     const outcome = getOutcome(place, mutation.data);
+    // A sent claim replaces the form with its outcome, so the form never navigates back.
     if (!outcome) return <ClaimForm place={place} mutation={mutation} />;
     const openDashboard = {
       label: t('owner.title'),

@@ -1,0 +1,114 @@
+const { callApi, createAccount, findPlace } = require('../support/api');
+const { getButton, getText, matchApi } = require('../support/app');
+const { createPlace, openModerationList } = require('../support/moderation');
+const { postReview } = require('../support/reviews');
+
+const getPlacePath = (nameEn, suffix = '') => async () => `/place/${(await findPlace(nameEn)).id}${suffix}`;
+
+const home = { account: 'moderator', path: '/moderation' };
+const justification = { reasonCode: 'advertising' };
+
+const hideNewReview = async ({ account }) => {
+  const review = await postReview(await createAccount(), await createPlace(account), 'Cheap phones at my shop next door.');
+  const body = { targetType: 'review', targetId: review.id, isHidden: true, ...justification };
+  await callApi('PUT', '/moderation/visibility', { account, body });
+};
+
+const suspendNewAccount = async ({ account }) => {
+  const { user } = await createAccount();
+  await callApi('PUT', `/moderation/suspensions/${user.id}`, { account, body: justification });
+};
+
+const createListScene = (list, overrides) => ({
+  name: `moderation-${list}`,
+  ...home,
+  open: (context) => openModerationList(context, list),
+  locate: ({ page }) => page.getByTestId('queue-card'),
+  ...overrides,
+});
+
+/** Returns the scene of one step of the menu of a review. Without `action` it shows the menu itself. */
+const createMenuScene = (account, action) => ({
+  name: `content-menu-${action ?? account}`,
+  account,
+  path: getPlacePath('Sample Injera House'),
+  open: async ({ page, t }) => {
+    await getButton(page, t('moderation.menu.open')).first().click();
+    if (action) await getButton(page, t(`moderation.menu.${action}`), { exact: true }).click();
+  },
+  locate: ({ page, t }) => getText(page, t(action ? `moderation.${action}.title` : 'moderation.menu.block')),
+});
+
+module.exports = [
+  { name: 'moderation', ...home, request: /^\/moderation\/counts$/, locate: ({ page, t }) => getText(page, t('moderation.summaryHint')) },
+  { name: 'moderation-member', account: 'new', path: '/moderation', locate: ({ page, t }) => getText(page, t('moderation.gate.title')) },
+  createListScene('claims', { request: /^\/moderation\/claims$/ }),
+  createListScene('reviews'),
+  createListScene('reports'),
+  createListScene('suggestions'),
+  createListScene('corrections'),
+  createListScene('hidden', { prepare: hideNewReview }),
+  createListScene('suspensions', { prepare: suspendNewAccount }),
+  createListScene('actions', { locate: ({ page }) => page.getByTestId('action-row') }),
+  createListScene('claims', {
+    name: 'moderation-empty',
+    prepare: ({ page }) =>
+      page.route(matchApi(/^\/moderation\/claims$/), (route) =>
+        route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: { items: [] } }),
+      ),
+    locate: ({ page, t }) => getText(page, t('moderation.list.claims.empty')),
+  }),
+  createListScene('claims', {
+    name: 'moderation-reject',
+    open: async ({ page, t }) => {
+      await openModerationList({ page, t }, 'claims');
+      await getButton(page, t('moderation.action.reject')).first().click();
+    },
+    locate: ({ page, t }) => getText(page, t('moderation.reason.title')),
+  }),
+  {
+    name: 'manage-place',
+    account: 'moderator',
+    path: getPlacePath('Sample Buna', '/manage'),
+    locate: ({ page, t }) => getButton(page, t('moderation.manage.revoke')),
+  },
+  ...['close', 'revoke'].map((action) => ({
+    name: `manage-place-${action}`,
+    account: 'moderator',
+    path: getPlacePath('Sample Buna', '/manage'),
+    open: ({ page, t }) => getButton(page, t(`moderation.manage.${action}`)).click(),
+    locate: ({ page, t }) => getText(page, t(`moderation.manage.${action}Message`)),
+  })),
+  createMenuScene('moderator'),
+  createMenuScene('new', 'report'),
+  createMenuScene('new', 'block'),
+  createMenuScene('moderator', 'hide'),
+  createMenuScene('moderator', 'suspend'),
+  {
+    name: 'report-place',
+    account: 'new',
+    path: getPlacePath('Sample Shiro House', '/report'),
+    locate: ({ page, t }) => getText(page, t('moderation.correction.hint')),
+  },
+  { name: 'add-place', account: 'new', path: '/add-place', locate: ({ page, t }) => getText(page, t('claim.add.nameHint')) },
+  {
+    name: 'add-place-duplicate',
+    account: 'new',
+    path: '/add-place',
+    open: async ({ page, t }) => {
+      await page.getByRole('textbox', { name: t('claim.add.name') }).fill('ጋርደን ካፌ');
+      await getButton(page, t('common.category.cafe')).click();
+      await page.getByRole('textbox', { name: t('map.picker.coordinates') }).fill('8.9937, 38.7949');
+      await page.getByTestId('place-row').last().scrollIntoViewIfNeeded();
+    },
+    locate: ({ page, t }) => getText(page, t('claim.add.duplicateTitle')),
+  },
+  {
+    name: 'my-suggestions',
+    account: 'member',
+    path: '/my-suggestions',
+    request: /^\/me\/suggestions$/,
+    locate: ({ page, t }) => getText(page, t('claim.status.submitted')),
+  },
+  { name: 'my-suggestions-empty', account: 'new', path: '/my-suggestions', locate: ({ page, t }) => getText(page, t('claim.suggestions.emptyTitle')) },
+];

@@ -1,0 +1,100 @@
+const { findPlace } = require('../support/api');
+const { getButton, getText } = require('../support/app');
+const { openMondayHours } = require('../support/moderation');
+
+const getPlacePath = (nameEn, suffix) => async () => `/place/${(await findPlace(nameEn)).id}/${suffix}`;
+
+const dashboard = { account: 'owner', path: '/owner' };
+const openHours = ({ page, t }) => getButton(page, t('owner.editHours')).click();
+const openListing = ({ page, t }) => getButton(page, t('owner.editListing')).click();
+const openAnswered = ({ page, t }) => page.getByRole('tab', { name: t('owner.tab.answered') }).click();
+
+module.exports = [
+  {
+    name: 'claim',
+    account: 'new',
+    path: getPlacePath('Sample Injera House', 'claim'),
+    request: /^\/places\/[^/]+$/,
+    locate: ({ page, t }) => getButton(page, t('claim.send')),
+  },
+  {
+    name: 'claim-invalid',
+    account: 'new',
+    path: getPlacePath('Sample Injera House', 'claim'),
+    open: ({ page, t }) => getButton(page, t('claim.send')).click(),
+    locate: ({ page, t }) => getText(page, t('claim.documentRequired')),
+  },
+  ...[
+    ['submitted', 'member', 'Sample Piassa Pastry'],
+    ['taken', 'member', 'Sample Buna'],
+    ['owned', 'owner', 'Sample Buna'],
+  ].map(([outcome, account, placeName]) => ({
+    name: `claim-${outcome}`,
+    account,
+    path: getPlacePath(placeName, 'claim'),
+    locate: ({ page, t }) => getText(page, t(`claim.outcome.${outcome}.title`)),
+  })),
+  { name: 'owner-dashboard', ...dashboard, request: /^\/me\/places$/, locate: ({ page }) => page.getByTestId('review-card') },
+  {
+    name: 'owner-no-places',
+    account: 'new',
+    path: '/owner',
+    locate: ({ page, t }) => getText(page, t('owner.empty.noPlaces.title')),
+  },
+  {
+    name: 'owner-answered',
+    ...dashboard,
+    open: async ({ page, t }) => {
+      await openAnswered({ page, t });
+      await getButton(page, t('owner.reply.remove')).first().scrollIntoViewIfNeeded();
+    },
+    locate: ({ page, t }) => getButton(page, t('owner.reply.remove')),
+  },
+  {
+    name: 'owner-reply',
+    ...dashboard,
+    open: ({ page, t }) => getButton(page, t('owner.reply.write')).first().click(),
+    locate: ({ page, t }) => getButton(page, t('owner.reply.send')),
+  },
+  { name: 'owner-listing', ...dashboard, open: openListing, locate: ({ page, t }) => getText(page, t('owner.field.nameEn')) },
+  {
+    name: 'owner-listing-photos',
+    ...dashboard,
+    open: async ({ page, t }) => {
+      await openListing({ page, t });
+      await page.getByRole('radio').last().scrollIntoViewIfNeeded();
+    },
+    locate: ({ page, t }) => getText(page, t('owner.field.cover')),
+  },
+  {
+    name: 'owner-discard',
+    ...dashboard,
+    open: async ({ page, t }) => {
+      await openListing({ page, t });
+      await page.getByRole('textbox', { name: t('owner.field.description') }).fill('');
+      await getButton(page, t('common.back')).click();
+    },
+    locate: ({ page, t }) => getText(page, t('owner.form.discardTitle')),
+  },
+  { name: 'owner-hours', ...dashboard, open: openHours, locate: ({ page, t }) => getText(page, t('owner.hours.hint')) },
+  {
+    name: 'owner-hours-day',
+    ...dashboard,
+    open: async ({ page, t }) => {
+      await openHours({ page, t });
+      await openMondayHours({ page, t });
+      await getButton(page, t('owner.hours.addShift')).click();
+    },
+    locate: ({ page, t }) => getText(page, t('owner.hours.closesNextDay')),
+  },
+  {
+    name: 'owner-hours-time',
+    ...dashboard,
+    open: async ({ page, t }) => {
+      await openHours({ page, t });
+      await openMondayHours({ page, t });
+      await getButton(page, t('owner.hours.opens')).click();
+    },
+    locate: ({ page, t }) => getText(page, t('owner.hours.minutes')),
+  },
+];
