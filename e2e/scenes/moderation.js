@@ -3,13 +3,20 @@ const { getButton, getText, matchApi } = require('../support/app');
 const { createPlace, openModerationList } = require('../support/moderation');
 const { postReview } = require('../support/reviews');
 
-const getPlacePath = (nameEn, suffix = '') => async () => `/place/${(await findPlace(nameEn)).id}${suffix}`;
+const getPlacePath =
+  (nameEn, suffix = '') =>
+  async () =>
+    `/place/${(await findPlace(nameEn)).id}${suffix}`;
 
 const home = { account: 'moderator', path: '/moderation' };
 const justification = { reasonCode: 'advertising' };
 
 const hideNewReview = async ({ account }) => {
-  const review = await postReview(await createAccount(), await createPlace(account), 'Cheap phones at my shop next door.');
+  const review = await postReview(
+    await createAccount(),
+    await createPlace(account),
+    'Cheap phones at my shop next door.',
+  );
   const body = { targetType: 'review', targetId: review.id, isHidden: true, ...justification };
   await callApi('PUT', '/moderation/visibility', { account, body });
 };
@@ -40,8 +47,18 @@ const createMenuScene = (account, action) => ({
 });
 
 module.exports = [
-  { name: 'moderation', ...home, request: /^\/moderation\/counts$/, locate: ({ page, t }) => getText(page, t('moderation.summaryHint')) },
-  { name: 'moderation-member', account: 'new', path: '/moderation', locate: ({ page, t }) => getText(page, t('moderation.gate.title')) },
+  {
+    name: 'moderation',
+    ...home,
+    request: /^\/moderation\/counts$/,
+    locate: ({ page, t }) => getText(page, t('moderation.summaryHint')),
+  },
+  {
+    name: 'moderation-member',
+    account: 'new',
+    path: '/moderation',
+    locate: ({ page, t }) => getText(page, t('moderation.gate.title')),
+  },
   createListScene('claims', { request: /^\/moderation\/claims$/ }),
   createListScene('reviews'),
   createListScene('reports'),
@@ -90,7 +107,12 @@ module.exports = [
     path: getPlacePath('Sample Shiro House', '/report'),
     locate: ({ page, t }) => getText(page, t('moderation.correction.hint')),
   },
-  { name: 'add-place', account: 'new', path: '/add-place', locate: ({ page, t }) => getText(page, t('claim.add.nameHint')) },
+  {
+    name: 'add-place',
+    account: 'new',
+    path: '/add-place',
+    locate: ({ page, t }) => getText(page, t('claim.add.nameHint')),
+  },
   {
     name: 'add-place-duplicate',
     account: 'new',
@@ -110,5 +132,10 @@ module.exports = [
     request: /^\/me\/suggestions$/,
     locate: ({ page, t }) => getText(page, t('claim.status.submitted')),
   },
-  { name: 'my-suggestions-empty', account: 'new', path: '/my-suggestions', locate: ({ page, t }) => getText(page, t('claim.suggestions.emptyTitle')) },
+  {
+    name: 'my-suggestions-empty',
+    account: 'new',
+    path: '/my-suggestions',
+    locate: ({ page, t }) => getText(page, t('claim.suggestions.emptyTitle')),
+  },
 ];

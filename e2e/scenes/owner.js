@@ -34,7 +34,12 @@ module.exports = [
     path: getPlacePath(placeName, 'claim'),
     locate: ({ page, t }) => getText(page, t(`claim.outcome.${outcome}.title`)),
   })),
-  { name: 'owner-dashboard', ...dashboard, request: /^\/me\/places$/, locate: ({ page }) => page.getByTestId('review-card') },
+  {
+    name: 'owner-dashboard',
+    ...dashboard,
+    request: /^\/me\/places$/,
+    locate: ({ page }) => page.getByTestId('review-card'),
+  },
   {
     name: 'owner-no-places',
     account: 'new',
@@ -56,7 +61,12 @@ module.exports = [
     open: ({ page, t }) => getButton(page, t('owner.reply.write')).first().click(),
     locate: ({ page, t }) => getButton(page, t('owner.reply.send')),
   },
-  { name: 'owner-listing', ...dashboard, open: openListing, locate: ({ page, t }) => getText(page, t('owner.field.nameEn')) },
+  {
+    name: 'owner-listing',
+    ...dashboard,
+    open: openListing,
+    locate: ({ page, t }) => getText(page, t('owner.field.nameEn')),
+  },
   {
     name: 'owner-listing-photos',
     ...dashboard,
@@ -76,7 +86,12 @@ module.exports = [
     },
     locate: ({ page, t }) => getText(page, t('owner.form.discardTitle')),
   },
-  { name: 'owner-hours', ...dashboard, open: openHours, locate: ({ page, t }) => getText(page, t('owner.hours.hint')) },
+  {
+    name: 'owner-hours',
+    ...dashboard,
+    open: openHours,
+    locate: ({ page, t }) => getText(page, t('owner.hours.hint')),
+  },
   {
     name: 'owner-hours-day',
     ...dashboard,

@@ -11,7 +11,10 @@ const createPlace = async (moderator) => {
   const nameEn = `Test Station ${parseInt(id.slice(0, 6), 16)}`;
   const body = { id, name: nameEn, category: 'fuel', lat: 7.675, lng: 36.835 };
   await callApi('POST', '/suggestions', { account: await createAccount(), body });
-  await callApi('POST', `/moderation/suggestions/${id}/decision`, { account: moderator, body: { outcome: 'approve' } });
+  await callApi('POST', `/moderation/suggestions/${id}/decision`, {
+    account: moderator,
+    body: { outcome: 'approve' },
+  });
   return { id, nameEn };
 };
 

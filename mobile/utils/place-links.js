@@ -22,6 +22,3 @@ export const getShareText = (place, language) =>
     `https://www.openstreetmap.org/?mlat=${place.lat}&mlon=${place.lng}#map=18/${place.lat}/${place.lng}`,
     `sefer://place/${place.id}`,
   ].join('\n');
-
-/** Writes an Ethiopian E.164 number as residents do: 091 122 3344. */
-export const formatPhone = (e164) => e164.replace(/^\+251(\d{2})(\d{3})(\d{4})$/, '0$1 $2 $3');

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { usePlaceActions } from '../../hooks/use-place-actions';
-import { useRequireAccount } from '../../hooks/use-session';
+import { useRequireAccount, useUser } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
-import { formatPhone, getAddress } from '../../utils/place-links';
+import { formatPhone } from '../../utils/phone';
+import { getAddress } from '../../utils/place-links';
 import { Text } from '../ui/text';
 import { FactRow } from './fact-row';
 import { OpeningHours } from './opening-hours';
@@ -16,6 +17,7 @@ export const PlaceFacts = ({ place }) => {
   const requireAccount = useRequireAccount();
   const { t, language } = useTranslation();
   const { callPhone, openInMaps } = usePlaceActions(place);
+  const isModerator = useUser()?.role === 'moderator';
   const editRoute = place.viewer.isOwner ? 'OwnerDashboard' : 'ReportPlace';
 
   const renderHours = () => {
@@ -45,6 +47,16 @@ export const PlaceFacts = ({ place }) => {
         </FactRow>
       ))}
       <OwnershipRow place={place} />
+      {isModerator && (
+        <FactRow
+          icon="shield-outline"
+          onPress={() => navigation.navigate('ManagePlace', { placeId: place.id })}
+        >
+          <Text variant="detailStrong" color="primaryText">
+            {t('moderation.manage.title')}
+          </Text>
+        </FactRow>
+      )}
     </View>
   );
 };
