@@ -1,0 +1,91 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlace } from '../../test/factories';
+import { renderApp } from '../../test/render-app';
+
+const CITIES = [
+  { id: 'addis-ababa', level: 'city', nameEn: 'Addis Ababa', nameAm: 'አዲስ አበባ' },
+  { id: 'gondar', level: 'city', nameEn: 'Gondar', nameAm: 'ጎንደር' },
+];
+const BOLE = { id: 'ET140104', level: 'sub_city', nameEn: 'Bole', nameAm: 'ቦሌ' };
+
+const buildPage = (results, nearby = []) => ({
+  results,
+  needsFirstReview: [],
+  nearby,
+  totalCount: results.length,
+  reading: {},
+});
+
+const renderSearch = ({ answerSearch = buildPage([buildPlace()]), params } = {}) =>
+  renderApp({
+    route: ['Tabs', { screen: 'Search', params }],
+    handlers: {
+      'GET /places': answerSearch,
+      'GET /areas': (request) => ({ areas: request.params.level === 'city' ? CITIES : [BOLE] }),
+    },
+  });
+
+const chooseFilter = async (chipName, optionName) => {
+  fireEvent.press(screen.getByRole('button', { name: chipName }));
+  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+};
+
+const expectLastSearch = (server, expected) =>
+  waitFor(() => expect(server.getRequests('GET /places').at(-1).params).toMatchObject(expected));
+
+describe('the Search screen', () => {
+  it("sends the device's UTC date", async () => {
+    const { server } = await renderSearch();
+
+    await expectLastSearch(server, { date: new Date().toISOString().slice(0, 10) });
+  });
+
+  it('hides the sub-city filter when the city is Gondar', async () => {
+    await renderSearch();
+
+    await chooseFilter('City', 'Gondar');
+
+    expect(screen.queryByRole('button', { name: 'Sub-city' })).toBeNull();
+  });
+
+  it('clears the sub-city when the city changes', async () => {
+    const { server } = await renderSearch();
+    await chooseFilter('City', 'Addis Ababa');
+    await chooseFilter('Sub-city', 'Bole');
+
+    await chooseFilter('City: Addis Ababa', 'Gondar');
+
+    await expectLastSearch(server, { city: 'gondar', subCity: undefined });
+  });
+
+  it('clears the filters from the no-match message', async () => {
+    await renderSearch({ answerSearch: buildPage([]), params: { category: 'bank' } });
+    await screen.findByText('No places match — try fewer filters');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+
+    expect(await screen.findByRole('button', { name: 'Category' })).toBeOnTheScreen();
+  });
+
+  it('keeps the previous results while the next ones load', async () => {
+    const answerSearch = ({ params }) => (params.q ? new Promise(() => {}) : buildPage([buildPlace()]));
+    const { server } = await renderSearch({ answerSearch, params: { category: 'restaurant' } });
+    await screen.findByText('Sample Mesob');
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'mes');
+    await expectLastSearch(server, { q: 'mes' });
+
+    expect(screen.getByText('Sample Mesob')).toBeOnTheScreen();
+  });
+
+  it('shows the nearby row only once there is a position', async () => {
+    const { runtime } = await renderSearch({ answerSearch: buildPage([], [buildPlace()]) });
+    await screen.findByText('Add a missing place');
+    expect(screen.queryByText('Near you')).toBeNull();
+
+    act(() => runtime.stores.location.setState({ position: { lat: 8.99, lng: 38.79 } }));
+
+    expect(await screen.findByText('Near you')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,27 @@
+import { buildPlace } from '../test/factories';
+import { searchSavedPlaces } from './offline-search';
+
+const cafe = buildPlace({ nameEn: "Kaldi's Café", nameAm: 'ሠላም ካፌ', category: 'cafe' });
+const hotel = buildPlace({
+  nameEn: 'Goha',
+  nameAm: 'ጎሃ',
+  category: 'hotel',
+  city: 'Gondar',
+  subCity: undefined,
+});
+
+describe('searchSavedPlaces', () => {
+  it.each([
+    ['an English name without its apostrophe or accent', 'cafe kaldis', cafe],
+    ['an Amharic name with a homophone', 'ሰላም', cafe],
+    ['a category word in the other language', 'ሆቴሎች', hotel],
+  ])('matches %s', (_, query, expected) => {
+    expect(searchSavedPlaces([cafe, hotel], query, {})).toEqual([expected]);
+  });
+
+  it('applies the city filter', () => {
+    expect(searchSavedPlaces([cafe, hotel], '', { city: { id: 'gondar', nameEn: 'Gondar' } })).toEqual([
+      hotel,
+    ]);
+  });
+});
