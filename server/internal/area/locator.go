@@ -1,8 +1,6 @@
 package area
 
 import (
-	"context"
-	"fmt"
 	"math"
 	"slices"
 	"strings"
@@ -11,7 +9,6 @@ import (
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
-	"gorm.io/gorm"
 )
 
 // Distances are in metres.
@@ -61,23 +58,6 @@ func NewLocator(areas []model.Area, boundaries map[string]orb.MultiPolygon) *Loc
 		}
 	}
 	return locator
-}
-
-// LoadLocator returns a Locator of the stored areas. It decodes every boundary, so reuse the result.
-func LoadLocator(ctx context.Context, db *gorm.DB) (*Locator, error) {
-	var areas []model.Area
-	if err := db.WithContext(ctx).Find(&areas).Error; err != nil {
-		return nil, fmt.Errorf("load areas: %w", err)
-	}
-	var shapes []model.AreaShape
-	if err := db.WithContext(ctx).Select("area_id", "boundary").Find(&shapes).Error; err != nil {
-		return nil, fmt.Errorf("load area boundaries: %w", err)
-	}
-	boundaries := map[string]orb.MultiPolygon{}
-	for _, shape := range shapes {
-		boundaries[shape.AreaID] = ToMultiPolygon(shape.Boundary.Geometry())
-	}
-	return NewLocator(areas, boundaries), nil
 }
 
 // ToMultiPolygon returns a polygon or a multipolygon as a multipolygon, and nil for any other geometry.

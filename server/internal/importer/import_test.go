@@ -68,7 +68,7 @@ func TestImportIndexesPlacesForSearch(t *testing.T) {
 }
 
 func TestImportStoresBoundariesForLocator(t *testing.T) {
-	locator, err := area.LoadLocator(t.Context(), newImportedDatabase(t, cafeSources))
+	locator, err := area.LoadLocatorNear(t.Context(), newImportedDatabase(t, cafeSources), bolePosition)
 	require.NoError(t, err)
 	assert.Equal(t, model.AddisAbabaZoneID, locator.FindZone(bolePosition).ID)
 }

@@ -11,7 +11,7 @@ import (
 
 var (
 	punctuationReplacer = strings.NewReplacer(
-		"’", "'", "‘", "'", "`", "'", "´", "'", "“", "", "”", "", `"`, "", "_", " ", "፡", " ", "?", " ", "|", " ", "=", " ",
+		"’", "'", "‘", "'", "`", "'", "“", "", "”", "", `"`, "", "_", " ", "፡", " ", "?", " ", "|", " ", "=", " ",
 		"(", " (", ")", ") ", "[", " (", "]", ") ")
 	spacingReplacer  = strings.NewReplacer("( ", "(", " )", ")", " ,", ",", " :", ":")
 	bracketsPattern  = regexp.MustCompile(`\([^()]*[\pL\d][^()]*\)|[()]`)
@@ -31,7 +31,7 @@ var acronyms = NewWordSet("aau atm au cbe eca eecmy eotc ii iii iv mch noc sos t
 
 // Clean returns name without stray punctuation or spacing, in title case where it was in one case.
 func Clean(name string) string {
-	name = punctuationReplacer.Replace(norm.NFC.String(strings.Map(dropNoise, norm.NFD.String(name))))
+	name = punctuationReplacer.Replace(norm.NFC.String(strings.Map(dropNoise, norm.NFKD.String(name))))
 	name = spacingReplacer.Replace(collapseSpaces(unspacedPattern.ReplaceAllString(name, "$1. $2")))
 	name = collapseSpaces(bracketsPattern.ReplaceAllStringFunc(name, dropUnpairedBracket))
 	if strings.HasPrefix(name, "(") {

@@ -29,7 +29,7 @@ var (
 	registryStatuses = []string{"approved", "pending", "denied"}
 	// facilityIDPattern accepts the zero decimals that a spreadsheet's number format adds.
 	facilityIDPattern = regexp.MustCompile(`^0*([1-9]\d*)(?:[.,]0{1,2})?$`)
-	degreesPattern    = regexp.MustCompile(`^[-+]?\d{1,3}([.,]\d+)?$`)
+	degreesPattern    = regexp.MustCompile(`^[-+]?\d{1,3}([.,]\d+)?([eE]\+0?[01])?$`)
 )
 
 // ReadRegistry returns every row of the registry's CSV file, also after a spreadsheet re-saved it.
@@ -53,6 +53,8 @@ func ReadRegistry(path string) ([]Facility, error) {
 		return nil, err
 	case len(facilities) == 0:
 		return nil, fmt.Errorf("%s: no rows below the header", path)
+	case !slices.ContainsFunc(facilities, func(facility Facility) bool { return facility.Name != "" && facility.Types[0] != "" }):
+		return nil, fmt.Errorf("%s: no row has a value in both Name and Type", path)
 	case hasRoundedPositions(facilities):
 		return nil, fmt.Errorf(
 			"%s: no position has more than 4 decimals; save Latitude and Longitude with at least 6, or download the file again", path)

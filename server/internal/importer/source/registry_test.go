@@ -35,6 +35,8 @@ func TestReadRegistryReadsFileResavedBySpreadsheet(t *testing.T) {
 	for title, content := range map[string]string{
 		"as published":                  registry,
 		"byte order mark and CRLF":      "\ufeff" + strings.ReplaceAll(registry, "\n", "\r\n"),
+		"carriage returns":              strings.ReplaceAll(registry, "\n", "\r"),
+		"exponent":                      strings.Replace(registry, "38.740034", "3.8740034E+01", 1),
 		"semicolons and decimal commas": strings.NewReplacer(",", ";", ".", ",").Replace(registry),
 		"UTF-16 with tabs":              utf16,
 		"title and empty rows":          "Facilities,,\n,,\n" + registryHeader + ",,,,,\n" + registryRow + "\n",
@@ -55,7 +57,8 @@ func TestReadRegistryNamesFileRowAndCause(t *testing.T) {
 		"Id,Name,Latitude,Longitude,Type\n": "no header with the columns Status;",
 		registryHeader:                      "no rows below the header",
 		registry + "1000002,Amen Pharm":     "row 3: 2 cells, expected 6",
-		registry + registryRow:              "row 3: column Id: 1000001 occurs twice",
+		strings.Replace(registry, "Selam Pharmacy", "", 1):    "no row has a value in both Name and Type",
+		registry + registryRow:                                "row 3: column Id: 1000001 occurs twice",
 		registry + "1.00E+06,A,9.1,38.1,Pharmacy,Approved":    `row 3: column Id: "1.00E+06" is not an integer`,
 		registry + "2,A,9.030.512,38.1,Pharmacy,Approved":     `row 3: column Latitude: "9.030.512" is not in decimal degrees`,
 		registry + "2,A,9.1,NaN,Pharmacy,Approved":            `row 3: column Longitude: "NaN"`,

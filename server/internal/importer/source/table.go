@@ -19,6 +19,9 @@ const maxHeaderLine = 10
 // delimiters are those that spreadsheets write.
 var delimiters = []rune{',', ';', '\t'}
 
+// lineEndReplacer also converts the lone carriage returns of Excel's "CSV (Macintosh)".
+var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
 // tableRow holds the trimmed cells of one row by column name.
 type tableRow map[string]string
 
@@ -33,7 +36,7 @@ func readTable(path string, columnNames []string, visit func(tableRow) error) er
 	if err != nil {
 		return fmt.Errorf("%s: %w", path, err)
 	}
-	reader, header, err := findHeader(text, columnNames)
+	reader, header, err := findHeader(lineEndReplacer.Replace(text), columnNames)
 	if err != nil {
 		return fmt.Errorf("%s: %w", path, err)
 	}
