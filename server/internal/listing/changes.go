@@ -8,6 +8,7 @@ import (
 	"sefer/internal/model"
 	"sefer/internal/search"
 
+	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 )
 
@@ -70,7 +71,7 @@ func setDetails(edited *model.Place, changes model.PlaceChanges) {
 
 // setPosition moves moved and assigns its areas. The street and the landmark described the old position.
 func setPosition(tx *gorm.DB, moved *model.Place, position model.Position) error {
-	locator, err := area.LoadLocator(tx.Statement.Context, tx)
+	locator, err := area.LoadLocatorNear(tx.Statement.Context, tx, orb.Point{position.Lng, position.Lat})
 	if err != nil {
 		return err
 	}
