@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useUnsentCount } from '../../hooks/use-outbox';
 import { useRevokeAndSignOut } from '../../hooks/use-profile';
+import { useUnsentSaveCount } from '../../hooks/use-saved-places';
 import { useTranslation } from '../../hooks/use-translation';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { ListRow } from '../ui/list-row';
@@ -11,6 +12,7 @@ export const SignOutRow = () => {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentCount = useUnsentCount();
+  const unsentSaveCount = useUnsentSaveCount();
   const signOut = useRevokeAndSignOut();
   return (
     <>
@@ -29,6 +31,9 @@ export const SignOutRow = () => {
       >
         {unsentCount > 0 && (
           <Notice tone="warning" message={t('profile.signOut.unsent', { count: unsentCount })} />
+        )}
+        {unsentSaveCount > 0 && (
+          <Notice tone="warning" message={t('profile.signOut.unsentSaves', { count: unsentSaveCount })} />
         )}
       </ConfirmSheet>
     </>

@@ -21,7 +21,7 @@ const openSignIn = async (user = buildUser()) => {
     },
   });
   const pendingAction = jest.fn();
-  act(() => app.runtime.stores.session.getState().setPendingAction(pendingAction));
+  await act(async () => app.runtime.stores.session.getState().setPendingAction(pendingAction));
   return { ...app, pendingAction };
 };
 
