@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
+import { PlaceQuestions } from '../question/place-questions';
+import { PlaceReviews } from '../review/place-reviews';
+import { WriteReviewButton } from '../review/write-review-button';
 import { Notice } from '../ui/notice';
+import { ScreenFooter } from '../ui/screen-footer';
 import { Text } from '../ui/text';
 import { UnderlineTabs } from '../ui/underline-tabs';
 import { NearbyPlaces } from './nearby-places';
@@ -12,9 +17,10 @@ import { PlaceAbout } from './place-about';
 import { PlaceActions } from './place-actions';
 import { PlaceFacts } from './place-facts';
 import { COVER_HEIGHT, PlaceHeading } from './place-heading';
+import { PlaceMap } from './place-map';
 import { PlaceTopBar } from './place-top-bar';
 
-const TABS = { about: PlaceAbout };
+const TABS = { reviews: PlaceReviews, questions: PlaceQuestions, about: PlaceAbout };
 const TOP_BAR_HEIGHT = 60;
 
 const getGeneratedLanguage = ({ nameEnOrigin, nameAmOrigin }) => {
@@ -24,11 +30,13 @@ const getGeneratedLanguage = ({ nameEnOrigin, nameAmOrigin }) => {
 
 /** @param {{ place: import('../../types/api').components['schemas']['PlaceDetail'] }} props */
 export const PlacePage = ({ place }) => {
+  const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const [tab, setTab] = useState('about');
+  const [tab, setTab] = useState('reviews');
   const [isPastCover, setIsPastCover] = useState(false);
   const TabContent = TABS[tab];
+  const canReview = place.status === 'active' && !place.viewer.isOwner;
   const generatedLanguage = getGeneratedLanguage(place);
 
   return (
@@ -36,7 +44,7 @@ export const PlacePage = ({ place }) => {
       <PlaceTopBar place={place} isSolid={isPastCover} />
       <ScrollView
         scrollEventThrottle={32}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !canReview && { paddingBottom: insets.bottom + SPACING.lg }]}
         onScroll={({ nativeEvent }) =>
           setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - TOP_BAR_HEIGHT)
         }
@@ -60,6 +68,7 @@ export const PlacePage = ({ place }) => {
           />
           <TabContent place={place} />
         </View>
+        <PlaceMap place={place} />
         <NearbyPlaces title={t('place.nearby')} places={place.nearby} origin={place} />
         {generatedLanguage && (
           <Text variant="caption" color="textSecondary" style={styles.inset}>
@@ -67,6 +76,11 @@ export const PlacePage = ({ place }) => {
           </Text>
         )}
       </ScrollView>
+      {canReview && (
+        <ScreenFooter>
+          <WriteReviewButton place={place} />
+        </ScreenFooter>
+      )}
     </View>
   );
 };

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { PlaceRow } from '../../components/place/place-row';
+import { OutboxStatus } from '../../components/review/outbox-status';
 import { CacheBadge } from '../../components/saved/cache-badge';
 import { Screen } from '../../components/ui/screen';
 import { StateView } from '../../components/ui/state-view';
 import { Text } from '../../components/ui/text';
-import { SCREEN_MARGIN } from '../../constants/theme';
 import { useSaves } from '../../hooks/use-saved-places';
 import { useRequireAccount, useUser } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
@@ -23,7 +23,7 @@ export const SavedScreen = ({ navigation }) => {
 
   const findPlaces = { label: t('saved.findPlaces'), onPress: () => navigation.navigate('Search') };
   const signIn = { label: t('saved.signIn'), onPress: () => requireAccount(() => {}) };
-  const outbox = <View style={styles.outbox}></View>;
+  const outbox = <OutboxStatus />;
   const count = saves.length > 0 && (
     <Text variant="detail" color="textSecondary">
       {t('common.placeCount', { count: saves.length })}
@@ -58,5 +58,4 @@ export const SavedScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
-  outbox: { padding: SCREEN_MARGIN },
 });
