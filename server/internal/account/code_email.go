@@ -31,7 +31,7 @@ var (
 	codeTextFormat    = locale.Text{
 		En: "Your Sefer sign-in code is %s.\n\nIt works once, within %d minutes. Don't share it with anyone.\n" +
 			"If you didn't ask for it, you can ignore this email.",
-		Am: "የሰፈር መግቢያ ኮድዎ %s ነው።\n\nኮዱ የሚሰራው አንድ ጊዜ ብቻ፣ በ%d ደቂቃ ውስጥ ነው። ለማንም አያጋሩት።\n" +
+		Am: "የሰፈር መግቢያ ኮድዎ %s ነው።\n\nኮዱ የሚሠራው አንድ ጊዜ ብቻ፣ በ%d ደቂቃ ውስጥ ነው። ለማንም አያጋሩት።\n" +
 			"ኮዱን የጠየቁት እርስዎ ካልሆኑ ይህን ኢሜይል ችላ ይበሉት።",
 	}
 )

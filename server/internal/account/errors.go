@@ -16,7 +16,7 @@ var (
 	ErrSignInUnavailable = apperror.New(apperror.Unavailable, "sign_in_unavailable",
 		"We can't send sign-in codes right now. Please try again shortly.", "ለጊዜው የመግቢያ ኮድ መላክ አልቻልንም። እባክዎ ትንሽ ቆይተው ይሞክሩ።")
 	ErrMalformedCode = apperror.NewFieldError("code", "malformed_code",
-		"Enter the 6 digits from the email.", "በኢሜይል የተላኩትን 6 አሃዞች ያስገቡ።")
+		"Enter the 6 digits from the email.", "በኢሜይል የተላኩትን 6 አኃዞች ያስገቡ።")
 	ErrWrongCode = apperror.NewFieldError("code", "wrong_code",
 		"That code isn't right. Check the newest email.", "ኮዱ ትክክል አይደለም። የመጨረሻውን ኢሜይል ይመልከቱ።")
 	ErrCodeExpired = apperror.NewFieldError("code", "code_expired",

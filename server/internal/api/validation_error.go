@@ -64,7 +64,7 @@ func describeViolation(violation *openapi3.SchemaError) locale.Text {
 	case violation.SchemaField == "minLength":
 		return format("Write at least %d characters.", "ቢያንስ %d ፊደላት ይጻፉ።", schema.MinLength)
 	case violation.SchemaField == "maxLength":
-		return format("Write at most %d characters.", "ከ%d ፊደላት አይብለጥ።", *schema.MaxLength)
+		return format("Write at most %d characters.", "ከ%d ፊደላት መብለጥ የለበትም።", *schema.MaxLength)
 	case violation.SchemaField == "maxItems":
 		return format("Add at most %d.", "ከ%d በላይ መጨመር አይቻልም።", *schema.MaxItems)
 	default:

@@ -58,7 +58,7 @@ var (
 	ErrRateLimited = New(RateLimited, "rate_limited",
 		"Too many requests. Please wait a moment and try again.", "ሙከራዎች በዝተዋል። እባክዎ ትንሽ ቆይተው እንደገና ይሞክሩ።")
 	ErrUnavailable = New(Unavailable, "unavailable",
-		"This is unavailable right now. Please try again shortly.", "ለጊዜው አገልግሎቱ አይሰራም። እባክዎ ትንሽ ቆይተው ይሞክሩ።")
+		"This is unavailable right now. Please try again shortly.", "ለጊዜው አገልግሎቱ አይሠራም። እባክዎ ትንሽ ቆይተው ይሞክሩ።")
 	ErrInternal = New(Internal, "internal",
 		"Something went wrong on our side. Please try again.", "በእኛ በኩል ችግር ተፈጥሯል። እባክዎ እንደገና ይሞክሩ።")
 )
