@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
@@ -30,17 +30,23 @@ const openComposer = async ({ review, handlers } = {}) => {
   return app;
 };
 
-const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const pressElement = async (role, name) => {
+  const element = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(element);
+  });
+};
 
-const fillForm = (text = TEXT) => {
-  fireEvent.press(screen.getByRole('radio', { name: '4 out of 5 stars' }));
-  fireEvent.changeText(screen.getByLabelText('Your experience'), text);
+const pressButton = (name) => pressElement('button', name);
+
+const fillForm = async (text = TEXT) => {
+  await pressElement('radio', '4 out of 5 stars');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Your experience'), text));
 };
 
 it('counts the minimum length in code points', async () => {
   const { server } = await openComposer();
-  fillForm('ምግቡ በጣም ጥሩ ነው');
+  await fillForm('ምግቡ በጣም ጥሩ ነው');
 
   await pressButton('Post review');
 
@@ -61,10 +67,10 @@ it('crops each photo of a multiple selection before it is uploaded', async () =>
     assets: [{ uri: 'first.heic' }, { uri: 'second.png' }],
   });
   const { server } = await openComposer();
-  fillForm();
+  await fillForm();
 
   await pressButton('Library');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Square' }));
+  await pressElement('radio', 'Square');
   await pressButton('Use photo');
   await screen.findByText('Crop photo 2 of 2');
   await pressButton('Use photo');
@@ -87,7 +93,7 @@ it('restores the draft and the photo when the process ends while the camera is o
   ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
   ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: 'camera.jpg' }] });
   const { server, adapters } = await openComposer();
-  fillForm();
+  await fillForm();
   await pressButton('Camera');
   await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
 
@@ -114,7 +120,7 @@ it("keeps the text and shows the server's message after a refusal", async () => 
     throw new Refusal(403, { message: "You can't review your own business." });
   };
   await openComposer({ handlers: { 'POST /reviews': refuseReview } });
-  fillForm();
+  await fillForm();
 
   await pressButton('Post review');
 
@@ -124,7 +130,7 @@ it("keeps the text and shows the server's message after a refusal", async () => 
 
 it('closes and leaves the review queued when the request gets no response', async () => {
   const { runtime, server } = await openComposer();
-  fillForm();
+  await fillForm();
   server.isReachable = false;
 
   await pressButton('Post review');
@@ -137,7 +143,7 @@ it("edits the user's posted review", async () => {
   const review = buildReview({ rating: 2 });
   const { server } = await openComposer({ review });
   server.reviews.set(review.id, review);
-  fireEvent.press(screen.getByRole('radio', { name: '5 out of 5 stars' }));
+  await pressElement('radio', '5 out of 5 stars');
 
   await pressButton('Save changes');
 
