@@ -1,6 +1,9 @@
 // These functions run in the page.
 
-/** Enlarges text as a phone's font scale does. Icons, which are font glyphs too, keep their size. */
+/**
+ * Enlarges text as a phone's font scale does. Icons, which are font glyphs too, keep their size.
+ * Unlike a phone, it ignores a text's `maxFontSizeMultiplier`.
+ */
 const scaleText = (fontScale) => {
   const sizes = [...document.querySelectorAll('[dir="auto"], input, textarea')]
     .map((element) => ({ element, style: getComputedStyle(element) }))

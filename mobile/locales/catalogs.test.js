@@ -7,9 +7,9 @@ import nativeEnglish from './native/en.json';
 
 const PLACEHOLDER_PATTERN = /%\{\w+\}/g;
 // A plural form or an array element is read through its parent's key.
-const VARIANT_SUFFIX_PATTERN = /\.(zero|one|other|\d+)$/;
+const VARIANT_SUFFIX_PATTERN = /(\.(zero|one|other)|\[\d+\])$/;
 // Only the Ethiopian calendar has a thirteenth month.
-const PAGUME_KEY = 'date.months.12';
+const PAGUME_KEY = 'date.months[12]';
 const KEY_SOURCE = `(?:${Object.keys(CATALOGS.en).join('|')})\\.[\\w.]*`;
 
 const amharic = new Map(listCatalogEntries({ ...CATALOGS.am, native: nativeAmharic }));
