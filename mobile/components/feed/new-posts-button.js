@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { RADIUS, SHADOW, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 
-const ENTERING = FadeInUp.duration(200);
+const ENTERING = FadeInDown.duration(200);
 
 /** Floats above the feed, so that its arrival moves no post. */
 export const NewPostsButton = ({ count, isLoading, onPress }) => {
@@ -31,7 +31,7 @@ export const NewPostsButton = ({ count, isLoading, onPress }) => {
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    top: SPACING.md,
+    bottom: SPACING.lg,
     right: 0,
     left: 0,
     alignItems: 'center',
