@@ -2,8 +2,16 @@ const { randomUUID } = require('node:crypto');
 
 const { callApi, createAccount, signIn } = require('./api');
 const { getButton, getText } = require('./app');
+const { downloadSamplePhotos } = require('./reviews');
+const { API_URL } = require('./settings');
 
 const signInModerator = () => signIn('moderator@sefer.test');
+
+const approveItem = (moderator, queue, id) =>
+  callApi('POST', `/moderation/${queue}/${id}/decision`, {
+    account: moderator,
+    body: { outcome: 'approve' },
+  });
 
 /** Lists a new fuel station in Jimma, which no other test reads, and returns its id and English name. */
 const createPlace = async (moderator) => {
@@ -11,11 +19,36 @@ const createPlace = async (moderator) => {
   const nameEn = `Test Station ${parseInt(id.slice(0, 6), 16)}`;
   const body = { id, name: nameEn, category: 'fuel', lat: 7.675, lng: 36.835 };
   await callApi('POST', '/suggestions', { account: await createAccount(), body });
-  await callApi('POST', `/moderation/suggestions/${id}/decision`, {
-    account: moderator,
-    body: { outcome: 'approve' },
-  });
+  await approveItem(moderator, 'suggestions', id);
   return { id, nameEn };
+};
+
+/** Uploads a photo as `account` and returns its media key. */
+const uploadSamplePhoto = async (account) => {
+  const [{ buffer, name }] = await downloadSamplePhotos();
+  const body = new FormData();
+  body.append('file', new Blob([buffer]), name);
+  const response = await fetch(`${API_URL}/media`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${account.token}` },
+    body,
+  });
+  return (await response.json()).key;
+};
+
+/** Lists a new place and makes a new account its owner. */
+const createOwnedPlace = async () => {
+  const [owner, moderator] = await Promise.all([createAccount(), signInModerator()]);
+  const place = await createPlace(moderator);
+  const body = {
+    placeId: place.id,
+    role: 'owner',
+    phone: '0911223344',
+    docKey: await uploadSamplePhoto(owner),
+  };
+  const claim = await callApi('POST', '/claims', { account: owner, body });
+  await approveItem(moderator, 'claims', claim.id);
+  return { owner, moderator, place };
 };
 
 /** Goes from the moderator's home to one of its lists. */
@@ -26,4 +59,12 @@ const getQueueCard = (page, text) => page.getByTestId('queue-card').filter({ has
 /** Goes from an hours field to the editor of Monday. */
 const openMondayHours = ({ page, t }) => getText(page, t('date.weekdays')[0]).click();
 
-module.exports = { createPlace, getQueueCard, openModerationList, openMondayHours, signInModerator };
+module.exports = {
+  createOwnedPlace,
+  createPlace,
+  getQueueCard,
+  openModerationList,
+  openMondayHours,
+  signInModerator,
+  uploadSamplePhoto,
+};

@@ -51,5 +51,7 @@ func (p presenter) presentOwnedPlace(owned *reply.OwnedPlace) OwnedPlace {
 func (p presenter) presentOwnerReview(source *model.Review) OwnerReview {
 	view := OwnerReview{Review: p.presentReview(source), IsReplyHidden: source.OwnerReplyStatus == model.StatusHidden}
 	view.OwnerReply, view.OwnerRepliedAt = source.OwnerReply, source.OwnerRepliedAt
+	// The request names the place.
+	view.Place = nil
 	return view
 }

@@ -20,7 +20,7 @@ func queryPendingReviews(db *gorm.DB) *gorm.DB {
 
 // ListPendingReviews returns the reviews that await a moderator, oldest first.
 func (s *Service) ListPendingReviews(ctx context.Context, request page.Request) (page.Page[model.Review], error) {
-	query := queryPendingReviews(s.DB.WithContext(ctx)).Scopes(review.PreloadDetails).Preload("Place")
+	query := queryPendingReviews(s.DB.WithContext(ctx)).Scopes(review.PreloadDetails)
 	return page.Find[model.Review](query, page.OldestFirst, request)
 }
 

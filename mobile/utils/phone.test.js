@@ -1,0 +1,24 @@
+import { formatPhone, parsePhone } from './phone';
+
+describe('parsePhone', () => {
+  it.each([
+    ['0712323334', '+251712323334'],
+    ['251712323334', '+251712323334'],
+    ['011 650 0061', '+251116500061'],
+    [' +251 (91) 122-3344 ', '+251911223344'],
+    ['911223344', '+251911223344'],
+    ['00251911223344', '+251911223344'],
+  ])('reads %j as %s', (text, expected) => {
+    expect(parsePhone(text)).toBe(expected);
+  });
+
+  it.each(['091122334', '+254712323334', 'call 0911223344', ''])('refuses %j', (text) => {
+    expect(parsePhone(text)).toBeUndefined();
+  });
+});
+
+describe('formatPhone', () => {
+  it('writes a number as it is dialled in Ethiopia', () => {
+    expect(formatPhone('+251911223344')).toBe('091 122 3344');
+  });
+});
