@@ -32,7 +32,7 @@ func NewRouter(handler *Handler, settings config.Config) (http.Handler, error) {
 	}
 	engine.Use(handler.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
 	if len(settings.CORSOrigins) > 0 {
-		engine.Use(newCORSMiddleware(settings.CORSOrigins))
+		engine.Use(varyByOrigin, newCORSMiddleware(settings.CORSOrigins))
 	}
 	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.ErrNotFound) })
 
@@ -52,6 +52,11 @@ func NewRouter(handler *Handler, settings config.Config) (http.Handler, error) {
 		return nil, err
 	}
 	return compress(engine), nil
+}
+
+// varyByOrigin stops a browser from reusing a response without CORS headers, such as an <img>'s, for a fetch.
+func varyByOrigin(c *gin.Context) {
+	c.Writer.Header().Add("Vary", "Origin")
 }
 
 func newCORSMiddleware(origins []string) gin.HandlerFunc {
