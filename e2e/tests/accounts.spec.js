@@ -104,7 +104,7 @@ test('deleting the account keeps its posts without an author', async ({ page }) 
 
   await deleteAccount(page);
 
-  const actual = await callApi('GET', `/questions/${id}`);
+  const { question: actual } = await callApi('GET', `/questions/${id}`);
   expect([actual.text, actual.author]).toEqual([text, undefined]);
 });
 
