@@ -7,7 +7,8 @@ const readFile = async (path) => (await openCache()).match(getUrl(path));
 const writeFile = async (path, body) => (await openCache()).put(getUrl(path), new Response(body));
 
 const fetchBlob = async (uri) => {
-  const response = await fetch(uri);
+  // A response that an <img> element cached has no CORS header.
+  const response = await fetch(uri, { cache: 'no-store' });
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
   return response.blob();
 };

@@ -6,6 +6,7 @@ import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { PlaceQuestions } from '../question/place-questions';
+import { OutboxStatus } from '../review/outbox-status';
 import { PlaceReviews } from '../review/place-reviews';
 import { WriteReviewButton } from '../review/write-review-button';
 import { Notice } from '../ui/notice';
@@ -60,6 +61,7 @@ export const PlacePage = ({ place }) => {
         )}
         <PlaceActions place={place} />
         <PlaceFacts place={place} />
+        <OutboxStatus placeId={place.id} />
         <View>
           <UnderlineTabs
             options={Object.keys(TABS).map((value) => ({ value, label: t(`place.tabs.${value}`) }))}
