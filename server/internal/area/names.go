@@ -76,6 +76,11 @@ func (c *Catalog) FindByName(joined string) []*model.Area {
 	return slices.Compact(variants)
 }
 
+// HasName reports whether an area has the joined name in exactly this spelling.
+func (c *Catalog) HasName(joined string) bool {
+	return slices.ContainsFunc(c.byNameKey[term.GetVariantKey(joined)], func(candidate name) bool { return candidate.joined == joined })
+}
+
 // Contains reports whether inner is outer or lies in it.
 func Contains(outer, inner *model.Area) bool {
 	isOuter := func(id *string) bool { return id != nil && *id == outer.ID }

@@ -47,7 +47,7 @@ func IndexPlaces(tx *gorm.DB, places []model.Place) error {
 	var openMinutes, names, terms []string
 	for index := range places {
 		place := &places[index]
-		placeNames := listNames(place)
+		placeNames := rank.ListNames(place)
 		ids = append(ids, place.ID)
 		openMinutes = append(openMinutes, formatOpenMinutes(place.Hours))
 		names = append(names, strings.Join(placeNames, rank.NameSeparator))
@@ -88,22 +88,6 @@ func IndexReviews(tx *gorm.DB, placeIDs ...uuid.UUID) error {
 		}
 	}
 	return nil
-}
-
-// listNames returns every normalized name under which place is found.
-func listNames(place *model.Place) []string {
-	var names []string
-	for _, name := range append([]string{place.NameEn, place.NameAm}, place.Aliases...) {
-		words := term.Split(name)
-		if len(words) == 0 {
-			continue
-		}
-		names = append(names, strings.Join(words, " "))
-		for _, equivalent := range lexicon.ListEquivalentNames(words) {
-			names = append(names, strings.Join(equivalent, " "))
-		}
-	}
-	return sortUnique(names)
 }
 
 // formatOpenMinutes returns week as an int4multirange. An interval past Sunday midnight also covers Monday.

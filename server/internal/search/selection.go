@@ -59,7 +59,7 @@ func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Q
 		return selection{}, fmt.Errorf("find candidates: %w", err)
 	}
 	selected := selection{topics: parsed.Topics}
-	for _, match := range rank.Sort(parsed, candidates) {
+	for _, match := range rank.Assign(parsed, candidates) {
 		selected.namedIDs = append(selected.namedIDs, match.ID)
 		selected.namedBuckets = append(selected.namedBuckets, int32(match.Bucket))
 	}

@@ -2,7 +2,6 @@
 package lexicon
 
 import (
-	"slices"
 	"strings"
 
 	"sefer/internal/model"
@@ -25,8 +24,8 @@ var (
 	// meanings is keyed by term.Join of a phrase.
 	meanings = buildMeanings()
 	// Phrases holds the phrases of categories and topics, for matching incomplete and mistyped words.
-	Phrases     = buildPhrases()
-	equivalents = buildEquivalents()
+	Phrases          = buildPhrases()
+	phrasesByMeaning = groupPhrases()
 )
 
 func splitPhrases(list string) [][]string {
@@ -66,14 +65,6 @@ func buildPhrases() *term.Vocabulary {
 	return term.NewVocabulary(frequencies)
 }
 
-func buildEquivalents() [][][]string {
-	var rows [][][]string
-	for _, list := range equivalentPhrases {
-		rows = append(rows, splitPhrases(list))
-	}
-	return rows
-}
-
 // Get returns the meaning of a joined phrase in exactly this form.
 func Get(phrase string) (Meaning, bool) {
 	meaning, ok := meanings[phrase]
@@ -86,7 +77,8 @@ func Find(phrase string) (Meaning, bool) {
 		return meaning, true
 	}
 	stem, _ := term.CutPrefix(phrase)
-	for _, form := range []string{term.GetSingular(phrase), stem, term.GetSingular(stem)} {
+	conjunct, _ := term.CutConjunction(phrase)
+	for _, form := range []string{term.GetSingular(phrase), stem, term.GetSingular(stem), conjunct} {
 		if meaning := meanings[form]; meaning.Category != "" {
 			return meaning, true
 		}
@@ -99,13 +91,13 @@ func ListPhrases(meaning Meaning) []string {
 	return phrasesByMeaning[meaning]
 }
 
-var phrasesByMeaning = func() map[Meaning][]string {
+func groupPhrases() map[Meaning][]string {
 	built := map[Meaning][]string{}
 	for phrase, meaning := range meanings {
 		built[meaning] = append(built[meaning], phrase)
 	}
 	return built
-}()
+}
 
 // FindTopics returns the topics that the words of a review mention, with repeats.
 func FindTopics(words []string) []string {
@@ -123,31 +115,4 @@ func FindTopics(words []string) []string {
 		}
 	}
 	return topics
-}
-
-// ListEquivalentNames returns name with an abbreviation or a translation in place of a known phrase.
-func ListEquivalentNames(name []string) [][]string {
-	var names [][]string
-	for _, row := range equivalents {
-		start, length := findFirstPhrase(name, row)
-		if length == 0 {
-			continue
-		}
-		for _, phrase := range row {
-			names = append(names, slices.Concat(name[:start], phrase, name[start+length:]))
-		}
-	}
-	return names
-}
-
-// findFirstPhrase returns the position in name of the first of phrases that it contains. length is 0 for none.
-func findFirstPhrase(name []string, phrases [][]string) (start, length int) {
-	for _, phrase := range phrases {
-		for start := 0; start+len(phrase) <= len(name); start++ {
-			if slices.Equal(name[start:start+len(phrase)], phrase) {
-				return start, len(phrase)
-			}
-		}
-	}
-	return 0, 0
 }

@@ -4,10 +4,10 @@ import "sefer/internal/model"
 
 // The tables of this file are model-labelled. Commas separate phrases. Plurals and prepositions need no entry.
 
-// categoryPhrases name a whole category, in English, Amharic and Afaan Oromo.
+// categoryPhrases name a whole category, in English, Amharic, Afaan Oromo and Tigrinya.
 var categoryPhrases = map[model.Category]string{
 	model.CategoryRestaurant: "restaurant, food, eat, eatery, dining, lunch, dinner, migib bet, megeb bet, mana nyaataa, " +
-		"ምግብ ቤት, ምግብ, ሬስቶራንት, ሪስቶራንት, ረስቶራንት, ምሳ, እራት",
+		"ምግብ ቤት, ምግብ, ሬስቶራንት, ሪስቶራንት, ረስቶራንት, ምሳ, እራት, ቤት ብልዒ",
 	model.CategoryCafe: "cafe, caffe, cafeteria, coffee, coffee shop, coffee house, buna, bunna, buna bet, tea, shai, " +
 		"ካፌ, ካፍቴሪያ, ካፊቴሪያ, ኮፊ, ቡና, ቡና ቤት, ሻይ, ሻይ ቤት",
 	model.CategoryHotel: "hotel, lodging, accommodation, stay, sleep, hoteela, ሆቴል, ማረፊያ, መኝታ, አልጋ, አልቤርጎ",
@@ -16,7 +16,7 @@ var categoryPhrases = map[model.Category]string{
 	model.CategoryPharmacy: "pharmacy, drug, drug store, drug shop, drug vendor, chemist, medicine, medhanit bet, " +
 		"mana qorichaa, ፋርማሲ, መድኃኒት, መድኃኒት ቤት, መድኃኒት መደብር, መድሀኒት መሸጫ",
 	model.CategoryBank:   "bank, atm, cash, baankii, ባንክ, ኤቲኤም",
-	model.CategorySchool: "school, timhirt bet, mana barumsaa, ትምህርት ቤት, ት/ቤት, ስኩል",
+	model.CategorySchool: "school, timhirt bet, mana barumsaa, ትምህርት ቤት, ት/ቤት, ስኩል, ቤት ትምህርቲ",
 	model.CategoryMarket: "market, marketplace, shop, shopping, gebeya, gabaa, suk, ገበያ, ማርኬት, ሱቅ",
 	model.CategoryFuel: "fuel, fuel station, gas, gas station, petrol, petrol station, filling station, diesel, benzene, " +
 		"madeya, nedaj, ማደያ, ነዳጅ, ነዳጅ ማደያ, ቤንዚን, ናፍጣ",
@@ -28,7 +28,7 @@ var topicPhrases = map[model.Category][]string{
 	model.CategoryRestaurant: {
 		"injera, enjera, እንጀራ", "kitfo, ክትፎ", "tibs, ጥብስ", "shiro, ሽሮ", "doro wat, doro wot, doro wet, ዶሮ ወጥ",
 		"beyaynetu, በያይነቱ", "firfir, ፍርፍር", "pizza, pizzeria, ፒዛ, ፒሳ", "burger, በርገር", "fish, ዓሣ",
-		"pasta, spaghetti, ፓስታ", "chicken, ዶሮ", "meat, siga bet, ሥጋ, ሥጋ ቤት", "breakfast, ቁርስ", "tej, ጠጅ, ጠጅ ቤት",
+		"pasta, spaghetti, ፓስታ", "chicken, ዶሮ", "meat, siga bet, ሥጋ, ሥጋ ቤት", "breakfast, ቁርስ, ቁርሲ", "tej, ጠጅ, ጠጅ ቤት",
 		"vegan, vegetarian, fasting, ጾም", "traditional, cultural, ባህላዊ, የባህል", "bar, ባር",
 	},
 	model.CategoryCafe: {
@@ -44,7 +44,7 @@ var topicPhrases = map[model.Category][]string{
 	},
 	model.CategoryMarket: {"supermarket, grocery, ሱፐር ማርኬት, ግሮሰሪ", "mall, shopping center, shopping centre, ሞል, የገበያ ማዕከል"},
 	model.CategoryLandmark: {
-		"church, cathedral, bete kristiyan, ቤተ ክርስቲያን, ቤተ ክርስትያን, ቤ/ክ, ካቴድራል", "mosque, masjid, mesgid, መስጊድ, መስጂድ",
+		"church, cathedral, bete kristiyan, ቤተ ክርስቲያን, ቤተ ክርስትያን, ቤ/ክ, ቤ/ክርስቲያን, ቤ/ክርስትያን, ቸርች, ካቴድራል", "mosque, masjid, mesgid, መስጊድ, መስጂድ",
 		"monastery, gedam, ገዳም", "museum, ሙዚየም, ሙዝየም, ቤተ መዘክር", "park, ፓርክ, መናፈሻ", "monument, statue, ሐውልት",
 		"palace, castle, ቤተ መንግሥት", "waterfall, falls, ፏፏቴ",
 	},
@@ -58,19 +58,4 @@ const fillerPhrases = "a, an, the, and, or, of, for, to, with, on, is, are, ther
 	"where, what, which, find, get, buy, show, want, need, looking, recommend, please, place, good, best, nice, great, " +
 	"top, cheap, nearby, nearest, closest, open, now, today, town, city, sub city, area, region, zone, house, bet, " +
 	"branch, plc, sc, እና, ና, ወይም, የት, የትኛው, ምን, አለ, አሉ, ነው, ናቸው, ይገኛል, አገኛለሁ, እፈልጋለሁ, ማግኘት, እችላለሁ, እባክዎ, ጥሩ, ምርጥ, " +
-	"ርካሽ, ቅርብ, በአቅራቢያ, ያለ, ያሉ, ክፍት, አሁን, ቦታ, ከተማ, ክፍለ ከተማ, ክልል, ዞን, ቤት, ቅርንጫፍ"
-
-// equivalentPhrases are abbreviations and translations. A name with one phrase of a row is found by each of them.
-var equivalentPhrases = []string{
-	"commercial bank of ethiopia, cbe, የኢትዮጵያ ንግድ ባንክ, commercial bank, ንግድ ባንክ, nigd bank",
-	"bank of abyssinia, boa, abyssinia bank, አቢሲኒያ ባንክ",
-	"cooperative bank of oromia, coop, cbo, የኦሮሚያ ኅብረት ሥራ ባንክ",
-	"development bank of ethiopia, dbe, የኢትዮጵያ ልማት ባንክ",
-	"national bank of ethiopia, nbe, የኢትዮጵያ ብሔራዊ ባንክ",
-	"united bank, hibret bank, ሕብረት ባንክ",
-	"addis ababa university, aau, አዲስ አበባ ዩኒቨርሲቲ",
-	"national oil company, noc, ኖክ",
-	"black lion, tikur anbessa, ጥቁር አንበሳ",
-	"saint, st, kidus, ቅዱስ",
-	"doctor, dr, ዶክተር, ዶ/ር",
-}
+	"ርካሽ, ቅርብ, በአቅራቢያ, ያለ, ያሉ, ክፍት, አሁን, ቦታ, ከተማ, ክፍለ ከተማ, ክልል, ዞን, ቤት, ቅርንጫፍ, ቅ/ፍ, ኤንድ, እንዳ, ሀውስ"

@@ -80,6 +80,10 @@ func (p Parser) isMainlyArea(joined string, candidate *model.Area) bool {
 	if isMajor(candidate) {
 		return true
 	}
+	// ሃዊ is a name, although it is also a way to spell the zone Awi.
+	if term.CountLetters(term.GetVariantKey(joined)) < term.MinTypoLetterCount && p.Names.GetFrequency(joined) > 0 && !p.Areas.HasName(joined) {
+		return false
+	}
 	frequency := 0
 	for word := range p.Names.MatchVariants(joined) {
 		frequency = max(frequency, p.Names.GetFrequency(word))

@@ -1,6 +1,7 @@
 package query
 
 import (
+	"cmp"
 	"maps"
 	"slices"
 
@@ -12,7 +13,7 @@ import (
 // listWords returns the words of current with their variants, and with their synonyms if it was understood.
 func (p Parser) listWords(current phrase, role Role) []Word {
 	if role == RoleCategory || role == RoleTopic {
-		word := Word{Text: term.Join(current.words), Role: role}
+		word := Word{Text: term.Join(current.words), Role: role, IsCommon: true}
 		word.Matches = p.Names.MatchVariants(word.Text)
 		for _, synonym := range lexicon.ListPhrases(current.meaning) {
 			word.Matches.Add(synonym, term.Variant)
@@ -21,7 +22,7 @@ func (p Parser) listWords(current phrase, role Role) []Word {
 	}
 	var words []Word
 	for _, text := range current.words {
-		words = append(words, Word{Text: text, Role: role, Matches: p.Names.MatchVariants(text)})
+		words = append(words, Word{Text: text, Role: role, IsCommon: current.isKnown, Matches: p.Names.MatchVariants(text)})
 	}
 	return words
 }
@@ -34,6 +35,7 @@ func (p Parser) matchNames(parsed *Query) {
 			continue
 		}
 		if word.Role == RoleName {
+			p.addTranslations(word.Matches, word.Text)
 			p.Names.AddTypos(word.Matches, word.Text)
 			p.Names.AddSoundAlikes(word.Matches, word.Text)
 			p.removeOtherAreas(word)
@@ -47,8 +49,20 @@ func (p Parser) matchNames(parsed *Query) {
 	}
 	for index := range parsed.Words {
 		word := &parsed.Words[index]
-		for match := range word.Matches {
-			word.Frequency += p.Names.GetFrequency(match)
+		var frequencies [term.Distant + 1]int
+		for match, similarity := range word.Matches {
+			frequency := p.Names.GetFrequency(match)
+			frequencies[max(similarity, term.Near)] += frequency
+			word.MatchCount += frequency
+		}
+		word.Frequency = cmp.Or(frequencies[:]...)
+	}
+}
+
+func (p Parser) addTranslations(matches term.Matches, text string) {
+	for _, translation := range lexicon.ListTranslations(text) {
+		for match := range p.Names.MatchVariants(translation) {
+			matches.Add(match, term.Near)
 		}
 	}
 }
@@ -58,7 +72,14 @@ func (p Parser) matchJoined(first, second *Word) {
 	if first.Role != RoleName && first.Role != RoleArea {
 		return
 	}
-	for match, similarity := range p.Names.MatchVariants(first.Text + second.Text) {
+	matches := p.Names.MatchVariants(first.Text + second.Text)
+	p.addTranslations(matches, first.Text+second.Text)
+	p.Names.AddSoundAlikes(matches, first.Text+second.Text)
+	for match, similarity := range matches {
+		// "Selam A" sounds like Selam, which does not contain the A.
+		if similarity > term.Close || first.Matches[match] == term.Exact || second.Matches[match] == term.Exact {
+			continue
+		}
 		first.Matches.Add(match, similarity)
 		second.Matches.Add(match, similarity)
 	}

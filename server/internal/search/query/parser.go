@@ -111,8 +111,8 @@ func (p Parser) segment(words []string, options Options) []phrase {
 // findKnownPhrase returns the longest phrase of the lexicon at the start of words, or else the first word.
 func findKnownPhrase(words []string) phrase {
 	for length := min(len(words), lexicon.MaxPhraseWordCount); length > 0; length-- {
-		// "a spa" is not "aspa", nor "me at" "meat".
-		if first, isKnown := lexicon.Get(words[0]); length > 1 && isKnown && first.Category == "" {
+		// "me at" is not "meat".
+		if length > 1 && isFiller(words[0]) && isFiller(words[1]) {
 			continue
 		}
 		if meaning, ok := lexicon.Find(term.Join(words[:length])); ok {
@@ -120,6 +120,11 @@ func findKnownPhrase(words []string) phrase {
 		}
 	}
 	return phrase{words: words[:1]}
+}
+
+func isFiller(word string) bool {
+	meaning, isKnown := lexicon.Get(word)
+	return isKnown && meaning.Category == ""
 }
 
 // guessMeaning reads a misspelled or incomplete category or topic, unless the word is a name in its own right.

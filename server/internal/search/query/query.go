@@ -23,10 +23,13 @@ const (
 type Word struct {
 	Text string
 	Role Role
+	// IsCommon marks a word of the lexicon, also one that was not read, like the first in "cafe and restaurant".
+	IsCommon bool
 	// Matches are the words of place names that count as this one.
 	Matches term.Matches
-	// Frequency is the sum of the place counts of Matches.
-	Frequency int
+	// MatchCount is the sum of the place counts of Matches, and Frequency is that of the closest ones.
+	MatchCount int
+	Frequency  int
 }
 
 // Query is a parsed search text.

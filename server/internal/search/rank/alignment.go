@@ -12,8 +12,10 @@ const absent = term.Distant + 1
 type alignment struct {
 	// similarities is parallel to the words of the query.
 	similarities []term.Similarity
-	// hasExtraWord is true if the name has a distinctive word that the query lacks.
-	hasExtraWord bool
+	// extraWordCount counts the distinctive words of the name that the query lacks.
+	extraWordCount int
+	// isExact is true if the query spells a whole displayed name, and isExactAlias for any other whole name.
+	isExact, isExactAlias bool
 }
 
 func align(parsed *query.Query, name []string) alignment {
@@ -35,7 +37,9 @@ func align(parsed *query.Query, name []string) alignment {
 		}
 	}
 	for index := range name {
-		result.hasExtraWord = result.hasExtraWord || !isCovered[index] && !isCommon(name, index)
+		if !isCovered[index] && !isCommon(name, index) {
+			result.extraWordCount++
+		}
 	}
 	return result
 }

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"sefer/internal/model"
 	"sefer/internal/search/lexicon"
 	"sefer/internal/search/query"
 	"sefer/internal/search/term"
@@ -13,16 +14,38 @@ import (
 const (
 	// WholeNameMarker starts a term that is a whole name without spaces.
 	WholeNameMarker = "="
-	// maxPartialFrequency is the place count above which one word is too common to stand for a longer query.
-	maxPartialFrequency = 200
+	// aliasMarker starts a name that is not displayed.
+	aliasMarker = "~"
+	// maxExtraCandidateCount bounds the places that are read in case a name lacks the rarest word.
+	maxExtraCandidateCount = 200
 )
+
+// ListNames returns every normalized name under which place is found.
+func ListNames(place *model.Place) []string {
+	var names []string
+	for index, name := range append([]string{place.NameEn, place.NameAm}, place.Aliases...) {
+		words := term.Split(name)
+		for expansion, spelled := range append([][]string{words}, lexicon.ExpandAbbreviations(words)...) {
+			joined := strings.Join(spelled, " ")
+			if joined == "" || slices.Contains(names, joined) {
+				continue
+			}
+			if isDisplayed := index < 2 && expansion == 0; !isDisplayed {
+				joined = aliasMarker + joined
+			}
+			names = append(names, joined)
+		}
+	}
+	slices.Sort(names)
+	return slices.Compact(names)
+}
 
 // ListEntryTerms returns the terms under which a place with names is indexed: each word, each whole name,
 // and the pairs of words that people also write as one.
 func ListEntryTerms(names []string) []string {
 	var terms []string
 	for _, name := range names {
-		words := strings.Fields(name)
+		words := strings.Fields(strings.TrimPrefix(name, aliasMarker))
 		terms = append(append(terms, words...), WholeNameMarker+term.Join(words))
 		for index := range len(words) - 1 {
 			pair := words[index] + words[index+1]
@@ -35,7 +58,7 @@ func ListEntryTerms(names []string) []string {
 	return slices.Compact(terms)
 }
 
-// ListQueryTerms returns terms of which every place that Sort can accept has at least one.
+// ListQueryTerms returns terms of which every place that Assign can accept has at least one.
 func ListQueryTerms(parsed *query.Query) []string {
 	var terms []string
 	if wholeName := parsed.GetWholeName(); wholeName != "" {
@@ -47,26 +70,27 @@ func ListQueryTerms(parsed *query.Query) []string {
 	return terms
 }
 
-// listSelectiveWords returns the rarest word, and the next one, because a name may lack one word.
+// listSelectiveWords returns the rarest word that any name has, and further rare ones, because a name may lack words.
 func listSelectiveWords(parsed *query.Query) []query.Word {
-	nameWords := sortByFrequency(parsed.ListWords(query.RoleName))
+	nameWords := sortByMatchCount(parsed.ListWords(query.RoleName))
 	hints := parsed.ListWords(query.RoleTopic)
-	if areaWords := sortByFrequency(parsed.ListWords(query.RoleArea)); len(areaWords) > 0 && !parsed.IsAreaRequired {
+	if areaWords := sortByMatchCount(parsed.ListWords(query.RoleArea)); len(areaWords) > 0 && !parsed.IsAreaRequired {
 		hints = append(hints, areaWords[0])
 	}
-	switch {
-	case len(nameWords) == 0:
-		return hints
-	case len(nameWords) == 1 && !nameWords[0].HasMatch(term.Prefix):
-		return append(nameWords, hints...)
-	case len(nameWords) > 1 && (nameWords[1].Frequency <= maxPartialFrequency || !nameWords[0].HasMatch(term.Prefix)):
-		return nameWords[:2]
+	var selective []query.Word
+	candidateCount, hasKnownWord := 0, false
+	for _, word := range slices.Concat(nameWords, sortByMatchCount(hints)) {
+		if candidateCount += word.MatchCount; hasKnownWord && candidateCount > maxExtraCandidateCount {
+			break
+		}
+		selective = append(selective, word)
+		hasKnownWord = hasKnownWord || word.Role == query.RoleName && word.HasMatch(term.Prefix)
 	}
-	return nameWords[:1]
+	return selective
 }
 
-func sortByFrequency(words []query.Word) []query.Word {
-	slices.SortStableFunc(words, func(a, b query.Word) int { return a.Frequency - b.Frequency })
+func sortByMatchCount(words []query.Word) []query.Word {
+	slices.SortStableFunc(words, func(a, b query.Word) int { return a.MatchCount - b.MatchCount })
 	return words
 }
 

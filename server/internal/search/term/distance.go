@@ -46,7 +46,7 @@ func getSubstitutionCost(first, second byte) int {
 		return 0
 	}
 	switch string([]byte{min(first, second), max(first, second)}) {
-	case "ae", "ei", "ou", "iy", "uw":
+	case "ae", "ei", "ou", "iy", "uw", "gj", "sz", "bv", "bp":
 		return minorEditCost
 	}
 	if isVowel(first) && isVowel(second) || getConsonantClass(first) == getConsonantClass(second) {

@@ -8,10 +8,10 @@ import (
 
 // soundReplacer writes each sound with one letter: C is ch, S is sh and N is gn. The first rule that applies wins.
 var soundReplacer = strings.NewReplacer(
-	"tion", "Sin", "sch", "sk", "tch", "C", "chr", "kr", "ch", "C", "sh", "S", "zh", "j", "dj", "j", "gn", "N",
+	"tion", "Sin", "ight", "ait", "dge", "j", "sch", "sk", "tch", "C", "chr", "kr", "ch", "C", "sh", "S", "zh", "j", "dj", "j", "gn", "N",
 	"ph", "f", "th", "t", "dh", "d", "kh", "k", "gh", "g", "wh", "w", "ts", "s", "tz", "s",
-	"ck", "k", "ce", "se", "ci", "si", "cy", "si", "c", "k", "qua", "kwa", "q", "k", "x", "ks",
-	"ou", "u", "ie", "e", "ua", "wa",
+	"ck", "k", "ce", "se", "cia", "sya", "ci", "si", "cy", "si", "c", "k", "qua", "kwa", "q", "k", "x", "ks",
+	"ou", "u", "ie", "e", "ua", "wa", "wo", "we", "iya", "ya", "ia", "ya", "iyo", "yo", "io", "yo",
 )
 
 // consonantClasses merges the consonants that the scripts, or Oromo and English spelling, confuse.
@@ -29,7 +29,8 @@ func getSound(word string) string {
 		if letter == 'y' && (index+1 == len(spelled) || !isVowel(spelled[index+1])) {
 			letter = 'i'
 		}
-		if len(sound) == 0 || letter != sound[len(sound)-1] || isDigit(letter) {
+		isTriple := index > 1 && spelled[index] == spelled[index-1] && spelled[index] == spelled[index-2]
+		if len(sound) == 0 || letter != sound[len(sound)-1] || isDigit(letter) || isTriple {
 			sound = append(sound, letter)
 		}
 	}

@@ -37,6 +37,14 @@ func cutAnyPrefix(word string, candidates ...string) (string, bool) {
 	return word, false
 }
 
+// CutConjunction returns word without the Amharic suffix for "and", as in ካፌና, and whether it had one.
+func CutConjunction(word string) (string, bool) {
+	if stem, found := strings.CutSuffix(word, "ና"); found && CountLetters(stem) >= minEthiopicStemCount {
+		return stem, true
+	}
+	return word, false
+}
+
 // GetSingular returns word without a plural ending or a possessive s.
 func GetSingular(word string) string {
 	if amharic.HasEthiopic(word) {

@@ -19,6 +19,8 @@ const (
 	Exact Similarity = iota + 1
 	// Variant is another usual spelling, the other script, or another inflection.
 	Variant
+	// Near differs from a variant by one vowel that writers confuse.
+	Near
 	Prefix
 	// Close is one typo, or nearly the same sound.
 	Close
@@ -81,6 +83,9 @@ func (v *Vocabulary) MatchVariants(typed string) Matches {
 	// በቀለ is a name, not "in ቀለ".
 	if stem, found := CutPrefix(typed); found && (len(matches) == 0 || strings.HasPrefix(typed, genitivePrefix)) {
 		forms = append(forms, stem, GetSingular(stem))
+	}
+	if stem, found := CutConjunction(typed); found && CountLetters(stem) > minEthiopicStemCount {
+		forms = append(forms, stem)
 	}
 	for _, form := range slices.Compact(forms) {
 		for _, word := range v.byVariantKey[GetVariantKey(form)] {
@@ -148,9 +153,11 @@ func (v *Vocabulary) AddSoundAlikes(matches Matches, typed string) {
 			continue
 		}
 		switch distance := getSoundDistance(sound, entry.sound); {
+		case distance <= minorEditCost:
+			matches.Add(entry.word, Near)
 		case distance <= (len(sound)+1)/3:
 			matches.Add(entry.word, Close)
-		case distance <= 2*len(sound)/3:
+		case distance <= min(len(sound), len(entry.sound))*2/3:
 			matches.Add(entry.word, Distant)
 		}
 	}

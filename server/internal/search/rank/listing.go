@@ -1,0 +1,63 @@
+package rank
+
+import (
+	"sefer/internal/search/query"
+	"sefer/internal/search/term"
+)
+
+// The buckets of a listing, which is a query that names only a category, a topic or an area.
+const (
+	bucketSameName = bucketExactName + 1 + iota
+	bucketNamed
+	// BucketReviewed holds the places whose reviews mention the topic.
+	BucketReviewed
+	bucketNamedInOtherCategory
+	// BucketListed holds the rest of the category and area.
+	BucketListed
+	bucketNamedInOtherArea
+	bucketPrefix
+	noBucket
+)
+
+func assignInListing(parsed *query.Query, candidates []Candidate) []Match {
+	wholeName := parsed.GetWholeName()
+	var matches []Match
+	for _, candidate := range candidates {
+		bucket := noBucket
+		for _, aligned := range alignNames(parsed, wholeName, candidate) {
+			bucket = min(bucket, getListingBucket(parsed, candidate, aligned))
+		}
+		if bucket != noBucket {
+			matches = append(matches, Match{ID: candidate.ID, Bucket: bucket})
+		}
+	}
+	return matches
+}
+
+// getListingBucket returns the bucket that one name earns, or noBucket if the name makes no difference.
+func getListingBucket(parsed *query.Query, candidate Candidate, aligned alignment) int {
+	category := aligned.getWorst(parsed, query.RoleCategory)
+	topic := aligned.getWorst(parsed, query.RoleTopic)
+	area := aligned.getWorst(parsed, query.RoleArea)
+	hasTopic := len(parsed.Topics) > 0
+	isInCategory := parsed.Category == "" || parsed.Category == candidate.Category
+	switch {
+	case aligned.isExact:
+		return bucketExactName
+	case aligned.isExactAlias:
+		return bucketSameName
+	case topic == absent, category == absent && !isInCategory, !candidate.IsInArea && (area == absent || parsed.IsAreaRequired):
+		return noBucket
+	case max(category, topic, area) <= term.Variant && aligned.extraWordCount == 0 && len(parsed.Words) > 1 && !parsed.IsAreaRequired:
+		return bucketSameName
+	case !candidate.IsInArea && area == term.Prefix:
+		return bucketPrefix
+	case !candidate.IsInArea:
+		return bucketNamedInOtherArea
+	case hasTopic && !isInCategory:
+		return bucketNamedInOtherCategory
+	case hasTopic, parsed.Category == "" && area <= term.Variant:
+		return bucketNamed
+	}
+	return noBucket
+}
