@@ -13,7 +13,7 @@ export const LIGHT_MAP_COLORS = {
   raisedShades: ['#FEF0B8', '#FDE28A', '#FCD34D', '#FBBF24', '#F59E0B'],
   raisedWall: ['#8A3B08', '#C2610C'],
   raisedBorder: '#FFFFFF',
-  column: { top: '#FDE68A', left: '#F9A81B', right: '#C2610C' },
+  column: { top: '#FDE68A', left: '#F9A81B', right: '#C2610C', edge: '#8A3B08' },
 };
 
 export const DARK_MAP_COLORS = {
@@ -22,10 +22,10 @@ export const DARK_MAP_COLORS = {
   water: '#081820',
   road: '#27322E',
   baseLabel: '#A1A1AA',
-  empty: '#15241E',
-  shades: ['#143528', '#154D38', '#14694A', '#128F63', '#19C48B'],
+  empty: '#1C2B25',
+  shades: ['#1B4534', '#1A5E44', '#177F59', '#14A873', '#34D9A0'],
   border: '#0A1712',
-  wall: ['#06231A', '#0F4A35'],
+  wall: ['#08281D', '#23604A'],
   shadow: '#000000',
   raisedBorder: '#FFF6E0',
 };

@@ -6,6 +6,7 @@ import {
   createRaisedArea,
   createShadedZones,
   createStreetLevelBorders,
+  dimColors,
 } from '../utils/map/layers';
 import { getWallDegrees } from '../utils/map/layout';
 import { useMapColors } from './use-map-colors';
@@ -15,18 +16,23 @@ const MAX_COLUMN_ZOOM = 7;
 /** Returns the map's layers, lowest first, and the columns among them. The lower layers change least often. */
 export const useMapLayers = (atlas, category, { area, areaCamera, currentCamera, isStreetLevel }) => {
   const colors = useMapColors();
-  const hasColumns = !area && currentCamera.zoom < MAX_COLUMN_ZOOM;
+  const hasSelection = Boolean(area);
+  const hasColumns = !hasSelection && currentCamera.zoom < MAX_COLUMN_ZOOM;
   const wallDegrees = getWallDegrees(areaCamera);
 
   const columns = useMemo(
     () => (hasColumns ? createColumns(atlas.zones, category) : []),
     [atlas, category, hasColumns],
   );
+  const zoneColors = useMemo(() => (hasSelection ? dimColors(colors) : colors), [colors, hasSelection]);
   const wall = useMemo(() => createCountryWall(atlas.zones, colors), [atlas, colors]);
-  const zones = useMemo(() => createShadedZones(atlas.zones, category, colors), [atlas, category, colors]);
+  const zones = useMemo(
+    () => createShadedZones(atlas.zones, category, zoneColors),
+    [atlas, category, zoneColors],
+  );
   const subCities = useMemo(
-    () => createShadedZones(atlas.subCities, category, colors),
-    [atlas, category, colors],
+    () => createShadedZones(atlas.subCities, category, zoneColors),
+    [atlas, category, zoneColors],
   );
   const top = useMemo(() => {
     if (isStreetLevel) return createStreetLevelBorders([...atlas.zones, ...atlas.subCities], area, colors);

@@ -14,14 +14,10 @@ export const useMapSelection = (atlas, stage) => {
   const [isExpanded, setIsExpanded] = useState(true);
   const [idle, setIdle] = useState(null);
 
-  const area = getArea(atlas, focus.areaId);
+  const area = getArea(atlas, focus.area?.id);
   const areaCamera = getAreaCamera(stage, area);
-  const camera = useMemo(
-    () => focus.clusterCamera ?? getAreaCamera(stage, getArea(atlas, focus.areaId)),
-    // New counts must not move the camera.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-    [focus, stage],
-  );
+  // The focus holds the area as it was when selected, so that new counts do not move the camera.
+  const camera = useMemo(() => focus.clusterCamera ?? getAreaCamera(stage, focus.area), [focus, stage]);
   const currentCamera = idle?.target === camera ? idle.camera : camera;
 
   return {
@@ -32,16 +28,16 @@ export const useMapSelection = (atlas, stage) => {
     currentCamera,
     isStreetLevel: currentCamera.zoom >= getStreetZoom(areaCamera),
     isExpanded,
-    layout: getLayout(stage, { hasSelection: Boolean(area), isExpanded }),
+    layout: getLayout(stage, { area, isExpanded }),
     setIsExpanded,
     setCurrentCamera: (idleCamera) => setIdle({ target: camera, camera: idleCamera }),
     /** Without `nextArea`, returns to the whole country. */
     selectArea: (nextArea) => {
-      setFocus({ areaId: nextArea?.id });
+      setFocus({ area: nextArea });
       setIsExpanded(true);
     },
     zoomToCluster: ({ bounds }) => {
-      setFocus({ areaId: area.id, clusterCamera: getClusterCamera(stage, bounds, currentCamera.zoom) });
+      setFocus({ area, clusterCamera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });
       setIsExpanded(false);
     },
   };

@@ -24,6 +24,7 @@ export const CommunityListSheet = ({ communities, onSelect, onClose }) => {
   const renderRow = (community, index) => (
     <ListRow
       key={community.id}
+      testID="community-row"
       leading={
         <Text variant="detailStrong" color="textSecondary" align="center" style={styles.rank}>
           {index + 1}

@@ -75,21 +75,21 @@ export const GlobeDrawing = ({ scene, view, selected, width, height, viewBox }) 
       <SphereCircle view={view} fill="url(#globeShade)" />
       <FramePath
         frame={frame}
+        name="countries"
+        fill={COLORS.country}
+        fillOpacity={0.16}
+        stroke={COLORS.country}
+        strokeWidth={5}
+        strokeDasharray="14 9"
+      />
+      <FramePath
+        frame={frame}
         name="ethiopia"
         fill={COLORS.ethiopia}
         stroke={COLORS.ethiopia}
         strokeOpacity={0.3}
         strokeWidth={22}
         strokeLinejoin="round"
-      />
-      <FramePath
-        frame={frame}
-        name="countries"
-        fill={COLORS.country}
-        fillOpacity={0.2}
-        stroke={COLORS.country}
-        strokeWidth={5}
-        strokeDasharray="14 9"
       />
       <FramePath
         frame={frame}
@@ -112,7 +112,7 @@ export const GlobeDrawing = ({ scene, view, selected, width, height, viewBox }) 
         frame={frame}
         name="selected"
         fill={selected?.isCountry ? COLORS.country : COLORS.city}
-        fillOpacity={0.7}
+        fillOpacity={selected?.isCountry ? 0.45 : 0.85}
         stroke={COLORS.selected}
         strokeWidth={11}
       />

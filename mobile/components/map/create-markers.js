@@ -1,4 +1,5 @@
-import { countPlaces, rankAreas } from '../../utils/map/atlas';
+import { formatNumber } from '../../utils/format-number';
+import { countPlaces, sortByPlaceCount } from '../../utils/map/atlas';
 import { getDegreesPerPoint } from '../../utils/map/camera';
 import { dropOverlappingLabels } from '../../utils/map/labels';
 import { getName, joinDetails } from '../../utils/names';
@@ -11,12 +12,14 @@ import { MapLabel } from './map-label';
 const COLUMN_LABEL_OFFSET = 24;
 
 const createLabel = (area, position, { t, language, isDark }, { category, isCompact, onSelect }) => {
-  const text = getName(area, language);
+  const name = getName(area, language);
+  const count = countPlaces(area, category);
+  const text = isCompact ? name : joinDetails(name, formatNumber(count));
   return {
     ...position,
-    key: [area.id, language, isDark, category].join(),
+    key: [area.id, text, isDark].join(),
     text,
-    label: joinDetails(text, t('common.placeCount', { count: countPlaces(area, category) })),
+    label: joinDetails(name, t('common.placeCount', { count })),
     view: <MapLabel text={text} isCompact={isCompact} />,
     onPress: () => onSelect(area),
   };
@@ -30,7 +33,7 @@ export const createColumnMarkers = ({ columns, camera, category, onSelect }, sty
   });
 
 export const createSubCityMarkers = ({ subCities, camera, category, onSelect }, style) => {
-  const labels = [...new Set([...rankAreas(subCities), ...subCities])].map((subCity) =>
+  const labels = sortByPlaceCount(subCities).map((subCity) =>
     createLabel(subCity, subCity.anchor, style, { category, isCompact: true, onSelect }),
   );
   return dropOverlappingLabels(labels, camera, style.language);

@@ -27,5 +27,5 @@ export const MapLabel = ({ text, isCompact = false }) => {
 const styles = StyleSheet.create({
   label: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADIUS.pill },
   compact: { paddingHorizontal: 5, paddingVertical: 0 },
-  compactText: { fontSize: 10 },
+  compactText: { fontSize: 10, lineHeight: 15 },
 });

@@ -1,18 +1,16 @@
 import { useTranslation } from '../../hooks/use-translation';
 import { formatNumber } from '../../utils/format-number';
-import { countPlaces } from '../../utils/map/atlas';
+import { countPlaces, sortByPlaceCount } from '../../utils/map/atlas';
 import { getName, joinDetails } from '../../utils/names';
 import { Chip } from '../ui/chip';
 import { HorizontalScroll } from '../ui/horizontal-scroll';
 
 export const SubCityChips = ({ subCities, category, onSelect }) => {
   const { language } = useTranslation();
-  const sorted = [...subCities].sort(
-    (first, second) => countPlaces(second, category) - countPlaces(first, category),
-  );
+
   return (
     <HorizontalScroll>
-      {sorted.map((subCity) => (
+      {sortByPlaceCount(subCities, category).map((subCity) => (
         <Chip
           key={subCity.id}
           label={joinDetails(getName(subCity, language), formatNumber(countPlaces(subCity, category)))}

@@ -23,7 +23,7 @@ import { getName } from '../../utils/names';
 
 const COMMUNITIES = listCommunities(diaspora);
 const WORLD_TOTAL = getWorldTotal(diaspora);
-const LARGEST_COMMUNITIES = COMMUNITIES.slice(0, 15);
+const LARGEST_CITIES = COMMUNITIES.filter(({ isCountry }) => !isCountry).slice(0, 15);
 const SHEET_HEIGHT = 224;
 const GLOBE_SHARE = 0.94;
 
@@ -82,7 +82,7 @@ export const DiasporaView = ({ stage }) => {
           />
         )}
         <HorizontalScroll>
-          {LARGEST_COMMUNITIES.map((community) => (
+          {LARGEST_CITIES.map((community) => (
             <Chip
               key={community.id}
               label={getName(community, language)}

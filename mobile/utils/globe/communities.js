@@ -3,22 +3,21 @@
 export const ETHIOPIA_POSITION = { lat: 9.03, lng: 38.74 };
 
 /**
- * Returns what the globe shows, largest first: each city, and each country that has no city figure.
+ * Returns the cities and the countries, largest first. A country has a bubble only if none of its cities does.
  * `nation` is the row of the community's country.
  */
 export const listCommunities = ({ cities, countries, sources }) => {
   const createCommunity = (row) => ({
     ...row,
     isCountry: !row.city,
+    hasBubble: Boolean(row.city) || !cities.some((city) => city.country === row.country),
     nameEn: row.city ?? row.country,
     nameAm: row.cityAm ?? row.countryAm,
     nation: countries.find(({ country }) => country === row.country),
     source: sources.find(({ id }) => id === row.source),
   });
-  const countriesWithoutCities = countries.filter(
-    ({ country }) => !cities.some((city) => city.country === country),
-  );
-  return [...cities, ...countriesWithoutCities]
+
+  return [...cities, ...countries]
     .map(createCommunity)
     .sort((first, second) => second.population - first.population);
 };

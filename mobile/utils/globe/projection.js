@@ -11,7 +11,7 @@ const GRATICULE_STEP = 7.5;
 const ROUTE_SEGMENT_COUNT = 40;
 const ROUTE_LIFT = 0.07;
 const MIN_BUBBLE_RADIUS = 5;
-const BUBBLE_RADIUS_PER_ROOT_PERSON = 0.3;
+const BUBBLE_RADIUS_PER_ROOT_PERSON = 0.27;
 
 /** Returns the unit vector of a position: x towards 90° east, y towards the north pole. */
 export const toVector = ([lng, lat]) => {
@@ -55,7 +55,7 @@ export const createScene = (world, communities) => ({
   ethiopia: world.ethiopia.map(prepareRing),
   graticule: createGraticule(),
   cities: communities.filter(({ isCountry }) => !isCountry).map(createBubble),
-  countries: communities.filter(({ isCountry }) => isCountry).map(createBubble),
+  countries: communities.filter(({ isCountry, hasBubble }) => isCountry && hasBubble).map(createBubble),
 });
 
 /** Returns the vectors of the great circle from `from` to `to`, arched above the surface. */

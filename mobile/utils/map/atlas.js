@@ -31,11 +31,12 @@ export const createAtlas = (zoneList) => {
 export const countPlaces = ({ placeCounts }, category) =>
   category ? placeCounts[category] : Object.values(placeCounts).reduce((sum, count) => sum + count, 0);
 
+export const sortByPlaceCount = (areas, category) =>
+  [...areas].sort((first, second) => countPlaces(second, category) - countPlaces(first, category));
+
 /** Returns the areas that have places of `category`, most places first. */
 export const rankAreas = (areas, category) =>
-  areas
-    .filter((area) => countPlaces(area, category) > 0)
-    .sort((first, second) => countPlaces(second, category) - countPlaces(first, category));
+  sortByPlaceCount(areas, category).filter((area) => countPlaces(area, category) > 0);
 
 export const getArea = ({ zones, subCities }, id) => [...zones, ...subCities].find((area) => area.id === id);
 

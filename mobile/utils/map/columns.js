@@ -3,8 +3,10 @@ import { containsPosition } from './geometry';
 import { createPolygon } from './layers';
 
 // Sizes are in degrees.
-const COLUMN_COUNT = 14;
-const MAX_HEIGHT = 6;
+const COLUMN_COUNT = 10;
+const MAX_HEIGHT = 7.4;
+/** Below 1, so that Addis Ababa does not flatten the other columns. */
+const HEIGHT_EXPONENT = 0.65;
 const HALF_WIDTH = 0.2;
 const HALF_DEPTH = 0.13;
 
@@ -24,12 +26,12 @@ const createFaces = ({ lat, lng }, height) => {
   };
 };
 
-/** Returns a column for each of the zones with the most places, tallest first. Height follows the count's square root. */
+/** Returns a column for each of the zones with the most places, tallest first.  */
 export const createColumns = (zones, category) => {
   const rankedZones = rankAreas(zones, category).slice(0, COLUMN_COUNT);
   return rankedZones.map((zone) => {
     const height =
-      MAX_HEIGHT * Math.sqrt(countPlaces(zone, category) / countPlaces(rankedZones[0], category));
+      MAX_HEIGHT * (countPlaces(zone, category) / countPlaces(rankedZones[0], category)) ** HEIGHT_EXPONENT;
     return {
       zone,
       top: { ...zone.anchor, lat: zone.anchor.lat + height },
@@ -44,7 +46,7 @@ const sortBackToFront = (columns) =>
 export const createColumnPolygons = (columns, colors) =>
   sortBackToFront(columns).flatMap(({ faces }) =>
     Object.entries(faces).map(([side, rings]) =>
-      createPolygon(rings, colors.column[side], colors.column[side], 0.5),
+      createPolygon(rings, colors.column[side], colors.column.edge, 0.5),
     ),
   );
 

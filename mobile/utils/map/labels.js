@@ -1,8 +1,8 @@
 import { getDegreesPerPoint, toRadians } from './camera';
 
 // Estimates for a compact MapLabel, in points.
-const LABEL_HEIGHT = 17;
-const LABEL_PADDING = 12;
+const LABEL_HEIGHT = 15;
+const LABEL_PADDING = 8;
 const CHARACTER_WIDTH = { en: 5.6, am: 7.4 };
 
 /** Returns the `labels` ({ lat, lng, text }) that overlap no earlier one under `camera`. */

@@ -10,6 +10,7 @@ const COUNTRY_WALL_DEGREES = 0.48;
 const WALL_SLICE_COUNT = 6;
 const SHADOW_OFFSETS = [1.7, 1.35];
 const SHADOW_OPACITY = 0.1;
+const DIMMING = 0.45;
 const BORDER_WIDTH = 0.7;
 const RAISED_BORDER_WIDTH = 1.5;
 const STREET_FILL_OPACITY = 0.1;
@@ -54,6 +55,12 @@ export const createCountryWall = (zones, colors) =>
 
 export const createShadedZones = (zones, category, colors) =>
   createAreaPolygons(zones, createShading(zones, category, colors.shades, colors.empty), colors.border);
+
+/** Returns `colors` with the zones faded towards the ground, as the backdrop of a raised area. */
+export const dimColors = (colors) => ({
+  ...colors,
+  shades: colors.shades.map((shade) => mixColors(shade, colors.ground, DIMMING)),
+});
 
 /** Draws `area` on a wall. The top of a zone that has sub-cities is divided into them. */
 export const createRaisedArea = (area, heightDegrees, category, colors) => {

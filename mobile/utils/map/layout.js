@@ -1,13 +1,13 @@
 import { ETHIOPIA_BOUNDS } from './atlas';
 import { clamp, fitCamera, getDegreesPerPoint, getMaxPitch, MAX_ZOOM } from './camera';
 
-const CHIP_ROW_HEIGHT = 48;
+const CHIP_ROW_HEIGHT = 52;
 const COLLAPSED_SHEET_HEIGHT = 84;
 const COUNTRY_SHEET_HEIGHT = 172;
 const AREA_SHEET_HEIGHT = 368;
-const MAX_SHEET_SHARE = 0.5;
+const MAX_SHEET_SHARE = 0.55;
 const COUNTRY_MARGIN = 10;
-const AREA_MARGIN = 26;
+const AREA_MARGIN = 30;
 const CLUSTER_MARGIN = 56;
 const MAX_AREA_ZOOM = 13;
 const CLUSTER_ZOOM = 17;
@@ -25,10 +25,15 @@ export const getSnapPoints = ({ height, fontScale }, contentHeight) =>
     Math.round(Math.min(points * Math.max(fontScale, 1), height * MAX_SHEET_SHARE)),
   );
 
+const getSheetHeight = (area) => {
+  if (!area) return COUNTRY_SHEET_HEIGHT;
+  return AREA_SHEET_HEIGHT + (area.subCities.length > 0 ? CHIP_ROW_HEIGHT : 0);
+};
+
 /** Returns what covers the map. The chips make way for an area's expanded sheet. */
-export const getLayout = (stage, { hasSelection, isExpanded }) => {
-  const snapPoints = getSnapPoints(stage, hasSelection ? AREA_SHEET_HEIGHT : COUNTRY_SHEET_HEIGHT);
-  const hasChips = !(hasSelection && isExpanded);
+export const getLayout = (stage, { area, isExpanded }) => {
+  const snapPoints = getSnapPoints(stage, getSheetHeight(area));
+  const hasChips = !(area && isExpanded);
   const padding = {
     top: stage.topInset + (hasChips ? CHIP_ROW_HEIGHT : 0),
     bottom: snapPoints[isExpanded ? 1 : 0],
@@ -44,17 +49,13 @@ const getInsetFrame = (stage, state, margin) => {
 
 /** Returns the camera that shows `area`, or without one the whole country, above the expanded sheet. */
 export const getAreaCamera = (stage, area) => {
-  const frame = getInsetFrame(
-    stage,
-    { hasSelection: Boolean(area), isExpanded: true },
-    area ? AREA_MARGIN : COUNTRY_MARGIN,
-  );
+  const frame = getInsetFrame(stage, { area, isExpanded: true }, area ? AREA_MARGIN : COUNTRY_MARGIN);
   return fitCamera(area?.bounds ?? ETHIOPIA_BOUNDS, frame, MAX_AREA_ZOOM);
 };
 
 /** Returns the camera that spreads a cluster's places above the collapsed sheet, at least one level closer. */
-export const getClusterCamera = (stage, bounds, currentZoom) => {
-  const frame = getInsetFrame(stage, { hasSelection: true, isExpanded: false }, CLUSTER_MARGIN);
+export const getClusterCamera = (stage, area, bounds, currentZoom) => {
+  const frame = getInsetFrame(stage, { area, isExpanded: false }, CLUSTER_MARGIN);
   const camera = fitCamera(bounds, frame, CLUSTER_ZOOM);
   const zoom = clamp(camera.zoom, currentZoom + 1, MAX_ZOOM);
   return { ...camera, zoom, pitch: getMaxPitch(zoom) };

@@ -150,6 +150,21 @@ func TestListZoneMarkersListsPlacesThatShareAPosition(t *testing.T) {
 	assert.ElementsMatch(t, expected, actual)
 }
 
+func TestListZoneMarkersListsPlacesOfWideClusterAtHighestZoom(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	// In the order of their ids, each place joins the cluster and pulls its center further east.
+	offsets := []float64{0, 0.00014, 0.00021, 0.00026, 0.0003, 0.00033, 0.00035, 0.00037, 0.00039, 0.00041}
+	for index, offset := range offsets {
+		server.CreatePlace(setMarkerPosition(9, 38.8+offset), func(place *model.Place) { place.ID = uuid.UUID{15: byte(index + 1)} })
+	}
+
+	markers := getMarkers(server, "/zones/ET1401/markers?west=38.799&south=8.999&east=38.801&north=9.001&spacing=0.00015")
+
+	expected, actual := len(offsets), len(markers[0].Places)
+	assert.Equal(t, expected, actual)
+}
+
 func TestListZoneMarkersOmitsPlacesThatDoNotMatch(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

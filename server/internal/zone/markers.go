@@ -61,7 +61,7 @@ func (s *Service) ListMarkers(ctx context.Context, query MarkerQuery) ([]Marker,
 	var listedIDs []uuid.UUID
 	for index, found := range clusters {
 		markers[index] = Marker{ID: found.placeIDs[0], Center: found.center, Bound: found.bound, PlaceCount: len(found.placeIDs)}
-		if getExtent(found.bound) <= inseparableExtent || query.Spacing <= closestSpacing && spacing <= inseparableExtent {
+		if getExtent(found.bound) <= inseparableExtent || spacing <= closestSpacing {
 			listedIDs = append(listedIDs, found.placeIDs...)
 			for _, id := range found.placeIDs {
 				markerByPlaceID[id] = &markers[index]

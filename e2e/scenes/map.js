@@ -1,0 +1,83 @@
+const { getButton, getText, matchApi } = require('../support/app');
+const { selectArea, zoomToPin } = require('../support/map');
+
+const createAreaScene = (name, nameEn, locate = ({ page }) => page.getByTestId('map-marker')) => ({
+  name,
+  path: '/map',
+  open: ({ page, t }) => selectArea(page, nameEn, t('map.list.title')),
+  locate,
+});
+
+const createListScene = (name, query, locate) => ({
+  name,
+  path: '/map',
+  open: async ({ page, t }) => {
+    await getButton(page, t('map.list.title')).click();
+    await page.getByRole('searchbox').filter({ visible: true }).fill(query);
+  },
+  locate,
+});
+
+const createGlobeScene = (name, open, locate) => ({
+  name,
+  path: '/map',
+  open: async (context) => {
+    await context.page.getByRole('radio', { name: context.t('map.views.diaspora') }).click();
+    await open?.(context);
+  },
+  locate,
+});
+
+const openCommunityList = ({ page, t }) => getButton(page, t('globe.list.title')).click();
+
+const selectLargestCommunity =
+  (kind, rank) =>
+  async ({ page, t }) => {
+    await openCommunityList({ page, t });
+    await page.getByRole('radio', { name: t(`globe.list.${kind}`) }).click();
+    await page
+      .getByTestId('community-row')
+      .nth(rank - 1)
+      .click();
+  };
+
+const locateGlobeLabel = ({ page }) => page.getByTestId('globe-label');
+
+/** Changes the JSON body of each response to `pathPattern`. */
+const editResponses = (page, pathPattern, edit) =>
+  page.route(matchApi(pathPattern), async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: edit(await response.json()) });
+  });
+
+module.exports = [
+  { name: 'map', path: '/map', request: /^\/zones$/, locate: ({ page, t }) => getText(page, t('map.title')) },
+  createAreaScene('map-zone', 'Central Gondar'),
+  createAreaScene('map-addis-ababa', 'Addis Ababa'),
+  createAreaScene('map-sub-city', 'Bole'),
+  {
+    ...createAreaScene('map-pins', 'Bole'),
+    open: async ({ page, t }) => {
+      await selectArea(page, 'Central Gondar', t('map.list.title'));
+      await zoomToPin(page, / · /);
+    },
+  },
+  {
+    ...createAreaScene('map-zone-empty', 'Central Gondar', ({ page, t }) =>
+      getText(page, t('map.empty.title')),
+    ),
+    prepare: async ({ page }) => {
+      await editResponses(page, /markers$/, () => ({ markers: [] }));
+      await editResponses(page, /^\/zones$/, ({ zones, subCities }) => ({
+        subCities,
+        zones: zones.map((zone) => (zone.nameEn === 'Central Gondar' ? { ...zone, placeCounts: {} } : zone)),
+      }));
+    },
+  },
+  createListScene('map-list', '', ({ page }) => page.getByTestId('zone-row')),
+  createListScene('map-list-empty', '123', ({ page, t }) => getText(page, t('map.list.noMatch'))),
+  createGlobeScene('globe', undefined, ({ page, t }) => getText(page, t('globe.title'))),
+  createGlobeScene('globe-city', selectLargestCommunity('cities', 1), locateGlobeLabel),
+  createGlobeScene('globe-country', selectLargestCommunity('countries', 2), locateGlobeLabel),
+  createGlobeScene('globe-list', openCommunityList, ({ page }) => page.getByTestId('community-row')),
+];
