@@ -37,6 +37,7 @@ type shapedArea struct {
 	model.Area
 	boundary orb.MultiPolygon
 	bound    orb.Bound
+	edges    edgeIndex
 }
 
 // NewLocator returns a Locator of areas. boundaries maps the ids of zones and sub-cities to their shapes.
@@ -48,9 +49,9 @@ func NewLocator(areas []model.Area, boundaries map[string]orb.MultiPolygon) *Loc
 		boundary, hasBoundary := boundaries[area.ID]
 		switch {
 		case area.Level == model.LevelZone && hasBoundary:
-			locator.zones = append(locator.zones, shapedArea{area, boundary, boundary.Bound()})
+			locator.zones = append(locator.zones, shapedArea{area, boundary, boundary.Bound(), newEdgeIndex(boundary)})
 		case area.Level == model.LevelSubCity && hasBoundary:
-			locator.subCities = append(locator.subCities, shapedArea{area, boundary, boundary.Bound()})
+			locator.subCities = append(locator.subCities, shapedArea{area, boundary, boundary.Bound(), newEdgeIndex(boundary)})
 		case area.Level == model.LevelCity && area.ID != model.AddisAbabaCityID:
 			locator.cities = append(locator.cities, area)
 		case area.Level == model.LevelNeighbourhood:
@@ -103,7 +104,7 @@ func (l *Locator) FindZone(position orb.Point) *model.Area {
 // findContaining returns the area that contains position, or else the nearest within tolerance metres.
 func findContaining(areas []shapedArea, position orb.Point, tolerance float64) *model.Area {
 	for index := range areas {
-		if areas[index].bound.Contains(position) && planar.MultiPolygonContains(areas[index].boundary, position) {
+		if areas[index].bound.Contains(position) && areas[index].edges.contains(position) {
 			return &areas[index].Area
 		}
 	}

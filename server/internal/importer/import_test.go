@@ -25,10 +25,9 @@ var (
 	cafeID             = importer.DerivePlaceID(model.SourceOSM, "node/1")
 )
 
-func runImport(t *testing.T, db *gorm.DB, content sources) importer.Changes {
-	report, err := importer.Import(t.Context(), db, writeDataDirectory(t, content), importer.StoreOptions{})
+func runImport(t *testing.T, db *gorm.DB, content sources) {
+	_, err := importer.Import(t.Context(), db, writeDataDirectory(t, content), importer.StoreOptions{})
 	require.NoError(t, err)
-	return report.Changes
 }
 
 // newImportedDatabase marks the test as parallel and returns a database that holds content.
@@ -108,6 +107,13 @@ func TestNewerImportKeepsOwnerName(t *testing.T) {
 	updateCafe(t, db, "name_en = 'Abay Cafe', name_en_origin = 'owner'")
 	runImport(t, db, renamedCafeSources)
 	assert.Equal(t, "Abay Cafe", loadPlace(t, db, cafeID).NameEn)
+}
+
+func TestImportKeepsNameGeneratedFromEditedName(t *testing.T) {
+	db := newImportedDatabase(t, renamedCafeSources)
+	updateCafe(t, db, `name_en = 'Abay Cafe', name_am = 'ዓባይ ካፌ', edited_fields = '["name_en"]'`)
+	runImport(t, db, renamedCafeSources)
+	assert.Equal(t, "ዓባይ ካፌ", loadPlace(t, db, cafeID).NameAm)
 }
 
 func TestGeneratedNameDoesNotReplaceSourceName(t *testing.T) {

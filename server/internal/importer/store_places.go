@@ -146,10 +146,12 @@ func rewritePlaces(tx *gorm.DB, ids []uuid.UUID, condition string, change func(*
 // applyImport returns place with the values of imported in every field that no person has edited.
 func applyImport(place model.Place, imported *model.Place) model.Place {
 	isEdited := func(field string) bool { return slices.Contains(place.EditedFields, field) }
-	if !isEdited(model.FieldNameEn) && canReplaceName(place.NameEnOrigin, imported.NameEnOrigin) {
+	isEnEdited := isEdited(model.FieldNameEn) || place.NameEnOrigin == model.NameFromOwner
+	isAmEdited := isEdited(model.FieldNameAm) || place.NameAmOrigin == model.NameFromOwner
+	if !isEnEdited && canReplaceName(place.NameEnOrigin, imported.NameEnOrigin, isAmEdited) {
 		place.NameEn, place.NameEnOrigin = imported.NameEn, imported.NameEnOrigin
 	}
-	if !isEdited(model.FieldNameAm) && canReplaceName(place.NameAmOrigin, imported.NameAmOrigin) {
+	if !isAmEdited && canReplaceName(place.NameAmOrigin, imported.NameAmOrigin, isEnEdited) {
 		place.NameAm, place.NameAmOrigin = imported.NameAm, imported.NameAmOrigin
 	}
 	if !isEdited(model.FieldCategory) {
@@ -175,7 +177,8 @@ func applyImport(place model.Place, imported *model.Place) model.Place {
 	return place
 }
 
-// canReplaceName reports whether a name of origin imported may replace one of origin stored.
-func canReplaceName(stored, imported model.NameOrigin) bool {
-	return stored == model.NameGenerated || stored == model.NameFromSource && imported == model.NameFromSource
+// canReplaceName reports whether a name of origin imported may replace an unedited one of origin stored.
+// A name that was generated from the source's other name is obsolete once a person has edited that one.
+func canReplaceName(stored, imported model.NameOrigin, isOtherNameEdited bool) bool {
+	return imported == model.NameFromSource || stored == model.NameGenerated && !isOtherNameEdited
 }

@@ -48,6 +48,16 @@ func TestCorrectSpellingKeepsSimilarProperWords(t *testing.T) {
 	}
 }
 
+func TestTrimRemarkKeepsOnlyName(t *testing.T) {
+	for value, expected := range map[string]string{
+		"Nib Bank & ATM":                      "Nib Bank",
+		"Selam Hospital near the bus station": "Selam Hospital",
+		"ልደታ ቤተ ክርስቲያን በ፲፱፻፲፯ ዓ.ም ተመሠረተ": "ልደታ ቤተ ክርስቲያን",
+	} {
+		assert.Equal(t, expected, placename.TrimRemark(value))
+	}
+}
+
 func TestIsGenericAcceptsOnlyCategoryNames(t *testing.T) {
 	for name, expected := range map[string]bool{
 		"Hotel": true, "ባንክ": true, "Local Restaurant": true, "የእንግዳ ማረፊያ": true, "መድሃኒት ቤት": true, "B": true,

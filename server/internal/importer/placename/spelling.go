@@ -13,7 +13,7 @@ var commonlyMisspelled = strings.Fields(`
 	preparatory primary referral restaurant secondary specialized supermarket university`)
 
 // correctWords resemble a commonly misspelled word.
-var correctWords = NewWordSet("commodity communion elemental hospitaala hoospitaala pharma pharmako refera restaurante universita universite")
+var correctWords = NewWordSet("commodity communion elemental hospitaala hoospitaala pharma pharmako refera restaurante universita")
 
 // shortCorrections are misspellings of words too short for an edit distance.
 var shortCorrections = map[string]string{

@@ -23,8 +23,8 @@ var (
 	// scriptRunPattern matches from a letter up to the next letter of the other script.
 	scriptRunPattern = regexp.MustCompile(`[^\pL]*(?:\p{Latin}[^\p{Ethiopic}]*|\p{Ethiopic}[^\p{Latin}]*)`)
 	listPattern      = regexp.MustCompile(`;|\s/\s`)
-	// remarkPattern matches a trailing remark, as in "Nib Bank & ATM" and "Rimna Hospital near the bus station".
-	remarkPattern = regexp.MustCompile(`(?i) ((&|and|with) ATM|(near|next to) .*)$`)
+	// remarkPattern matches a trailing remark, such as "& ATM", "near the bus station" or a church's year of foundation.
+	remarkPattern = regexp.MustCompile(`(?i) ((&|and|with) ATM|(near|next to) .*|\S+ ዓ\.ም\.? \S*ተመ[ሠሰ]ረተ)$`)
 	// notePattern matches a traveller's note in the name tag.
 	notePattern = regexp.MustCompile(`(?i)\d ?(birr?\b|\$)|\bwi-?fi\b|\bfor rent\b|! `)
 	// tigrinyaWords are generic words of Tigrinya, which Amharic readers do not use.

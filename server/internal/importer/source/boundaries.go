@@ -81,9 +81,9 @@ func readBoundaries(path string, pCodePattern *regexp.Regexp, describe func(boun
 		}
 		switch {
 		case !pCodePattern.MatchString(boundary.PCode):
-			err = fmt.Errorf("P-code %q does not match %s", boundary.PCode, pCodePattern)
+			err = fmt.Errorf("the P-code %q does not match %s", boundary.PCode, pCodePattern)
 		case isSeen[boundary.PCode]:
-			err = fmt.Errorf("P-code %q occurs twice", boundary.PCode)
+			err = fmt.Errorf("the P-code %q occurs twice", boundary.PCode)
 		default:
 			boundary.Shape, err = decodeShape(feature.Geometry)
 		}

@@ -37,8 +37,8 @@ func TestReadZonesNamesFileFeatureAndCause(t *testing.T) {
 	for content, expected := range map[string]string{
 		formatCollection(valid)[:40]:                                                      "invalid GeoJSON",
 		formatCollection():                                                                "no feature has a P-code",
-		formatCollection(valid, valid):                                                    `feature 2: P-code "ET0101" occurs twice`,
-		formatCollection(formatFeature("", triangle)):                                     `feature 1: P-code "" does not match`,
+		formatCollection(valid, valid):                                                    `feature 2: the P-code "ET0101" occurs twice`,
+		formatCollection(formatFeature("", triangle)):                                     `feature 1: the P-code "" does not match`,
 		withGeometry("null"):                                                              "feature 2: ",
 		withGeometry(`{"type":"Point","coordinates":[1,2]}`):                              "feature 2: geometry is not a Polygon",
 		withGeometry(`{"type":"Polygon","coordinates":[[[38,9],[39,9],[39,10]]]}`):        "feature 2: polygon has an unclosed ring",
