@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { blockUser, fetchBlockedUsers, unblockUser } from '../services/block-service';
 import { useApiClient } from './use-runtime';
 import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
+import { blockUser, fetchBlockedUsers, unblockUser } from '../services/block-service';
 
 export const useBlockedUsers = () => {
   const client = useApiClient();

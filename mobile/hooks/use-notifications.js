@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { fetchNotifications, markNotificationsRead } from '../services/notification-service';
 import { usePagedQuery } from './use-paged-query';
 import { PROFILE_KEY } from './use-profile';
 import { useApiClient } from './use-runtime';
+import { fetchNotifications, markNotificationsRead } from '../services/notification-service';
 
 /** Loads the notifications and marks them read on the server. They keep their highlight until the next load. */
 export const useNotifications = () => {

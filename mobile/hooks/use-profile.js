@@ -2,6 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { usePagedQuery } from './use-paged-query';
+import { useApiClient, useAppStore, useRuntime } from './use-runtime';
+import { useSignOut, useUser } from './use-session';
+import { CONTENT_QUERY_KEYS } from './use-write';
 import {
   deleteAccount,
   fetchOwnPosts,
@@ -9,10 +13,6 @@ import {
   revokeSession,
   updateProfile,
 } from '../services/account-service';
-import { usePagedQuery } from './use-paged-query';
-import { useApiClient, useAppStore, useRuntime } from './use-runtime';
-import { useSignOut, useUser } from './use-session';
-import { CONTENT_QUERY_KEYS } from './use-write';
 
 export const PROFILE_KEY = ['me', 'profile'];
 const UNREAD_POLL_INTERVAL_MS = 60_000;

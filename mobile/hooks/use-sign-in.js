@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { requestSignInCode, verifySignInCode } from '../services/account-service';
 import { useApiClient, useRuntime } from './use-runtime';
 import { useUser } from './use-session';
+import { requestSignInCode, verifySignInCode } from '../services/account-service';
 
 /** `mutate` takes the email address. */
 export const useRequestCode = () => {

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CodeInput } from './code-input';
+import { RequestError } from './request-error';
+import { StepHeading } from './step-heading';
 import { useSecondsUntil } from '../../hooks/use-seconds-until';
 import { useRequestCode, useVerifyCode } from '../../hooks/use-sign-in';
 import { useToast } from '../../hooks/use-toast';
@@ -9,9 +12,6 @@ import { CODE_LENGTH } from '../../utils/sign-in-code';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
-import { CodeInput } from './code-input';
-import { RequestError } from './request-error';
-import { StepHeading } from './step-heading';
 
 const RESEND_DELAY_MS = 30_000;
 

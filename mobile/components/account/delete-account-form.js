@@ -7,8 +7,8 @@ import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { ConfirmSheet } from '../ui/confirm-sheet';
-import { OptionRow } from '../ui/option-row';
 import { FeatureRow } from '../ui/feature-row';
+import { OptionRow } from '../ui/option-row';
 
 const CONSEQUENCES = [
   { name: 'removed', icon: 'trash', tone: 'error' },

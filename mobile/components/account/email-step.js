@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 
+import { RequestError } from './request-error';
+import { StepHeading } from './step-heading';
 import INPUT_LIMITS from '../../constants/input-limits.json';
 import { useRequestCode } from '../../hooks/use-sign-in';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 import { FormField } from '../ui/form-field';
 import { Screen } from '../ui/screen';
-import { RequestError } from './request-error';
-import { StepHeading } from './step-heading';
 
 // It catches slips before a request. The server parses the address.
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;

@@ -1,6 +1,10 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { DisplayNameField } from './display-name-field';
+import { RequestError } from './request-error';
+import { RuleList } from './rule-list';
+import { StepHeading } from './step-heading';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useProfileForm } from '../../hooks/use-profile-form';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,10 +12,6 @@ import { Button } from '../ui/button';
 import { OptionRow } from '../ui/option-row';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
-import { DisplayNameField } from './display-name-field';
-import { RequestError } from './request-error';
-import { RuleList } from './rule-list';
-import { StepHeading } from './step-heading';
 
 /** The last step of a first sign-in: a display name, and acceptance of the community rules. */
 export const NameStep = ({ user }) => {

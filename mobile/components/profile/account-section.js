@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useTranslation } from '../../hooks/use-translation';
-import { ListRow } from '../ui/list-row';
 import { LinkRow } from './link-row';
 import { NameSheet } from './name-sheet';
 import { Section } from './section';
 import { SignOutRow } from './sign-out-row';
+import { useTranslation } from '../../hooks/use-translation';
+import { ListRow } from '../ui/list-row';
 
 export const AccountSection = ({ user }) => {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { BlockedUserRow } from './blocked-user-row';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useBlockedUsers } from '../../hooks/use-blocks';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,7 +9,6 @@ import { Notice } from '../ui/notice';
 import { PagedList } from '../ui/paged-list';
 import { QueryView } from '../ui/query-view';
 import { StateView } from '../ui/state-view';
-import { BlockedUserRow } from './blocked-user-row';
 
 export const BlockedUserList = () => {
   const { t } = useTranslation();

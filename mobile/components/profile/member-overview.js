@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { LinkRow } from './link-row';
+import { ProfileCard } from './profile-card';
+import { RecentClaims } from './recent-claims';
+import { Section } from './section';
 import { useQueueCounts } from '../../hooks/use-moderation';
 import { useProfile, useProfileRefreshOnFocus } from '../../hooks/use-profile';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
-import { LinkRow } from './link-row';
-import { ProfileCard } from './profile-card';
-import { RecentClaims } from './recent-claims';
-import { Section } from './section';
 
 /** The top of a member's Profile tab. It shows the stored user while the rest loads or cannot load. */
 export const MemberOverview = ({ user }) => {

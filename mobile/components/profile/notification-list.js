@@ -1,10 +1,10 @@
+import { NotificationRow } from './notification-row';
 import { useNotifications } from '../../hooks/use-notifications';
 import { useTranslation } from '../../hooks/use-translation';
 import { Divider } from '../ui/divider';
 import { PagedList } from '../ui/paged-list';
 import { QueryView } from '../ui/query-view';
 import { StateView } from '../ui/state-view';
-import { NotificationRow } from './notification-row';
 
 export const NotificationList = () => {
   const { t } = useTranslation();

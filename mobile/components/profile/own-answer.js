@@ -1,6 +1,6 @@
+import { OwnPostCard } from './own-post-card';
 import { useTranslation } from '../../hooks/use-translation';
 import { Text } from '../ui/text';
-import { OwnPostCard } from './own-post-card';
 
 /** @param {{ answer: import('../../types/api').components['schemas']['OwnAnswer'] }} props */
 export const OwnAnswer = ({ answer }) => {

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { OwnAnswer } from './own-answer';
+import { OwnQuestion } from './own-question';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useOwnPosts } from '../../hooks/use-profile';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,8 +10,6 @@ import { ReviewCard } from '../review/review-card';
 import { PagedList } from '../ui/paged-list';
 import { QueryView } from '../ui/query-view';
 import { StateView } from '../ui/state-view';
-import { OwnAnswer } from './own-answer';
-import { OwnQuestion } from './own-question';
 
 /** `emptyRoute` is the arguments of `navigate` for the empty state's button. */
 const POST_TYPES = {

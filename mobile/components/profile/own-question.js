@@ -1,7 +1,7 @@
+import { OwnPostCard } from './own-post-card';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
 import { Text } from '../ui/text';
-import { OwnPostCard } from './own-post-card';
 
 export const OwnQuestion = ({ question }) => {
   const { t, language } = useTranslation();

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PostCounts } from './post-counts';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,7 +9,6 @@ import { Avatar } from '../ui/avatar';
 import { Card } from '../ui/card';
 import { Pattern } from '../ui/pattern';
 import { Text } from '../ui/text';
-import { PostCounts } from './post-counts';
 
 /** The user's identity, which the device holds, above the counts of `profile`, which can be loading. */
 export const ProfileCard = ({ user, profile }) => {

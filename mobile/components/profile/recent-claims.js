@@ -1,8 +1,8 @@
+import { LinkRow } from './link-row';
+import { Section } from './section';
 import { useMyClaims } from '../../hooks/use-claims';
 import { useTranslation } from '../../hooks/use-translation';
 import { ClaimRow } from '../claim/claim-row';
-import { LinkRow } from './link-row';
-import { Section } from './section';
 
 const MAX_CLAIM_COUNT = 3;
 

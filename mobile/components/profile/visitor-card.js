@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAccountId } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
-import { FeatureRow } from '../ui/feature-row';
 import { TibebBand } from '../onboarding/tibeb-band';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { FeatureRow } from '../ui/feature-row';
 import { Pattern } from '../ui/pattern';
 import { Text } from '../ui/text';
 

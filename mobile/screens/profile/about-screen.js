@@ -1,13 +1,13 @@
 import Constants from 'expo-constants';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { FeatureRow } from '../../components/ui/feature-row';
 import { TibebBand } from '../../components/onboarding/tibeb-band';
 import { Wordmark } from '../../components/onboarding/wordmark';
 import { CreditRow } from '../../components/profile/credit-row';
 import { LinkRow } from '../../components/profile/link-row';
 import { Section } from '../../components/profile/section';
 import { Card } from '../../components/ui/card';
+import { FeatureRow } from '../../components/ui/feature-row';
 import { ListRow } from '../../components/ui/list-row';
 import { Pattern } from '../../components/ui/pattern';
 import { Screen } from '../../components/ui/screen';
