@@ -1,9 +1,13 @@
 const { randomUUID } = require('node:crypto');
 
+const { expect } = require('@playwright/test');
+
 const { callApi, createAccount, signIn } = require('./api');
 const { getButton, getText } = require('./app');
 const { downloadSamplePhotos } = require('./reviews');
 const { API_URL } = require('./settings');
+
+const SCROLL_STEP = 400;
 
 const signInModerator = () => signIn('moderator@sefer.test');
 
@@ -54,7 +58,17 @@ const createOwnedPlace = async () => {
 /** Goes from the moderator's home to one of its lists. */
 const openModerationList = ({ page, t }, list) => getButton(page, t(`moderation.list.${list}.title`)).click();
 
-const getQueueCard = (page, text) => page.getByTestId('queue-card').filter({ hasText: text });
+/** Scrolls the open list until it has rendered the card that contains `text`, and returns that card. */
+const findQueueCard = async (page, text) => {
+  const cards = page.getByTestId('queue-card');
+  const card = cards.filter({ hasText: text });
+  await cards.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, SCROLL_STEP);
+    await expect(card).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 60_000 });
+  return card;
+};
 
 /** Goes from an hours field to the editor of Monday. */
 const openMondayHours = ({ page, t }) => getText(page, t('date.weekdays')[0]).click();
@@ -62,7 +76,7 @@ const openMondayHours = ({ page, t }) => getText(page, t('date.weekdays')[0]).cl
 module.exports = {
   createOwnedPlace,
   createPlace,
-  getQueueCard,
+  findQueueCard,
   openModerationList,
   openMondayHours,
   signInModerator,

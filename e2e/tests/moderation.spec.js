@@ -7,7 +7,7 @@ const { getButton, getText, openApp } = require('../support/app');
 const {
   createOwnedPlace,
   createPlace,
-  getQueueCard,
+  findQueueCard,
   openModerationList,
   signInModerator,
 } = require('../support/moderation');
@@ -24,8 +24,9 @@ const decideItem = async (browser, { moderator, list, text, label }) => {
   const page = await browser.newPage();
   await openApp(page, { account: moderator, path: '/moderation' });
   await openModerationList({ page, t }, list);
-  await getButton(getQueueCard(page, text), label).click();
-  await expect(getQueueCard(page, text)).toHaveCount(0);
+  const card = await findQueueCard(page, text);
+  await getButton(card, label).click();
+  await expect(card).toHaveCount(0);
   await page.close();
 };
 

@@ -5,7 +5,7 @@ const { getButton, getText, openApp } = require('../support/app');
 const {
   createOwnedPlace,
   createPlace,
-  getQueueCard,
+  findQueueCard,
   openModerationList,
   openMondayHours,
   signInModerator,
@@ -22,6 +22,7 @@ test('acceptance check 10: an approved claim makes an owner who edits hours, and
   page,
   context,
 }) => {
+  test.slow();
   const [member, otherMember, moderator] = await Promise.all([
     createAccount(),
     createAccount(),
@@ -47,8 +48,9 @@ test('acceptance check 10: an approved claim makes an owner who edits hours, and
   await test.step('a moderator approves it', async () => {
     const moderatorPage = await openPageAs(moderator, '/moderation');
     await openModerationList({ page: moderatorPage, t }, 'claims');
-    await getButton(getQueueCard(moderatorPage, place.nameEn), t('moderation.action.approve')).click();
-    await expect(getQueueCard(moderatorPage, place.nameEn)).toHaveCount(0);
+    const card = await findQueueCard(moderatorPage, place.nameEn);
+    await getButton(card, t('moderation.action.approve')).click();
+    await expect(card).toHaveCount(0);
     await moderatorPage.context().close();
   });
 
