@@ -24,7 +24,8 @@ export const HomeGreeting = () => {
     weekday: formatWeekday(getMondayBasedDayIndex(today), language),
     date: formatMonthAndDay(today, language),
   });
-  const secondaryDate = formatMonthAndDay(today, language === 'am' ? 'en' : 'am');
+  // English adds the Ethiopian date. Amharic adds none, because it shows no Latin text.
+  const secondaryDate = language === 'en' ? formatMonthAndDay(today, 'am') : undefined;
 
   return (
     <View style={styles.greeting}>
