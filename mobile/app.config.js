@@ -1,7 +1,5 @@
 import nativeStrings from './locales/native/en.json';
 
-const { SEFER_API_URL, SEFER_CONTACT_EMAIL, GOOGLE_MAPS_ANDROID_KEY, SENTRY_DSN } = process.env;
-
 const APPLICATION_ID = 'et.sefer.app';
 const BRAND_COLOR = '#078930';
 const DARK_BRAND_COLOR = '#065F46';
@@ -60,12 +58,12 @@ export default {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
   ],
   extra: {
-    apiUrl: SEFER_API_URL,
-    contactEmail: SEFER_CONTACT_EMAIL,
-    hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY),
-    sentryDsn: SENTRY_DSN,
+    apiUrl: process.env.SEFER_API_URL,
+    contactEmail: process.env.SEFER_CONTACT_EMAIL,
+    hasAndroidMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+    sentryDsn: process.env.SENTRY_DSN,
   },
 };

@@ -71,7 +71,7 @@ const findQueueCard = async (page, text) => {
 };
 
 /** Goes from an hours field to the editor of Monday. */
-const openMondayHours = ({ page, t }) => getText(page, t('date.weekdays')[0]).click();
+const openMondayHours = ({ page, t }) => getText(page, t('date.weekdays')[0], { exact: true }).click();
 
 module.exports = {
   createOwnedPlace,

@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
 
 import { CATALOGS } from '../locales';
+import { FONT_ASSETS } from './fonts';
+import { TEXT_VARIANTS } from './theme';
 import { listCatalogEntries } from '../test/catalog-entries';
 import { listServerMessages } from '../test/source-files';
 import { getFontStyle } from '../utils/font-style';
 import { hasEthiopic } from '../utils/text';
-import { FONT_ASSETS } from './fonts';
-import { TEXT_VARIANTS } from './theme';
 
 // Expo replaces TextDecoder with one that reads only UTF-8, and fontkit creates others as it loads.
 global.TextDecoder = TextDecoder;

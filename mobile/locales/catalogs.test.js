@@ -1,7 +1,7 @@
+import { CATALOGS } from './index';
 import { listCatalogEntries } from '../test/catalog-entries';
 import { listServerMessages, readSourceFiles } from '../test/source-files';
 import { hasEthiopic } from '../utils/text';
-import { CATALOGS } from './index';
 import nativeAmharic from './native/am.json';
 import nativeEnglish from './native/en.json';
 

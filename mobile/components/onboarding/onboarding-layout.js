@@ -2,11 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TibebBand } from './tibeb-band';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { Pattern } from '../ui/pattern';
 import { Text } from '../ui/text';
-import { TibebBand } from './tibeb-band';
 
 /** One onboarding step. `hero` takes the height that the content leaves, and `actions` stay in view. */
 export const OnboardingLayout = ({ hero, title, actions, children }) => {
