@@ -11,15 +11,15 @@ import (
 )
 
 func TestParseEmailNormalizesAddress(t *testing.T) {
-	for input, expected := range map[string]string{
-		" Member@Sefer.Test\n":           "member@sefer.test",
-		"\u200bmember@sefer.test\u00a0":  "member@sefer.test",
-		"o'demo+maps@mail.my-sefer.test": "o'demo+maps@mail.my-sefer.test",
+	for _, test := range []struct{ input, expected string }{
+		{" Member@Sefer.Test\n", "member@sefer.test"},
+		{"\u200bmember@sefer.test\u00a0", "member@sefer.test"},
+		{"o'demo+maps@mail.my-sefer.test", "o'demo+maps@mail.my-sefer.test"},
 	} {
-		actual, err := account.ParseEmail(input)
+		actual, err := account.ParseEmail(test.input)
 
-		require.NoError(t, err, input)
-		assert.Equal(t, expected, actual)
+		require.NoError(t, err, test.input)
+		assert.Equal(t, test.expected, actual)
 	}
 }
 
