@@ -34,15 +34,15 @@ func TestReadSubCitiesSelectsWoredasOfAddisAbaba(t *testing.T) {
 func TestReadZonesNamesFileFeatureAndCause(t *testing.T) {
 	valid := formatFeature("ET0101", triangle)
 	withGeometry := func(geometry string) string { return formatCollection(valid, formatFeature("ET0102", geometry)) }
-	for content, expected := range map[string]string{
-		formatCollection(valid)[:40]:                                                      "invalid GeoJSON",
-		formatCollection():                                                                "no feature has a P-code",
-		formatCollection(valid, valid):                                                    `feature 2: the P-code "ET0101" occurs twice`,
-		formatCollection(formatFeature("", triangle)):                                     `feature 1: the P-code "" does not match`,
-		withGeometry("null"):                                                              "feature 2: ",
-		withGeometry(`{"type":"Point","coordinates":[1,2]}`):                              "feature 2: geometry is not a Polygon",
-		withGeometry(`{"type":"Polygon","coordinates":[[[38,9],[39,9],[39,10]]]}`):        "feature 2: polygon has an unclosed ring",
-		withGeometry(`{"type":"Polygon","coordinates":[[[9,38],[9,39],[10,39],[9,38]]]}`): "feature 2: bounding box",
+	for expected, content := range map[string]string{
+		"invalid GeoJSON":                             formatCollection(valid)[:40],
+		"no feature has a P-code":                     formatCollection(),
+		`feature 2: the P-code "ET0101" occurs twice`: formatCollection(valid, valid),
+		`feature 1: the P-code "" does not match`:     formatCollection(formatFeature("", triangle)),
+		"feature 2: ":                                 withGeometry("null"),
+		"feature 2: geometry is not a Polygon":        withGeometry(`{"type":"Point","coordinates":[1,2]}`),
+		"feature 2: polygon has an unclosed ring":     withGeometry(`{"type":"Polygon","coordinates":[[[38,9],[39,9],[39,10]]]}`),
+		"feature 2: bounding box":                     withGeometry(`{"type":"Polygon","coordinates":[[[9,38],[9,39],[10,39],[9,38]]]}`),
 	} {
 		t.Run(expected, func(t *testing.T) {
 			_, actual := source.ReadZones(writeFile(t, "zones.geojson", content))
