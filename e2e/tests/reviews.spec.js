@@ -2,7 +2,13 @@ const { expect, test } = require('@playwright/test');
 
 const { callApi, createAccount, findPlace } = require('../support/api');
 const { getButton, getText, openApp } = require('../support/app');
-const { addPhotos, downloadSamplePhotos, fillReview, postReview } = require('../support/reviews');
+const {
+  addPhotos,
+  choosePhotos,
+  downloadSamplePhotos,
+  fillReview,
+  postReview,
+} = require('../support/reviews');
 const { createTranslator } = require('../support/scenes');
 const { API_URL } = require('../support/settings');
 
@@ -72,27 +78,59 @@ test('a draft with a photo survives a restart', async ({ page }) => {
   await expect(page.getByTestId('photo-tile').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('a large PNG named .jpg is posted as a JPEG within the size limit', async ({ page }) => {
+/** Returns a 3,000 × 1,500 PNG named .jpg, white on its left half and black on its right. */
+const drawMisnamedPng = async (page) => {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 });
+    const context = canvas.getContext('2d');
+    context.fillRect(0, 0, 3000, 1500);
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, 1500, 1500);
+    return canvas.toDataURL('image/png');
+  });
+  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
+};
+
+/** Posts a review with the PNG, after `adjustCrop` has run in the crop step, and describes the served photo. */
+const postMisnamedPng = async (page, adjustCrop) => {
   const [account, place] = [await createAccount(), await findPlace('Sample Tej House')];
   await openComposer(page, place, account);
-  const pngBase64 = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 });
-    return canvas.toDataURL('image/png').split(',')[1];
-  });
   await fillReview({ page, t }, { rating: 4, text: 'The tej comes in a proper berele flask.' });
-  await addPhotos({ page, t }, [
-    { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(pngBase64, 'base64') },
-  ]);
-
+  await choosePhotos({ page, t }, [await drawMisnamedPng(page)]);
+  await adjustCrop?.();
+  await getButton(page, 'Use photo').click();
+  await expect(page.getByTestId('photo-tile')).toBeVisible();
   await submitReview(page);
 
   const [key] = (await getOwnReview(account, place)).photoKeys;
-  const actual = await page.evaluate(async (url) => {
+  return page.evaluate(async (url) => {
     const file = await (await fetch(url)).blob();
-    const { width, height } = await createImageBitmap(file);
-    return { type: file.type, width, height };
+    const bitmap = await createImageBitmap(file);
+    const context = new OffscreenCanvas(10, 10).getContext('2d');
+    context.drawImage(bitmap, 0, 0, 10, 10);
+    const isLowerRightWhite = context.getImageData(8, 8, 1, 1).data[0] > 127;
+    return { type: file.type, width: bitmap.width, height: bitmap.height, isLowerRightWhite };
   }, `${API_URL}/media/${key}`);
-  expect(actual).toEqual({ type: 'image/jpeg', width: 1600, height: 800 });
+};
+
+test('a large PNG named .jpg is posted as a JPEG within the size limit', async ({ page }) => {
+  const actual = await postMisnamedPng(page);
+
+  expect(actual).toEqual({ type: 'image/jpeg', width: 1600, height: 800, isLowerRightWhite: false });
+});
+
+test('the posted photo is the part that was rotated and dragged into the crop frame', async ({ page }) => {
+  const actual = await postMisnamedPng(page, async () => {
+    await getButton(page, 'Rotate').click();
+    await expect(getButton(page, 'Use photo')).toBeEnabled();
+    await page.getByRole('radio', { name: 'Square' }).click();
+    await page.mouse.move(195, 120);
+    await page.mouse.down();
+    await page.mouse.move(195, 560, { steps: 8 });
+    await page.mouse.up();
+  });
+
+  expect(actual).toMatchObject({ width: 1500, height: 1500, isLowerRightWhite: true });
 });
 
 test('the author sees why a review is pending, and publishes it by an edit', async ({ page }) => {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { getDraftContent, matchesReview } from '../utils/review-content';
 import { useOutboxItems } from './use-outbox';
 import { useRuntime } from './use-runtime';
-import { useAccountId } from './use-session';
+import { useAccountId, useUser } from './use-session';
 
 const summarizePlace = ({ id, nameEn, nameAm, category, city, cityAm, subCity, subCityAm, coverKey }) => ({
   id,
@@ -26,6 +26,7 @@ export const useReviewDraft = (place) => {
   const { outbox } = useRuntime().stores;
   const { getItem, removeItem, saveItem, storePhoto } = outbox.getState();
   const accountId = useAccountId();
+  const user = useUser();
   const [storedItem] = useOutboxItems(place.id);
   const [id] = useState(() => storedItem?.id ?? randomUUID());
   const postedReview = place.viewer?.review;
@@ -39,7 +40,8 @@ export const useReviewDraft = (place) => {
 
   const getCurrentItem = () => {
     const item = getItem(id) ?? initialItem;
-    return place.viewer ? { ...item, editedReviewId: postedReview?.id } : item;
+    // After a session expires, the place is a visitor's and does not tell of the posted review.
+    return user && place.viewer ? { ...item, editedReviewId: postedReview?.id } : item;
   };
 
   const changeDraft = (changes) => {

@@ -56,6 +56,7 @@ export const OutboxCard = ({ item, showsPlace }) => {
         size={20}
         color="textSecondary"
         label={t('review.discard.open')}
+        isDisabled={state === 'sending'}
         onPress={() => setIsDiscarding(true)}
       />
       <DiscardSheet itemId={item.id} isVisible={isDiscarding} onClose={() => setIsDiscarding(false)} />

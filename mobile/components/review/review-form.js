@@ -57,13 +57,19 @@ export const ReviewForm = ({ place, onClose }) => {
     if (isWaiting) onClose();
   }, [isWaiting, onClose]);
 
-  const submit = handleSubmit((values) => {
+  const queueReview = (values) => {
     Keyboard.dismiss();
     requireAccount(() => {
       queueDraft(values);
       setHasQueued(true);
     });
-  });
+  };
+  // An invalid text gets the focus. The stars cannot, and may have scrolled out of view.
+  const reportErrors = (errors) => {
+    if (!errors.rating || errors.text) return;
+    Keyboard.dismiss();
+    showToast(t('review.rating.missing'), 'error');
+  };
   const onlineLabel = isEdit ? t('review.saveChanges') : t('review.post');
   const idleLabel = isOffline ? t('review.postLater') : onlineLabel;
 
@@ -73,7 +79,7 @@ export const ReviewForm = ({ place, onClose }) => {
       <Button
         label={isSending ? t('review.outbox.title.sending') : idleLabel}
         isLoading={isSending}
-        onPress={submit}
+        onPress={handleSubmit(queueReview, reportErrors)}
       />
     </>
   );
