@@ -11,7 +11,7 @@ export const getNativePolygons = () => findHosts((props) => 'coordinates' in pro
 export const getNativeMarkers = () => findHosts((props) => 'coordinate' in props);
 
 export const sendNativeEvent = (element, name, nativeEvent = {}) =>
-  act(async () => element.props[name]({ nativeEvent }));
+  act(async () => element.props[name]({ nativeEvent, stopPropagation: () => {} }));
 
 /** Jest has no native view to receive commands, so the camera methods are recorded instead. */
 export const spyOnCamera = () => ({

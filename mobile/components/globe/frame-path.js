@@ -5,7 +5,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Draws the path `name` of the shared value `frame`, without rendering again. */
 export const FramePath = ({ frame, name, ...props }) => {
-  // An empty string would leave the previous path in place on some platforms.
+  // A lone move command draws nothing, for a path that is wholly on the far side.
   const animatedProps = useAnimatedProps(() => ({ d: frame.get()[name] || 'M0 0' }));
   return <AnimatedPath testID={`globe-${name}`} animatedProps={animatedProps} {...props} />;
 };

@@ -1,6 +1,8 @@
 import { ETHIOPIA_BOUNDS } from './atlas';
 import { clamp, fitCamera, getDegreesPerPoint, getMaxPitch, MAX_ZOOM } from './camera';
 
+/** Leaves room in the north for the tallest column and its label. */
+const COUNTRY_BOUNDS = { ...ETHIOPIA_BOUNDS, north: 19 };
 const CHIP_ROW_HEIGHT = 52;
 const COLLAPSED_SHEET_HEIGHT = 84;
 const COUNTRY_SHEET_HEIGHT = 172;
@@ -50,7 +52,7 @@ const getInsetFrame = (stage, state, margin) => {
 /** Returns the camera that shows `area`, or without one the whole country, above the expanded sheet. */
 export const getAreaCamera = (stage, area) => {
   const frame = getInsetFrame(stage, { area, isExpanded: true }, area ? AREA_MARGIN : COUNTRY_MARGIN);
-  return fitCamera(area?.bounds ?? ETHIOPIA_BOUNDS, frame, MAX_AREA_ZOOM);
+  return fitCamera(area?.bounds ?? COUNTRY_BOUNDS, frame, MAX_AREA_ZOOM);
 };
 
 /** Returns the camera that spreads a cluster's places above the collapsed sheet, at least one level closer. */

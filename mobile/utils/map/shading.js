@@ -12,7 +12,7 @@ export const createShading = (areas, category, shades, emptyColor) => {
   return (area) => {
     const count = countPlaces(area, category);
     if (count === 0) return emptyColor;
-    const rank = counts.filter((other) => other < count).length / Math.max(counts.length - 1, 1);
+    const rank = counts.filter((other) => other <= count).length / counts.length;
     return shades[Math.round(rank ** RANK_EXPONENT * (shades.length - 1))];
   };
 };
