@@ -1,7 +1,9 @@
 const { getButton, getText, matchApi } = require('../support/app');
 const { selectArea, zoomToPin } = require('../support/map');
 
-const createAreaScene = (name, nameEn, locate = ({ page }) => page.getByTestId('map-marker')) => ({
+const locateMarker = ({ page }) => page.getByTestId('map-marker');
+
+const createAreaScene = (name, nameEn, locate = locateMarker) => ({
   name,
   path: '/map',
   open: ({ page, t }) => selectArea(page, nameEn, t('map.list.title')),
@@ -56,7 +58,9 @@ module.exports = [
   createAreaScene('map-addis-ababa', 'Addis Ababa'),
   createAreaScene('map-sub-city', 'Bole'),
   {
-    ...createAreaScene('map-pins', 'Bole'),
+    name: 'map-pins',
+    path: '/map',
+    locate: locateMarker,
     open: async ({ page, t }) => {
       await selectArea(page, 'Central Gondar', t('map.list.title'));
       await zoomToPin(page, / · /);

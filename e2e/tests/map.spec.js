@@ -68,6 +68,16 @@ test('returns to a zone after next and previous', async ({ page }) => {
   await expect(getHeading(page, 'Central Gondar')).toBeVisible();
 });
 
+test('expands a collapsed sheet for the next zone that is selected', async ({ page }) => {
+  await selectArea(page, 'Central Gondar');
+  await getButton(page, 'Show or hide details').click();
+  await expect(getButton(page, 'All places')).toBeVisible();
+
+  await selectArea(page, 'Addis Ababa');
+
+  await expect(getButton(page, /^See all/)).toBeInViewport({ ratio: 1 });
+});
+
 test("says that the sample's shapes are schematic", async ({ page }) => {
   await expect(getText(page, 'Schematic shapes, not real borders')).toBeVisible();
 });

@@ -18,7 +18,7 @@ export const useMapLayers = (atlas, category, { area, areaCamera, currentCamera,
   const colors = useMapColors();
   const hasSelection = Boolean(area);
   const hasColumns = !hasSelection && currentCamera.zoom < MAX_COLUMN_ZOOM;
-  const wallDegrees = getWallDegrees(areaCamera);
+  const wallDegrees = hasSelection && !isStreetLevel ? getWallDegrees(areaCamera, currentCamera.zoom) : 0;
 
   const columns = useMemo(
     () => (hasColumns ? createColumns(atlas.zones, category) : []),

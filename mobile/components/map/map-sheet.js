@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SHADOW, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
-import { SheetHandle } from './sheet-handle';
+import { COLLAPSED_INDEX, EXPANDED_INDEX, SheetHandle } from './sheet-handle';
 
 /** A sideways drag scrolls a row of cards instead of moving the sheet. */
 const GESTURE_THRESHOLD = [-8, 8];
@@ -18,6 +18,11 @@ export const MapSheet = ({
 }) => {
   const { colors } = useTheme();
   const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
+  const sheetRef = useRef(null);
+  // A changing `index` prop makes the library write to a shared value during render.
+  useEffect(() => {
+    sheetRef.current.snapToIndex(isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX);
+  }, [isExpanded]);
   // The library's own background and handle have English accessibility labels.
   const renderBackground = useCallback(
     ({ style }) => (
@@ -30,7 +35,8 @@ export const MapSheet = ({
 
   return (
     <BottomSheet
-      index={isExpanded ? 1 : 0}
+      ref={sheetRef}
+      index={EXPANDED_INDEX}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
@@ -41,7 +47,7 @@ export const MapSheet = ({
       failOffsetX={GESTURE_THRESHOLD}
       backgroundComponent={renderBackground}
       handleComponent={SheetHandle}
-      onChange={(index) => onToggle(index === 1)}
+      onChange={(index) => onToggle(index === EXPANDED_INDEX)}
     >
       <BottomSheetScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
         {children}

@@ -6,6 +6,9 @@ import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Touchable } from '../ui/touchable';
 
+export const COLLAPSED_INDEX = 0;
+export const EXPANDED_INDEX = 1;
+
 /** A tap toggles the sheet, for those who cannot drag it. */
 export const SheetHandle = () => {
   const { colors } = useTheme();
@@ -16,7 +19,7 @@ export const SheetHandle = () => {
       aria-label={t('map.toggleSheet')}
       hitSlop={SPACING.md}
       style={styles.handle}
-      onPress={() => snapToIndex(animatedIndex.get() < 0.5 ? 1 : 0)}
+      onPress={() => snapToIndex(animatedIndex.get() < EXPANDED_INDEX ? EXPANDED_INDEX : COLLAPSED_INDEX)}
     >
       <View style={[styles.bar, { backgroundColor: colors.borderStrong }]} />
     </Touchable>

@@ -67,4 +67,6 @@ export const getClusterCamera = (stage, area, bounds, currentZoom) => {
 export const getStreetZoom = (areaCamera) =>
   clamp(areaCamera.zoom + 1.5, MIN_STREET_ZOOM, MAX_AREA_ZOOM + 0.5);
 
-export const getWallDegrees = (areaCamera) => WALL_HEIGHT * getDegreesPerPoint(areaCamera.zoom);
+/** The wall halves with each whole zoom level past `areaCamera`, so it keeps about its height on screen. */
+export const getWallDegrees = (areaCamera, currentZoom) =>
+  WALL_HEIGHT * getDegreesPerPoint(areaCamera.zoom + Math.max(Math.round(currentZoom - areaCamera.zoom), 0));
