@@ -1,8 +1,8 @@
-import { createClaim, fetchMyClaims } from '../services/claim-service';
 import { usePagedQuery } from './use-paged-query';
 import { usePhotoUpload } from './use-photo-upload';
 import { useApiClient } from './use-runtime';
 import { useWrite } from './use-write';
+import { createClaim, fetchMyClaims } from '../services/claim-service';
 
 export const useMyClaims = () => {
   const apiClient = useApiClient();

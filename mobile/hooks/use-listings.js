@@ -2,6 +2,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { useDebouncedValue } from './use-debounced-value';
+import { usePagedQuery } from './use-paged-query';
+import { usePhotoUpload } from './use-photo-upload';
+import { useApiClient } from './use-runtime';
+import { useTranslation } from './use-translation';
+import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
 import INPUT_LIMITS from '../constants/input-limits.json';
 import {
   createCorrection,
@@ -11,12 +17,6 @@ import {
   updateListing,
 } from '../services/listing-service';
 import { validateLength } from '../utils/text';
-import { useDebouncedValue } from './use-debounced-value';
-import { usePagedQuery } from './use-paged-query';
-import { usePhotoUpload } from './use-photo-upload';
-import { useApiClient } from './use-runtime';
-import { useTranslation } from './use-translation';
-import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
 
 /** `mutate` takes the changed fields of the listing form, and uploads new `photos` first. */
 export const useUpdateListing = (placeId) => {

@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { usePagedQuery } from './use-paged-query';
+import { useApiClient } from './use-runtime';
+import { useUser } from './use-session';
+import { useTranslation } from './use-translation';
+import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
 import {
   createReport,
   fetchModerationList,
@@ -10,11 +15,6 @@ import {
   setVisibility,
   suspendUser,
 } from '../services/moderation-service';
-import { usePagedQuery } from './use-paged-query';
-import { useApiClient } from './use-runtime';
-import { useUser } from './use-session';
-import { useTranslation } from './use-translation';
-import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
 
 const addTotal = (counts) => ({
   ...counts,

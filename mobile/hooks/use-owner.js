@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { usePagedQuery } from './use-paged-query';
+import { useApiClient } from './use-runtime';
+import { useTranslation } from './use-translation';
+import { useWrite } from './use-write';
 import {
   deleteOwnerReply,
   fetchOwnedPlaces,
   fetchOwnerReviews,
   setOwnerReply,
 } from '../services/owner-service';
-import { usePagedQuery } from './use-paged-query';
-import { useApiClient } from './use-runtime';
-import { useTranslation } from './use-translation';
-import { useWrite } from './use-write';
 
 const REPLY_QUERY_KEYS = [['place'], ['feed'], ['me']];
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { uploadPhoto } from '../services/media-service';
 import { useRuntime } from './use-runtime';
+import { uploadPhoto } from '../services/media-service';
 
 /**
  * Returns `getKeys(photos)`, which uploads the photos that have no media key and resolves with all keys.

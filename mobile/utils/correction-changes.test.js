@@ -1,7 +1,7 @@
 import { TRANSLATORS } from '../locales';
-import { buildPlace } from '../test/factories';
 import { describeChanges } from './correction-changes';
 import { DEFAULT_SHIFT, setShifts } from './hours-editing';
+import { buildPlace } from '../test/factories';
 
 const translation = { language: 'en', t: TRANSLATORS.en };
 

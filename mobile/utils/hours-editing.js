@@ -1,6 +1,6 @@
-import INPUT_LIMITS from '../constants/input-limits.json';
 import { formatTime } from './format-date';
 import { MINUTES_PER_DAY } from './opening-hours';
+import INPUT_LIMITS from '../constants/input-limits.json';
 
 /** @typedef {{ open: number, close: number }} Shift Minutes after midnight. `close` exceeds 1440 on the next day. */
 

@@ -1,5 +1,5 @@
-import { buildPlaceDetail } from '../test/factories';
 import { getListingChanges, getListingValues } from './listing-form';
+import { buildPlaceDetail } from '../test/factories';
 
 const initialValues = getListingValues(
   buildPlaceDetail({ phones: ['+251911223344'], hours: [{ day: 0, open: 480, close: 1080 }] }),

@@ -1,5 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 
+import { ClaimBenefits } from './claim-benefits';
 import { useTranslation } from '../../hooks/use-translation';
 import { FieldGroup } from '../listing/field-group';
 import { FormScreen } from '../listing/form-screen';
@@ -7,7 +8,6 @@ import { PhoneField } from '../listing/phone-field';
 import { PhotosField } from '../listing/photos-field';
 import { Notice } from '../ui/notice';
 import { SegmentedControl } from '../ui/segmented-control';
-import { ClaimBenefits } from './claim-benefits';
 
 const ROLES = ['owner', 'manager', 'employee'];
 

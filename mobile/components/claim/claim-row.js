@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { SubmissionStatus } from './submission-status';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
@@ -8,7 +9,6 @@ import { PlaceCover } from '../place/place-cover';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { SubmissionStatus } from './submission-status';
 
 /**
  * One of the user's claims, with its own side margins. An approved claim opens the owner dashboard.

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ShiftList } from './shift-list';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatWeekday } from '../../utils/format-date';
@@ -18,7 +19,6 @@ import { Notice } from '../ui/notice';
 import { OptionRow } from '../ui/option-row';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Sheet } from '../ui/sheet';
-import { ShiftList } from './shift-list';
 
 const MODES = ['open', 'allDay', 'closed'];
 

@@ -2,6 +2,8 @@ import { Fragment, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { DayHoursSheet } from './day-hours-sheet';
+import { ShiftSummary } from './shift-summary';
 import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatWeekday } from '../../utils/format-date';
@@ -12,8 +14,6 @@ import { Divider } from '../ui/divider';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { DayHoursSheet } from './day-hours-sheet';
-import { ShiftSummary } from './shift-summary';
 
 /** The week's opening hours of a listing form. A day opens its editor. */
 export const HoursField = ({ control }) => {

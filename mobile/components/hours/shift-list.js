@@ -1,14 +1,14 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TimeButton } from './time-button';
+import { TimePicker } from './time-picker';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { createNextShift, createShift, MAX_SHIFT_COUNT } from '../../utils/hours-editing';
 import { MINUTES_PER_DAY } from '../../utils/opening-hours';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
-import { TimeButton } from './time-button';
-import { TimePicker } from './time-picker';
 
 /** Edits the shifts of one day. One TimePicker is open at a time. */
 export const ShiftList = ({ shifts, onChange }) => {

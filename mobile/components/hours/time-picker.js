@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { TimeOption } from './time-option';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatTime } from '../../utils/format-date';
 import { Text } from '../ui/text';
-import { TimeOption } from './time-option';
 
 // Rows start at dawn, as the Ethiopian day does. Each holds one period of the day.
 const HOUR_ROWS = [6, 12, 18, 0].map((firstHour) =>

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldGroup } from './field-group';
 import { CATEGORIES, CATEGORY_IDS } from '../../constants/categories';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Chip } from '../ui/chip';
-import { FieldGroup } from './field-group';
 
 export const CategoryField = ({ control }) => {
   const { t } = useTranslation();

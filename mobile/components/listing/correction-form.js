@@ -1,5 +1,11 @@
 import { useController } from 'react-hook-form';
 
+import { CategoryField } from './category-field';
+import { FormScreen } from './form-screen';
+import { NameFields } from './name-fields';
+import { PhonesField } from './phones-field';
+import { PinField } from './pin-field';
+import { PlaceLabel } from './place-label';
 import { CORRECTION_KIND_ICONS } from '../../constants/moderation';
 import { useListingForm } from '../../hooks/use-listing-form';
 import { useSubmitCorrection } from '../../hooks/use-listings';
@@ -8,12 +14,6 @@ import { HoursField } from '../hours/hours-field';
 import { ChoiceList } from '../moderation/choice-list';
 import { NoteField } from '../moderation/note-field';
 import { Notice } from '../ui/notice';
-import { CategoryField } from './category-field';
-import { FormScreen } from './form-screen';
-import { NameFields } from './name-fields';
-import { PhonesField } from './phones-field';
-import { PinField } from './pin-field';
-import { PlaceLabel } from './place-label';
 
 /** A member's report on `place`. The kind `wrong` shows the place's details for correction. */
 export const CorrectionForm = ({ place }) => {

@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldGroup } from './field-group';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Badge } from '../ui/badge';
 import { Photo } from '../ui/photo';
 import { Touchable } from '../ui/touchable';
-import { FieldGroup } from './field-group';
 
 /** Chooses the cover by moving that photo to the front of the form's `photos`. */
 export const CoverField = ({ form }) => {

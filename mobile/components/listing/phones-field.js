@@ -1,12 +1,12 @@
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { PhoneField } from './phone-field';
 import INPUT_LIMITS from '../../constants/input-limits.json';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
-import { PhoneField } from './phone-field';
 
 export const PhonesField = ({ control }) => {
   const { t } = useTranslation();

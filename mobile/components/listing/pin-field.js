@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import { FieldGroup } from './field-group';
 import { useTranslation } from '../../hooks/use-translation';
 import { PositionPicker } from '../map/position-picker';
 import { Button } from '../ui/button';
-import { FieldGroup } from './field-group';
 
 /** A place's position. An existing one is locked behind a button, so that scrolling past the map cannot move it. */
 export const PinField = ({ control }) => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SuspendForm } from './suspend-form';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatRelativeTime } from '../../utils/format-date';
@@ -9,7 +10,6 @@ import { Avatar } from '../ui/avatar';
 import { IconButton } from '../ui/icon-button';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
-import { SuspendForm } from './suspend-form';
 
 /** Who sent an item and when, with the button that suspends that account. */
 export const AuthorLine = ({ author, detail, createdAt }) => {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SheetForm } from './sheet-form';
 import { SPACING } from '../../constants/theme';
 import { useBlockUser } from '../../hooks/use-blocks';
 import { useTranslation } from '../../hooks/use-translation';
 import { Avatar } from '../ui/avatar';
 import { Text } from '../ui/text';
-import { SheetForm } from './sheet-form';
 
 export const BlockForm = ({ author, onDone }) => {
   const { t } = useTranslation();

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Linking, StyleSheet, View } from 'react-native';
 
+import { AuthorLine } from './author-line';
+import { DecisionButtons } from './decision-buttons';
+import { QueueCard } from './queue-card';
 import { REASON_CODES } from '../../constants/moderation';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useToast } from '../../hooks/use-toast';
@@ -12,9 +15,6 @@ import { Badge } from '../ui/badge';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { AuthorLine } from './author-line';
-import { DecisionButtons } from './decision-buttons';
-import { QueueCard } from './queue-card';
 
 /** @param {{ item: import('../../types/api').components['schemas']['Claim'] }} props */
 export const ClaimCard = ({ item: claim }) => {

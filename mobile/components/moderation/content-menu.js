@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { useRequireAccount, useUser } from '../../hooks/use-session';
-import { useTranslation } from '../../hooks/use-translation';
-import { IconButton } from '../ui/icon-button';
-import { ListRow } from '../ui/list-row';
-import { Sheet } from '../ui/sheet';
 import { BlockForm } from './block-form';
 import { DeleteForm } from './delete-form';
 import { HideForm } from './hide-form';
 import { ReportForm } from './report-form';
 import { SuspendForm } from './suspend-form';
+import { useRequireAccount, useUser } from '../../hooks/use-session';
+import { useTranslation } from '../../hooks/use-translation';
+import { IconButton } from '../ui/icon-button';
+import { ListRow } from '../ui/list-row';
+import { Sheet } from '../ui/sheet';
 
 const ACTIONS = {
   edit: { icon: 'create-outline' },

@@ -1,5 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AuthorLine } from './author-line';
+import { DecisionButtons } from './decision-buttons';
+import { QueueCard } from './queue-card';
+import { Quote } from './quote';
 import { CORRECTION_KIND_ICONS, REASON_CODES } from '../../constants/moderation';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,10 +12,6 @@ import { MiniMap } from '../map/mini-map';
 import { Badge } from '../ui/badge';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
-import { AuthorLine } from './author-line';
-import { DecisionButtons } from './decision-buttons';
-import { QueueCard } from './queue-card';
-import { Quote } from './quote';
 
 /** @param {{ item: import('../../types/api').components['schemas']['Correction'] }} props */
 export const CorrectionCard = ({ item: correction }) => {

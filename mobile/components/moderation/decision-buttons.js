@@ -1,6 +1,6 @@
+import { VerdictButtons } from './verdict-buttons';
 import { useDecision } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
-import { VerdictButtons } from './verdict-buttons';
 
 /** Approves or rejects `item` of `queue`. */
 export const DecisionButtons = ({ queue, item, reasonCodes, approveLabel, rejectMessage }) => {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useTranslation } from '../../hooks/use-translation';
 import { SheetForm } from './sheet-form';
+import { useTranslation } from '../../hooks/use-translation';
 
 export const DeleteForm = ({ onDelete, onDone }) => {
   const { t } = useTranslation();

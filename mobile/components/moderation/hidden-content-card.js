@@ -1,8 +1,8 @@
-import { useRestoreContent } from '../../hooks/use-moderation';
-import { useTranslation } from '../../hooks/use-translation';
 import { QueueCard } from './queue-card';
 import { ReportedContent } from './reported-content';
 import { UndoButton } from './undo-button';
+import { useRestoreContent } from '../../hooks/use-moderation';
+import { useTranslation } from '../../hooks/use-translation';
 
 export const HiddenContentCard = ({ item: reportCase }) => {
   const { t } = useTranslation();

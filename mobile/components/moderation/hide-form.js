@@ -1,7 +1,7 @@
+import { ReasonForm } from './reason-form';
 import { REASON_CODES } from '../../constants/moderation';
 import { useHideContent } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
-import { ReasonForm } from './reason-form';
 
 export const HideForm = ({ target, onDone }) => {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
+import { AuthorLine } from './author-line';
+import { DecisionButtons } from './decision-buttons';
+import { QueueCard } from './queue-card';
+import { Quote } from './quote';
 import { REASON_CODES } from '../../constants/moderation';
 import { useTranslation } from '../../hooks/use-translation';
 import { PhotoStrip } from '../photo/photo-strip';
 import { Badge } from '../ui/badge';
 import { Stars } from '../ui/stars';
 import { Text } from '../ui/text';
-import { AuthorLine } from './author-line';
-import { DecisionButtons } from './decision-buttons';
-import { QueueCard } from './queue-card';
-import { Quote } from './quote';
 
 /** @param {{ item: import('../../types/api').components['schemas']['Review'] }} props */
 export const PendingReviewCard = ({ item: review }) => {

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { MenuCard } from './menu-card';
+import { ReasonForm } from './reason-form';
 import { REASON_CODES } from '../../constants/moderation';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useUpdateListing } from '../../hooks/use-listings';
@@ -11,8 +13,6 @@ import { PlaceLabel } from '../listing/place-label';
 import { Badge } from '../ui/badge';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Sheet } from '../ui/sheet';
-import { MenuCard } from './menu-card';
-import { ReasonForm } from './reason-form';
 
 /** A moderator's actions on one place. */
 export const PlaceTools = ({ place }) => {

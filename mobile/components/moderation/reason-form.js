@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useTranslation } from '../../hooks/use-translation';
 import { ChoiceList } from './choice-list';
 import { NoteField } from './note-field';
 import { SheetForm } from './sheet-form';
+import { useTranslation } from '../../hooks/use-translation';
 
 /** Asks a moderator for a standard reason, their own words or both, and sends them with `mutation`. */
 export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone }) => {

@@ -1,10 +1,10 @@
+import { QueueCard } from './queue-card';
+import { ReportedContent } from './reported-content';
+import { VerdictButtons } from './verdict-buttons';
 import { REASON_CODES } from '../../constants/moderation';
 import { useHideContent, useRestoreContent } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
 import { Badge } from '../ui/badge';
-import { QueueCard } from './queue-card';
-import { ReportedContent } from './reported-content';
-import { VerdictButtons } from './verdict-buttons';
 
 export const ReportCard = ({ item: reportCase }) => {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { REPORT_REASONS } from '../../constants/moderation';
-import { useReport } from '../../hooks/use-moderation';
-import { useTranslation } from '../../hooks/use-translation';
 import { ChoiceList } from './choice-list';
 import { NoteField } from './note-field';
 import { SheetForm } from './sheet-form';
+import { REPORT_REASONS } from '../../constants/moderation';
+import { useReport } from '../../hooks/use-moderation';
+import { useTranslation } from '../../hooks/use-translation';
 
 /** Reports one item of content, from inside a Sheet. */
 export const ReportForm = ({ target, onDone }) => {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AuthorLine } from './author-line';
+import { Quote } from './quote';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { joinDetails } from '../../utils/names';
 import { PhotoStrip } from '../photo/photo-strip';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { AuthorLine } from './author-line';
-import { Quote } from './quote';
 
 /**
  * The content of a report case, followed by each report on it.

@@ -1,11 +1,11 @@
+import { AuthorLine } from './author-line';
+import { DecisionButtons } from './decision-buttons';
+import { QueueCard } from './queue-card';
 import { REASON_CODES } from '../../constants/moderation';
 import { useTranslation } from '../../hooks/use-translation';
 import { DuplicateWarning } from '../listing/duplicate-warning';
 import { SuggestionHeading } from '../listing/suggestion-heading';
 import { MiniMap } from '../map/mini-map';
-import { AuthorLine } from './author-line';
-import { DecisionButtons } from './decision-buttons';
-import { QueueCard } from './queue-card';
 
 /** @param {{ item: import('../../types/api').components['schemas']['Suggestion'] }} props */
 export const SuggestionCard = ({ item: suggestion }) => {

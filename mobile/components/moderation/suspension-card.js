@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { QueueCard } from './queue-card';
+import { UndoButton } from './undo-button';
 import { useReinstateUser } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatDate } from '../../utils/format-date';
 import { Avatar } from '../ui/avatar';
 import { ListRow } from '../ui/list-row';
-import { QueueCard } from './queue-card';
-import { UndoButton } from './undo-button';
 
 export const SuspensionCard = ({ item: user }) => {
   const { t, language } = useTranslation();

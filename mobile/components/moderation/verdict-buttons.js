@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReasonForm } from './reason-form';
 import { SPACING } from '../../constants/theme';
 import { useToast } from '../../hooks/use-toast';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
-import { ReasonForm } from './reason-form';
 
 /**
  * The two outcomes of a queue item. `approve` and `reject` each have a `label` and a `mutation`.

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { PlaceDashboard } from './place-dashboard';
 import { SPACING } from '../../constants/theme';
 import { usePlace } from '../../hooks/use-places';
 import { useTranslation } from '../../hooks/use-translation';
@@ -7,7 +8,6 @@ import { getName, joinDetails } from '../../utils/names';
 import { Chip } from '../ui/chip';
 import { HorizontalScroll } from '../ui/horizontal-scroll';
 import { QueryView } from '../ui/query-view';
-import { PlaceDashboard } from './place-dashboard';
 
 /** The dashboard of one of `ownedPlaces`, below a chip for each if there are several. */
 export const OwnedPlaces = ({ ownedPlaces, selectedId, onSelect }) => {

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListingCard } from './listing-card';
+import { OwnerReviewCard } from './owner-review-card';
+import { ReplySheet } from './reply-sheet';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useOwnerReviews } from '../../hooks/use-owner';
 import { useTranslation } from '../../hooks/use-translation';
@@ -10,9 +13,6 @@ import { QueryView } from '../ui/query-view';
 import { SkeletonRows } from '../ui/skeleton-rows';
 import { StateView } from '../ui/state-view';
 import { UnderlineTabs } from '../ui/underline-tabs';
-import { ListingCard } from './listing-card';
-import { OwnerReviewCard } from './owner-review-card';
-import { ReplySheet } from './reply-sheet';
 
 /** One owned place: its listing, its rating, and its reviews with the unanswered ones first. */
 export const PlaceDashboard = ({ place, unansweredCount }) => {
