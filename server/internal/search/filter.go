@@ -27,10 +27,11 @@ type statement struct {
 	arguments []any
 }
 
-// bind returns the placeholder of value, which has sqlType.
+// bind returns the placeholder of value, which has sqlType. The subquery hides the value from the planner,
+// so PostgreSQL reuses one plan per statement: planning costs more than running most of these.
 func (s *statement) bind(value any, sqlType string) string {
 	s.arguments = append(s.arguments, value)
-	return fmt.Sprintf("$%d::%s", len(s.arguments), sqlType)
+	return fmt.Sprintf("(SELECT $%d::%s)", len(s.arguments), sqlType)
 }
 
 // filter selects rows of search_entries. The zero value selects all.

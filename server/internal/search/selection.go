@@ -81,8 +81,9 @@ func (s *Service) findCandidates(ctx context.Context, parsed *query.Query, expli
 		return nil, nil
 	}
 	var built statement
+	// IS TRUE keeps the planner from preferring the index of a filter to that of the terms.
 	text := fmt.Sprintf(`
-		SELECT place_id, names, category, (%s) IS TRUE FROM search_entries WHERE terms && (SELECT %s) AND (%s) IS TRUE`,
+		SELECT place_id, names, category, (%s) IS TRUE FROM search_entries WHERE terms && %s AND (%s) IS TRUE`,
 		built.formatIsInArea(parsed.Area), built.bind(terms, "text[]"), built.formatFilter(explicit))
 	return queryRows(ctx, s.DB, text, built.arguments, func(row *rank.Candidate) []any {
 		return []any{(*[16]byte)(&row.ID), &row.Names, (*string)(&row.Category), &row.IsInArea}
@@ -95,11 +96,11 @@ func (s *statement) formatSelection(selected selection, condition string) string
 	var parts []string
 	isNotNamed := "true"
 	if len(selected.namedIDs) > 0 {
-		ids := "(SELECT " + s.bind(selected.namedIDs, "uuid[]") + ")"
+		ids := s.bind(selected.namedIDs, "uuid[]")
 		isNotNamed = "place_id NOT IN (SELECT unnest(" + ids + "))"
 		// PostgreSQL skips a left join whose columns are unused.
 		parts = append(parts, fmt.Sprintf(`
-			SELECT named.place_id, bucket, %s FROM unnest(%s, (SELECT %s)) AS named (place_id, bucket)
+			SELECT named.place_id, bucket, %s FROM unnest(%s, %s) AS named (place_id, bucket)
 			LEFT JOIN search_entries USING (place_id) WHERE %s`,
 			columns, ids, s.bind(selected.namedBuckets, "integer[]"), condition))
 	}

@@ -1,6 +1,10 @@
 package rank
 
 import (
+	"iter"
+	"slices"
+	"strings"
+
 	"sefer/internal/search/query"
 	"sefer/internal/search/term"
 )
@@ -18,26 +22,67 @@ type alignment struct {
 	isExact, isExactAlias bool
 }
 
-func align(parsed *query.Query, name []string) alignment {
-	result := alignment{similarities: make([]term.Similarity, len(parsed.Words))}
-	isCovered := make([]bool, len(name))
-	for wordIndex := range parsed.Words {
-		best, bestStart, bestEnd := absent, 0, 0
-		for start := range name {
-			for end := start + 1; end <= min(start+2, len(name)); end++ {
-				similarity, ok := parsed.Words[wordIndex].Matches[term.Join(name[start:end])]
-				if ok && similarity < best {
-					best, bestStart, bestEnd = similarity, start, end
-				}
+// aligner compares one query with many names.
+type aligner struct {
+	wholeName string
+	wordCount int
+	// hits maps a word of a name to the query words that it matches.
+	hits map[string][]hit
+}
+
+type hit struct {
+	wordIndex  int
+	similarity term.Similarity
+}
+
+func newAligner(parsed *query.Query) aligner {
+	built := aligner{wholeName: parsed.GetWholeName(), wordCount: len(parsed.Words), hits: map[string][]hit{}}
+	for wordIndex, word := range parsed.Words {
+		for match, similarity := range word.Matches {
+			built.hits[match] = append(built.hits[match], hit{wordIndex, similarity})
+		}
+	}
+	return built
+}
+
+// alignNames compares the query with each name of candidate.
+func (a aligner) alignNames(candidate Candidate) iter.Seq[alignment] {
+	return func(yield func(alignment) bool) {
+		for name := range strings.SplitSeq(candidate.Names, NameSeparator) {
+			name, isAlias := strings.CutPrefix(name, aliasMarker)
+			words := strings.Split(name, " ")
+			aligned := a.align(words)
+			if strings.HasPrefix(a.wholeName, words[0]) && term.Join(words) == a.wholeName {
+				aligned.isExact, aligned.isExactAlias = !isAlias, isAlias
+			}
+			if !yield(aligned) {
+				return
 			}
 		}
-		result.similarities[wordIndex] = best
-		for index := bestStart; index < bestEnd; index++ {
-			isCovered[index] = true
+	}
+}
+
+// align matches each query word with its most similar word, or pair of words, of name.
+func (a aligner) align(name []string) alignment {
+	type span struct{ start, end int }
+	result := alignment{similarities: slices.Repeat([]term.Similarity{absent}, a.wordCount)}
+	spans := make([]span, a.wordCount)
+	record := func(hits []hit, matched span) {
+		for _, current := range hits {
+			if current.similarity < result.similarities[current.wordIndex] {
+				result.similarities[current.wordIndex], spans[current.wordIndex] = current.similarity, matched
+			}
+		}
+	}
+	for index, word := range name {
+		record(a.hits[word], span{index, index + 1})
+		if index+1 < len(name) {
+			record(a.hits[word+name[index+1]], span{index, index + 2})
 		}
 	}
 	for index := range name {
-		if !isCovered[index] && !isCommon(name, index) {
+		isMatched := slices.ContainsFunc(spans, func(matched span) bool { return matched.start <= index && index < matched.end })
+		if !isMatched && !isCommon(name, index) {
 			result.extraWordCount++
 		}
 	}

@@ -20,11 +20,11 @@ const (
 )
 
 func assignInListing(parsed *query.Query, candidates []Candidate) []Match {
-	wholeName := parsed.GetWholeName()
+	names := newAligner(parsed)
 	var matches []Match
 	for _, candidate := range candidates {
 		bucket := noBucket
-		for _, aligned := range alignNames(parsed, wholeName, candidate) {
+		for aligned := range names.alignNames(candidate) {
 			bucket = min(bucket, getListingBucket(parsed, candidate, aligned))
 		}
 		if bucket != noBucket {

@@ -48,11 +48,11 @@ type score struct {
 }
 
 func assignByName(parsed *query.Query, candidates []Candidate) []Match {
-	wholeName, weights := parsed.GetWholeName(), listWeights(parsed)
+	names, weights := newAligner(parsed), listWeights(parsed)
 	var scores []score
 	for _, candidate := range candidates {
 		best := score{penalty: math.Inf(1)}
-		for _, aligned := range alignNames(parsed, wholeName, candidate) {
+		for aligned := range names.alignNames(candidate) {
 			if current, ok := scoreName(parsed, weights, candidate, aligned); ok && current.penalty < best.penalty {
 				best = current
 			}
@@ -90,7 +90,7 @@ func listWeights(parsed *query.Query) []float64 {
 	return weights
 }
 
-// scoreName reports false if the name lacks more than one word and has fewer than two, or lacks most of the weight.
+// scoreName accepts a name that lacks words only if it certainly has one, and has a second or lacks little.
 func scoreName(parsed *query.Query, weights []float64, candidate Candidate, aligned alignment) (score, bool) {
 	if aligned.isExact {
 		return score{id: candidate.ID, penalty: -1}, true
@@ -109,8 +109,9 @@ func scoreName(parsed *query.Query, weights []float64, candidate Candidate, alig
 		share := getShare(parsed, word, candidate, similarity)
 		totalWeight += weights[index]
 		result.penalty += weights[index] * share
-		result.isDoubtful = result.isDoubtful || word.Role != query.RoleFiller && similarity > term.Prefix && share > otherTopicShare ||
-			word.Role == query.RoleName && similarity > term.Prefix
+		if similarity > term.Prefix && (word.Role == query.RoleName || word.Role != query.RoleFiller && share > otherTopicShare) {
+			result.isDoubtful = true
+		}
 		switch {
 		case word.Role == query.RoleName && similarity == absent:
 			absentCount++
@@ -121,7 +122,8 @@ func scoreName(parsed *query.Query, weights []float64, candidate Candidate, alig
 			presentCount++
 		}
 	}
-	isAccepted := absentCount == 0 || certainCount > 0 && (presentCount > 1 || absentCount == 1 && result.penalty <= maxPenaltyShare*totalWeight)
+	lacksOneMinorWord := absentCount == 1 && result.penalty <= maxPenaltyShare*totalWeight
+	isAccepted := absentCount == 0 || certainCount > 0 && (presentCount > 1 || lacksOneMinorWord)
 	result.penalty += extraWordPenalty * math.Sqrt(float64(aligned.extraWordCount))
 	return result, isAccepted
 }

@@ -2,11 +2,8 @@
 package rank
 
 import (
-	"strings"
-
 	"sefer/internal/model"
 	"sefer/internal/search/query"
-	"sefer/internal/search/term"
 
 	"github.com/google/uuid"
 )
@@ -37,19 +34,4 @@ func Assign(parsed *query.Query, candidates []Candidate) []Match {
 		return assignInListing(parsed, candidates)
 	}
 	return assignByName(parsed, candidates)
-}
-
-// alignNames compares parsed with each name of candidate.
-func alignNames(parsed *query.Query, wholeName string, candidate Candidate) []alignment {
-	var alignments []alignment
-	for name := range strings.SplitSeq(candidate.Names, NameSeparator) {
-		name, isAlias := strings.CutPrefix(name, aliasMarker)
-		words := strings.Fields(name)
-		aligned := align(parsed, words)
-		if wholeName != "" && term.Join(words) == wholeName {
-			aligned.isExact, aligned.isExactAlias = !isAlias, isAlias
-		}
-		alignments = append(alignments, aligned)
-	}
-	return alignments
 }

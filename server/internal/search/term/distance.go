@@ -57,6 +57,9 @@ func getSubstitutionCost(first, second byte) int {
 
 // IsTypo reports whether one insertion, deletion, substitution or transposition turns typed into word.
 func IsTypo(typed, word string) bool {
+	if difference := CountLetters(typed) - CountLetters(word); difference > 1 || difference < -1 {
+		return false
+	}
 	longer, shorter := []rune(typed), []rune(word)
 	if len(longer) < len(shorter) {
 		longer, shorter = shorter, longer
@@ -67,7 +70,7 @@ func IsTypo(typed, word string) bool {
 	switch {
 	case len(longer) == len(shorter)+1:
 		return slices.Equal(longer[1:], shorter)
-	case len(longer) != len(shorter) || len(longer) == 0:
+	case len(longer) == 0:
 		return false
 	case slices.Equal(longer[1:], shorter[1:]):
 		return true
