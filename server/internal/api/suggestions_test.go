@@ -113,16 +113,18 @@ func TestLikelyDuplicates(t *testing.T) {
 	})
 	member := server.NewMember()
 	for _, testCase := range []struct {
-		description, name, lat string
-		expectedCount          int
+		description, name, category, lat string
+		expectedCount                    int
 	}{
-		{"another spelling, 220 m away", "Gonder Pension", "8.992", 1},
-		{"the other script, 220 m away", "ጎንደር", "8.992", 1},
-		{"only a generic word in common, 220 m away", "Lucy Hotel", "8.992", 0},
-		{"the same category, 10 m away", "Lucy Hotel", "8.9901", 1},
-		{"the same name, 2 km away", "Gondar Hotel", "9.01", 0},
+		{"another spelling, 220 m away", "Gonder Pension", "hotel", "8.992", 1},
+		{"the other script, 220 m away", "ጎንደር", "hotel", "8.992", 1},
+		{"only a generic word in common, 220 m away", "Lucy Hotel", "hotel", "8.992", 0},
+		{"the same category, 10 m away", "Lucy Hotel", "hotel", "8.9901", 1},
+		{"the same name in another category", "Gondar Cafe", "cafe", "8.992", 1},
+		{"one word in common in another category", "Gondar Lucy Cafe", "cafe", "8.992", 0},
+		{"the same name, 2 km away", "Gondar Hotel", "hotel", "9.01", 0},
 	} {
-		query := url.Values{"name": {testCase.name}, "category": {"hotel"}, "lat": {testCase.lat}, "lng": {"38.79"}}
+		query := url.Values{"name": {testCase.name}, "category": {testCase.category}, "lat": {testCase.lat}, "lng": {"38.79"}}
 
 		actual := apptest.Decode[api.DuplicateList](member.Get("/suggestions/duplicates?" + query.Encode())).Places
 

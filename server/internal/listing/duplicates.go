@@ -21,11 +21,9 @@ const (
 	maxDuplicateCount  = 5
 )
 
-// FindLikelyDuplicates returns the listed places that suggested may repeat, nearest first: nearby places
-// that share a distinctive word with its name, in either script, and adjacent places of its category.
+// FindLikelyDuplicates returns the listed places that suggested may repeat, nearest first.
 func (s *Service) FindLikelyDuplicates(ctx context.Context, suggested model.Suggestion) ([]model.Place, error) {
-	position := orb.Point{suggested.Lng, suggested.Lat}
-	bound := geo.NewBoundAroundPoint(position, similarNameRadius)
+	bound := geo.NewBoundAroundPoint(orb.Point{suggested.Lng, suggested.Lat}, similarNameRadius)
 	var nearby []model.Place
 	err := s.DB.WithContext(ctx).
 		Where("status = ?", model.PlaceActive).
@@ -35,15 +33,20 @@ func (s *Service) FindLikelyDuplicates(ctx context.Context, suggested model.Sugg
 	if err != nil {
 		return nil, err
 	}
-	suggestedKeys := listDistinctiveKeys(suggested.Name)
-	duplicates := slices.DeleteFunc(nearby, func(listed model.Place) bool {
-		isAdjacent := listed.Category == suggested.Category && geo.Distance(position, orb.Point{listed.Lng, listed.Lat}) <= sameCategoryRadius
-		hasSimilarName := slices.ContainsFunc(listDistinctiveKeys(listed.NameEn+" "+listed.NameAm), func(key string) bool {
-			return slices.Contains(suggestedKeys, key)
-		})
-		return !isAdjacent && !hasSimilarName
-	})
+	duplicates := slices.DeleteFunc(nearby, func(listed model.Place) bool { return !isLikelyDuplicate(suggested, listed) })
 	return duplicates[:min(len(duplicates), maxDuplicateCount)], nil
+}
+
+// isLikelyDuplicate compares names in either script. In the same category, one distinctive word in common
+// or an adjacent position is enough. In another category, all distinctive words must be the same.
+func isLikelyDuplicate(suggested model.Suggestion, listed model.Place) bool {
+	keys := listDistinctiveKeys(suggested.Name)
+	englishKeys, amharicKeys := listDistinctiveKeys(listed.NameEn), listDistinctiveKeys(listed.NameAm)
+	if listed.Category != suggested.Category {
+		return len(keys) > 0 && (slices.Equal(keys, englishKeys) || slices.Equal(keys, amharicKeys))
+	}
+	hasCommonWord := slices.ContainsFunc(slices.Concat(englishKeys, amharicKeys), func(key string) bool { return slices.Contains(keys, key) })
+	return hasCommonWord || geo.Distance(orb.Point{suggested.Lng, suggested.Lat}, orb.Point{listed.Lng, listed.Lat}) <= sameCategoryRadius
 }
 
 // listDistinctiveKeys returns the spelling-independent keys of the words of name, except generic words such as "hotel".
