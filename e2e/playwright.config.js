@@ -24,6 +24,7 @@ module.exports = defineConfig({
   reporter: 'list',
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'clip', testMatch: 'record-clip.spec.js' },
     { name: 'screenshots', testMatch: 'screenshots.spec.js' },
   ],
   use: {

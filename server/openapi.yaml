@@ -391,6 +391,67 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Guide, translation and clips
+  /guide:
+    get:
+      operationId: getGuideHistory
+      summary: The latest 20 messages of the account, or of a visitor's device, oldest first.
+      security: [{}, { session: [] }]
+      parameters:
+        - { name: deviceId, in: query, required: true, schema: { $ref: '#/components/schemas/DeviceID' } }
+      responses:
+        '200': { description: The history., content: { application/json: { schema: { $ref: '#/components/schemas/GuideHistory' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: askGuide
+      summary: Ask the guide. A visitor has 5 questions a day and a member 30, then the answer is 429.
+      security: [{}, { session: [] }]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuideRequest' } } } }
+      responses:
+        '200': { description: The answer., content: { application/json: { schema: { $ref: '#/components/schemas/GuideAnswer' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /clips:
+    get:
+      operationId: listClips
+      summary: The help clips.
+      security: []
+      responses:
+        '200': { description: All clips., content: { application/json: { schema: { $ref: '#/components/schemas/ClipList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addClip
+      summary: Add an MP4 of at most 10 MB.
+      x-access: moderator
+      x-max-body-bytes: 10551296
+      parameters:
+        - { name: titleEn, in: query, required: true, schema: { $ref: '#/components/schemas/ClipTitle' } }
+        - { name: titleAm, in: query, required: true, schema: { $ref: '#/components/schemas/ClipTitle' } }
+        - { name: durationSec, in: query, required: true, schema: { type: integer, minimum: 1, maximum: 3600 } }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { type: object, required: [file], properties: { file: { type: string, format: binary } } }
+      responses:
+        '201': { description: The clip., content: { application/json: { schema: { $ref: '#/components/schemas/Clip' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /clips/{clipId}:
+    parameters:
+      - { name: clipId, in: path, required: true, schema: { type: string, maxLength: 100 } }
+    put:
+      operationId: retitleClip
+      summary: Replace a clip's titles.
+      x-access: moderator
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ClipTitles' } } } }
+      responses:
+        '200': { description: The clip., content: { application/json: { schema: { $ref: '#/components/schemas/Clip' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeClip
+      summary: Remove a clip.
+      x-access: moderator
+      responses:
+        '204': { description: Removed. }
+        default: { $ref: '#/components/responses/Error' }
   /translate:
     post:
       operationId: translatePost
@@ -1162,6 +1223,60 @@ components:
         nextCursor: { type: string }
 
     # Guide, translation and clips
+    DeviceID: { type: string, description: "A random value that the app keeps. It is the key to a visitor's history.", minLength: 1, maxLength: 100 }
+    GuideQuestion: { type: string, minLength: 2, maxLength: 300 }
+    GuideRequest:
+      type: object
+      required: [question, deviceId]
+      properties:
+        question: { $ref: '#/components/schemas/GuideQuestion' }
+        deviceId: { $ref: '#/components/schemas/DeviceID' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    GuideMessage:
+      type: object
+      required: [id, question, answer, places]
+      properties:
+        id: { type: string, format: uuid }
+        question: { type: string }
+        answer: { type: string }
+        places: { type: array, items: { $ref: '#/components/schemas/PlaceSummary' } }
+    GuideAnswer:
+      allOf:
+        - $ref: '#/components/schemas/GuideMessage'
+        - type: object
+          required: [remainingCount]
+          properties:
+            remainingCount: { type: integer }
+    GuideHistory:
+      type: object
+      required: [messages, remainingCount]
+      properties:
+        messages: { type: array, items: { $ref: '#/components/schemas/GuideMessage' } }
+        remainingCount: { type: integer }
+    ClipTitle: { type: string, minLength: 3, maxLength: 80 }
+    ClipTitles:
+      type: object
+      required: [titleEn, titleAm]
+      properties:
+        titleEn: { $ref: '#/components/schemas/ClipTitle' }
+        titleAm: { $ref: '#/components/schemas/ClipTitle' }
+    Clip:
+      type: object
+      required: [id, titleEn, titleAm, mediaKey, durationSec]
+      properties:
+        id: { type: string }
+        titleEn: { type: string }
+        titleAm: { type: string }
+        mediaKey: { type: string }
+        mediaKeyAm: { type: string, description: 'A recording of the Amharic interface, if the clip has one.' }
+        posterKey: { type: string }
+        durationSec: { type: integer }
+    ClipList:
+      type: object
+      required: [clips]
+      properties:
+        clips: { type: array, items: { $ref: '#/components/schemas/Clip' } }
     TranslationSourceType: { type: string, enum: [review, question, answer] }
     TranslationRequest:
       type: object
@@ -1273,7 +1388,7 @@ components:
 
     # Reports and moderation
     ModerationNote: { type: string, maxLength: 500 }
-    ReportTargetType: { type: string, enum: [review, owner_reply, question, answer] }
+    ReportTargetType: { type: string, enum: [review, owner_reply, question, answer, guide_answer] }
     ReportReason: { type: string, enum: [hate_speech, personal_data, advertising, not_visited, inaccurate, other] }
     ReportTarget:
       type: object
@@ -1455,6 +1570,9 @@ components:
         - place_reopened
         - user_suspended
         - user_reinstated
+        - clip_added
+        - clip_retitled
+        - clip_removed
     ModerationAction:
       type: object
       required: [id, kind, targetId, createdAt]

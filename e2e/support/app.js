@@ -1,3 +1,5 @@
+const { randomUUID } = require('node:crypto');
+
 const { API_URL, SERVER_PORT } = require('./settings');
 
 const seedStorage = ({ apiPort, settings, account }) => {
@@ -20,7 +22,7 @@ const openApp = async (
 ) => {
   await page.addInitScript(seedStorage, {
     apiPort: SERVER_PORT,
-    settings: { language, hasCompletedOnboarding },
+    settings: { language, hasCompletedOnboarding, deviceId: randomUUID() },
     account,
   });
   await page.goto(path);

@@ -3,12 +3,17 @@ import { ApiError } from './api-error';
 const UPLOAD_STALL_TIMEOUT_MS = 60_000;
 
 /**
- * Uploads the JPEG at `uri` and resolves with its media key. A slow link can take minutes, so the
- * upload times out only when it stops making progress.
+ * Posts the file at `uri` to `path` and resolves with the response body. A slow link can take minutes,
+ * so the upload times out only when it stops making progress.
  * @param {ReturnType<import('../runtime').createRuntime>} runtime
- * @param {{ signal?: AbortSignal, onProgress?: (fraction: number) => void }} [options]
+ * @param {{ params?: object, signal?: AbortSignal, onProgress?: (fraction: number) => void }} [options]
  */
-export const uploadPhoto = async ({ adapters, apiClient, stores }, uri, { signal, onProgress } = {}) => {
+export const uploadFile = async (
+  { adapters, apiClient, stores },
+  path,
+  uri,
+  { params, signal, onProgress } = {},
+) => {
   const form = new FormData();
   form.append('file', await adapters.fileStore.createUploadPart(uri));
 
@@ -18,7 +23,8 @@ export const uploadPhoto = async ({ adapters, apiClient, stores }, uri, { signal
   signal?.addEventListener('abort', abortUpload);
   let stallTimeout = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
   try {
-    const { key } = await apiClient.post('/media', form, {
+    return await apiClient.post(path, form, {
+      params,
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       signal: controller.signal,
@@ -28,7 +34,6 @@ export const uploadPhoto = async ({ adapters, apiClient, stores }, uri, { signal
         onProgress?.(progress);
       },
     });
-    return key;
   } catch (error) {
     const hasStalled = controller.signal.aborted && !signal?.aborted;
     if (!hasStalled) throw error;
@@ -39,3 +44,7 @@ export const uploadPhoto = async ({ adapters, apiClient, stores }, uri, { signal
     signal?.removeEventListener('abort', abortUpload);
   }
 };
+
+/** Uploads the JPEG at `uri` and resolves with its media key. */
+export const uploadPhoto = async (runtime, uri, options) =>
+  (await uploadFile(runtime, '/media', uri, options)).key;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { createPersistedStore } from './persisted-store';
@@ -11,6 +12,8 @@ export const createSettingsStore = () =>
     language: getDeviceLanguage(),
     hasCompletedOnboarding: false,
     recentSearches: [],
+    /** Counts a visitor's questions to the guide. Completing onboarding stores it. */
+    deviceId: randomUUID(),
 
     setLanguage: (language) => set({ language }),
     completeOnboarding: () => set({ hasCompletedOnboarding: true }),

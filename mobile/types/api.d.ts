@@ -585,6 +585,62 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/guide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The latest 20 messages of the account, or of a visitor's device, oldest first. */
+        get: operations["getGuideHistory"];
+        put?: never;
+        /** Ask the guide. A visitor has 5 questions a day and a member 30, then the answer is 429. */
+        post: operations["askGuide"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The help clips. */
+        get: operations["listClips"];
+        put?: never;
+        /** Add an MP4 of at most 10 MB. */
+        post: operations["addClip"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clips/{clipId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                clipId: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace a clip's titles. */
+        put: operations["retitleClip"];
+        post?: never;
+        /** Remove a clip. */
+        delete: operations["removeClip"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/translate": {
         parameters: {
             query?: never;
@@ -1531,6 +1587,47 @@ export interface components {
             items: components["schemas"]["Answer"][];
             nextCursor?: string;
         };
+        /** @description A random value that the app keeps. It is the key to a visitor's history. */
+        DeviceID: string;
+        GuideQuestion: string;
+        GuideRequest: {
+            question: components["schemas"]["GuideQuestion"];
+            deviceId: components["schemas"]["DeviceID"];
+            lat?: components["schemas"]["Latitude"];
+            lng?: components["schemas"]["Longitude"];
+        };
+        GuideMessage: {
+            /** Format: uuid */
+            id: string;
+            question: string;
+            answer: string;
+            places: components["schemas"]["PlaceSummary"][];
+        };
+        GuideAnswer: components["schemas"]["GuideMessage"] & {
+            remainingCount: number;
+        };
+        GuideHistory: {
+            messages: components["schemas"]["GuideMessage"][];
+            remainingCount: number;
+        };
+        ClipTitle: string;
+        ClipTitles: {
+            titleEn: components["schemas"]["ClipTitle"];
+            titleAm: components["schemas"]["ClipTitle"];
+        };
+        Clip: {
+            id: string;
+            titleEn: string;
+            titleAm: string;
+            mediaKey: string;
+            /** @description A recording of the Amharic interface, if the clip has one. */
+            mediaKeyAm?: string;
+            posterKey?: string;
+            durationSec: number;
+        };
+        ClipList: {
+            clips: components["schemas"]["Clip"][];
+        };
         /** @enum {string} */
         TranslationSourceType: "review" | "question" | "answer";
         TranslationRequest: {
@@ -1625,7 +1722,7 @@ export interface components {
         };
         ModerationNote: string;
         /** @enum {string} */
-        ReportTargetType: "review" | "owner_reply" | "question" | "answer";
+        ReportTargetType: "review" | "owner_reply" | "question" | "answer" | "guide_answer";
         /** @enum {string} */
         ReportReason: "hate_speech" | "personal_data" | "advertising" | "not_visited" | "inaccurate" | "other";
         ReportTarget: {
@@ -1775,7 +1872,7 @@ export interface components {
             nextCursor?: string;
         };
         /** @enum {string} */
-        ModerationActionKind: "claim_approved" | "claim_rejected" | "ownership_revoked" | "review_approved" | "review_rejected" | "content_hidden" | "content_restored" | "suggestion_approved" | "suggestion_rejected" | "correction_approved" | "correction_rejected" | "place_edited" | "place_closed" | "place_reopened" | "user_suspended" | "user_reinstated";
+        ModerationActionKind: "claim_approved" | "claim_rejected" | "ownership_revoked" | "review_approved" | "review_rejected" | "content_hidden" | "content_restored" | "suggestion_approved" | "suggestion_rejected" | "correction_approved" | "correction_rejected" | "place_edited" | "place_closed" | "place_reopened" | "user_suspended" | "user_reinstated" | "clip_added" | "clip_retitled" | "clip_removed";
         ModerationAction: {
             /** Format: uuid */
             id: string;
@@ -2777,6 +2874,155 @@ export interface operations {
         requestBody?: never;
         responses: {
             /** @description Deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getGuideHistory: {
+        parameters: {
+            query: {
+                deviceId: components["schemas"]["DeviceID"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The history. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuideHistory"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    askGuide: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GuideRequest"];
+            };
+        };
+        responses: {
+            /** @description The answer. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuideAnswer"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listClips: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description All clips. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClipList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    addClip: {
+        parameters: {
+            query: {
+                titleEn: components["schemas"]["ClipTitle"];
+                titleAm: components["schemas"]["ClipTitle"];
+                durationSec: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description The clip. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Clip"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    retitleClip: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                clipId: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClipTitles"];
+            };
+        };
+        responses: {
+            /** @description The clip. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Clip"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    removeClip: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                clipId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Removed. */
             204: {
                 headers: {
                     [name: string]: unknown;

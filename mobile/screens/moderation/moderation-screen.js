@@ -35,6 +35,13 @@ export const ModerationScreen = ({ navigation }) => {
         onPress: () => navigation.push('ModerationList', { list }),
       }));
 
+  const clipsRow = {
+    icon: 'play-circle-outline',
+    tone: 'neutral',
+    title: t('help.manage'),
+    onPress: () => navigation.push('Help'),
+  };
+
   return (
     <Screen title={t('moderation.title')}>
       <ModeratorGate>
@@ -43,7 +50,7 @@ export const ModerationScreen = ({ navigation }) => {
             <ScrollView contentContainerStyle={styles.content}>
               <QueueSummary total={total} />
               <MenuCard rows={listRows(true)} />
-              <MenuCard rows={listRows(false)} />
+              <MenuCard rows={[...listRows(false), clipsRow]} />
             </ScrollView>
           )}
         </QueryView>

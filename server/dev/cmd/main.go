@@ -73,6 +73,7 @@ func run(ctx context.Context) (err error) {
 		Now:        time.Now,
 		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Translator: fakes.Translator{Texts: sampledata.ListPostTexts()},
+		GuideModel: fakes.GuideModel{},
 	})
 	if err != nil {
 		return err

@@ -27,6 +27,7 @@ var userReferences = []userReference{
 	{"saved_places", "user_id", deleteAlways},
 	{"notifications", "user_id", deleteAlways},
 	{"claims", "user_id", deleteAlways},
+	{"guide_messages", "user_id", deleteAlways},
 
 	{"reviews", "author_id", deleteWithPosts},
 	{"answers", "author_id", deleteWithPosts},

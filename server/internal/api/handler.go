@@ -10,8 +10,10 @@ import (
 	"sefer/internal/activity"
 	"sefer/internal/area"
 	"sefer/internal/claim"
+	"sefer/internal/clip"
 	"sefer/internal/decision"
 	"sefer/internal/feed"
+	"sefer/internal/guide"
 	"sefer/internal/listing"
 	"sefer/internal/media"
 	"sefer/internal/moderation"
@@ -68,6 +70,8 @@ type Handler struct {
 	Questions     *question.Service
 
 	// Guide, translation and clips
+	Guide        *guide.Service
+	Clips        *clip.Service
 	Translations *translation.Service
 
 	// Claims and moderation

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"strconv"
 
+	"sefer/internal/clip"
 	"sefer/internal/media"
 	"sefer/internal/objectstore"
 )
@@ -45,6 +46,9 @@ func findFilePart(form *multipart.Reader) (*multipart.Part, error) {
 
 // GetMedia implements GET /media/{key}.
 func (h *Handler) GetMedia(ctx context.Context, request GetMediaRequestObject) (GetMediaResponseObject, error) {
+	if content, ok := clip.ReadBundledFile(request.Key); ok {
+		return bundledFileResponse{request: getGinContext(ctx).Request, name: request.Key, content: content}, nil
+	}
 	size := getOrDefault((*media.Size)(request.Params.Size), media.SizeFull)
 	file, err := h.Media.FindFile(ctx, getViewer(ctx), request.Key, size)
 	if err != nil {

@@ -11,9 +11,11 @@ import (
 
 	"sefer/internal/api"
 	"sefer/internal/area"
+	"sefer/internal/clip"
 	"sefer/internal/config"
 	"sefer/internal/database"
 	"sefer/internal/feed"
+	"sefer/internal/guide"
 	"sefer/internal/jobs"
 	"sefer/internal/media"
 	"sefer/internal/objectstore"
@@ -38,6 +40,8 @@ type Dependencies struct {
 	Logger *slog.Logger
 	// Translator is used unless LLM_BASE_URL is set. With neither, translation is unavailable.
 	Translator translation.Translator
+	// GuideModel is used unless LLM_BASE_URL is set. With neither, the guide words its own answers.
+	GuideModel guide.Model
 }
 
 // App is the assembled server.
@@ -123,13 +127,23 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 	services.PlacePages = &placepage.Service{DB: db, Reviews: services.Reviews, Questions: services.Questions}
 	services.SavedPlaces = &saved.Service{DB: db, Now: now}
 
-	// Guide, translation and clips
+	// Translation
 	services.Translations = &translation.Service{
 		DB: db, Now: now, Limiter: services.Limiter, Questions: services.Questions, Translator: dependencies.Translator,
 	}
 
 	// Claims and moderation
 	addModerationServices(services)
+
+	// Guide and clips
+	services.Guide = &guide.Service{
+		DB: db, Now: now, Logger: dependencies.Logger, Areas: services.Areas, Search: services.Search,
+		Model: dependencies.GuideModel, Secret: []byte(settings.FingerprintSecret),
+		ClientDailyLimit: settings.RateLimits.VisitorGuideAnswersDaily,
+	}
+	a.Worker.Repeat(guide.CleanupJobType, guide.CleanupInterval, services.Guide.RemoveExpired)
+	services.Clips = &clip.Service{DB: db, Now: now, Store: services.Media.Store, Log: services.ActionLog}
+	services.Media.Finders = append(services.Media.Finders, services.Clips.FindFile)
 
 	return services
 }

@@ -2,6 +2,7 @@ package app
 
 import (
 	"sefer/internal/config"
+	"sefer/internal/guide"
 	"sefer/internal/llm"
 	"sefer/internal/translation"
 )
@@ -16,5 +17,6 @@ func (d *Dependencies) useModelEndpoint(settings config.LLM) error {
 		return err
 	}
 	d.Translator = translation.ModelTranslator{Client: client}
+	d.GuideModel = guide.EndpointModel{Client: client}
 	return nil
 }

@@ -27,6 +27,9 @@ const (
 	ActionPlaceReopened      ActionKind = "place_reopened"
 	ActionUserSuspended      ActionKind = "user_suspended"
 	ActionUserReinstated     ActionKind = "user_reinstated"
+	ActionClipAdded          ActionKind = "clip_added"
+	ActionClipRetitled       ActionKind = "clip_retitled"
+	ActionClipRemoved        ActionKind = "clip_removed"
 )
 
 // ModerationAction is one entry of the action log.

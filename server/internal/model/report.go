@@ -11,10 +11,11 @@ type TargetType string
 
 // The target types. The id of an owner's reply is the id of its review.
 const (
-	TargetReview     TargetType = "review"
-	TargetOwnerReply TargetType = "owner_reply"
-	TargetQuestion   TargetType = "question"
-	TargetAnswer     TargetType = "answer"
+	TargetReview      TargetType = "review"
+	TargetOwnerReply  TargetType = "owner_reply"
+	TargetQuestion    TargetType = "question"
+	TargetAnswer      TargetType = "answer"
+	TargetGuideAnswer TargetType = "guide_answer"
 )
 
 // CaseStatus is the state of a ReportCase.

@@ -33,10 +33,11 @@ type contentStore interface {
 
 // contentStores has an entry for each branch of the view reportable_content.
 var contentStores = map[model.TargetType]contentStore{
-	model.TargetReview:     reviewStore{},
-	model.TargetOwnerReply: replyStore{},
-	model.TargetQuestion:   tableStore{table: "questions"},
-	model.TargetAnswer:     tableStore{table: "answers"},
+	model.TargetReview:      reviewStore{},
+	model.TargetOwnerReply:  replyStore{},
+	model.TargetQuestion:    tableStore{table: "questions"},
+	model.TargetAnswer:      tableStore{table: "answers"},
+	model.TargetGuideAnswer: tableStore{table: "guide_messages"},
 }
 
 func lockContent(tx *gorm.DB, target Target) (content, error) {

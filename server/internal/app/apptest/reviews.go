@@ -4,8 +4,6 @@ import (
 	"bytes"
 	"image"
 	"image/jpeg"
-	"mime/multipart"
-	"net/http"
 	"testing"
 
 	"sefer/internal/api"
@@ -55,14 +53,7 @@ func (c *Client) UploadPhoto() string {
 // UploadFile sends content to POST /media under the name photo.jpg.
 func (c *Client) UploadFile(content []byte) Response {
 	c.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "photo.jpg")
-	require.NoError(c.t, err)
-	_, err = part.Write(content)
-	require.NoError(c.t, err)
-	require.NoError(c.t, form.Close())
-	return c.Send(http.MethodPost, "/media", form.FormDataContentType(), body.Bytes())
+	return c.PostFile("/media", content)
 }
 
 // EncodeJPEG returns photo as a JPEG file.

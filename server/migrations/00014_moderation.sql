@@ -10,7 +10,9 @@ CREATE VIEW reportable_content (target_type, target_id, author_id, place_id, tex
     SELECT 'question', id, author_id, place_id, text, status FROM questions
     UNION ALL
     SELECT 'answer', answers.id, answers.author_id, questions.place_id, answers.text, answers.status
-    FROM answers JOIN questions ON questions.id = answers.question_id;
+    FROM answers JOIN questions ON questions.id = answers.question_id
+    UNION ALL
+    SELECT 'guide_answer', id, NULL, NULL, answer, status FROM guide_messages;
 
 -- A case groups the reports on one item until a moderator decides.
 CREATE TABLE report_cases (

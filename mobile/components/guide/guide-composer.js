@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import INPUT_LIMITS from '../../constants/input-limits.json';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/use-connection';
+import { useTranslation } from '../../hooks/use-translation';
+import { validateLength } from '../../utils/text';
+import { Chip } from '../ui/chip';
+import { HorizontalScroll } from '../ui/horizontal-scroll';
+import { IconButton } from '../ui/icon-button';
+import { Input } from '../ui/input';
+
+const LIMITS = INPUT_LIMITS.GuideQuestion;
+const SUGGESTIONS = ['injera', 'pharmacy', 'gondar', 'hotel'];
+
+export const GuideComposer = ({ isBusy, onAsk }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [text, setText] = useState('');
+  const canAsk = !isBusy && !isOffline;
+  const canSend = canAsk && !validateLength(text, LIMITS, t);
+
+  const sendText = () => {
+    if (!canSend) return;
+    Keyboard.dismiss();
+    onAsk(text.trim());
+    setText('');
+  };
+
+  return (
+    <>
+      {text === '' && !isOffline && (
+        <HorizontalScroll style={styles.suggestions}>
+          {SUGGESTIONS.map((name) => t(`guide.suggestions.${name}`)).map((question) => (
+            <Chip key={question} label={question} disabled={!canAsk} onPress={() => onAsk(question)} />
+          ))}
+        </HorizontalScroll>
+      )}
+      <View style={styles.row}>
+        <Input
+          aria-label={t('guide.placeholder')}
+          placeholder={isOffline ? t('common.offline.title') : t('guide.placeholder')}
+          value={text}
+          maxLength={LIMITS.maxLength}
+          enterKeyHint="send"
+          style={styles.input}
+          onChangeText={setText}
+          onSubmitEditing={sendText}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          label={t('guide.send')}
+          isDisabled={!canSend}
+          onPress={sendText}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  suggestions: { marginHorizontal: -SCREEN_MARGIN, marginTop: -SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  input: { flex: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.sheet },
+});

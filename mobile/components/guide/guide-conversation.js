@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/use-translation';
+import { StateView } from '../ui/state-view';
+import { GuideExchange } from './guide-exchange';
+import { PendingExchange } from './pending-exchange';
+
+/** The messages so far. It scrolls to the start of the newest, so that an answer is read from its first line. */
+export const GuideConversation = ({ messages, ask }) => {
+  const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  const hasPending = ask.isPending || ask.isError;
+  const scrollToStart = ({ nativeEvent }) =>
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.md });
+
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {messages.length === 0 && !hasPending && (
+        <StateView icon="sparkles" title={t('guide.welcome.title')} message={t('guide.welcome.message')} />
+      )}
+      {messages.map((message, index) => (
+        <View
+          key={message.id}
+          onLayout={index === messages.length - 1 && !hasPending ? scrollToStart : undefined}
+        >
+          <GuideExchange message={message} />
+        </View>
+      ))}
+      {hasPending && (
+        <View onLayout={scrollToStart}>
+          <PendingExchange ask={ask} />
+        </View>
+      )}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { Icon } from '../ui/icon';
+import { Pattern } from '../ui/pattern';
+import { Photo } from '../ui/photo';
+
+/** A clip's still picture, or the woven pattern, under a play symbol. `style` gives the size. */
+export const ClipPoster = ({ clip, style }) => {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.poster, style]}>
+      <Pattern />
+      {clip.posterKey && <Photo mediaKey={clip.posterKey} style={StyleSheet.absoluteFill} />}
+      <View style={[styles.symbol, { backgroundColor: colors.scrim }]}>
+        <Icon name="play" size={30} color="onCover" style={styles.icon} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  poster: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  symbol: {
+    width: 68,
+    height: 68,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // A triangle looks centred a little to the right of its box.
+  icon: { marginLeft: 4 },
+});

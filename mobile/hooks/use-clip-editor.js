@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+import { pickVideo } from '../services/video-picker';
+import { useToast } from './use-toast';
+
+/** Holds the clip that a moderator is titling or removing. */
+export const useClipEditor = () => {
+  const { showError } = useToast();
+  const [titledClip, setTitledClip] = useState(null);
+  const [removedClip, setRemovedClip] = useState(null);
+  const addClip = () => pickVideo().then(setTitledClip, showError);
+  return { titledClip, setTitledClip, removedClip, setRemovedClip, addClip };
+};

@@ -1,0 +1,85 @@
+package guide
+
+import (
+	"fmt"
+	"strings"
+
+	"sefer/internal/locale"
+	"sefer/internal/model"
+)
+
+// summaryPlaceCount is the number of cards under an answer that no model wrote.
+const summaryPlaceCount = 4
+
+// NoResultsText is the answer to a question that no place matches.
+var NoResultsText = locale.Text{En: "I couldn't find matching places", Am: "የሚዛመዱ ቦታዎችን ማግኘት አልቻልኩም"}
+
+var (
+	lacksPositionText = locale.Text{
+		En: "I don't know where you are, so turn on location or name an area for closer results.",
+		Am: "ያሉበትን ስለማላውቅ፣ ቅርብ ቦታዎችን ለማግኘት የመገኛ ፈቃድ ይስጡ ወይም ሰፈሩን ይጥቀሱ።",
+	}
+	lacksHoursText = locale.Text{
+		En: "These places list no hours, so I can't tell whether they are open now.",
+		Am: "እነዚህ ቦታዎች የሥራ ሰዓታቸውን ስላላስመዘገቡ አሁን ክፍት መሆናቸውን ማወቅ አልቻልኩም።",
+	}
+	nearestFormat   = locale.Text{En: "The nearest match is %s.", Am: "በጣም ቅርቡ %s ነው።"}
+	firstFormat     = locale.Text{En: "You could start with %s.", Am: "%s ለመጀመር ይሆንዎታል።"}
+	firstAreaFormat = locale.Text{En: "In %s, you could start with %s.", Am: "በ%s ውስጥ %s ለመጀመር ይሆንዎታል።"}
+	oneReviewFormat = locale.Text{En: "Its one review gives it %.0f out of 5.", Am: "በአንድ አስተያየት ከ5 %.0f አግኝቷል።"}
+	ratingFormat    = locale.Text{En: "Its %d reviews average %.1f out of 5.", Am: "በ%d አስተያየቶች በአማካይ ከ5 %.1f አግኝቷል።"}
+	secondFormat    = locale.Text{En: "%s is another option.", Am: "ሌላው አማራጭ %s ነው።"}
+)
+
+func getPlaceName(place *model.Place, language locale.Language) string {
+	return locale.Text{En: place.NameEn, Am: place.NameAm}.In(language)
+}
+
+// summarize words an answer from findings alone, and returns the places that it cites.
+func summarize(findings Findings, language locale.Language) (string, []*model.Place) {
+	first := findings.Places[0]
+	var sentences []string
+	add := func(format locale.Text, values ...any) {
+		sentences = append(sentences, fmt.Sprintf(format.In(language), values...))
+	}
+	switch {
+	case findings.Origin != nil:
+		add(nearestFormat, getPlaceName(first, language))
+	case findings.Area != nil && isInArea(first, findings.Area.ID):
+		areaName := locale.Text{En: findings.Area.NameEn, Am: findings.Area.NameAm}.In(language)
+		add(firstAreaFormat, areaName, getPlaceName(first, language))
+	default:
+		add(firstFormat, getPlaceName(first, language))
+	}
+	switch {
+	case first.ReviewCount == 1:
+		add(oneReviewFormat, first.AvgRating)
+	case first.ReviewCount > 1:
+		add(ratingFormat, first.ReviewCount, first.AvgRating)
+	}
+	if len(findings.Places) > 1 && findings.Places[1].NameEn != first.NameEn {
+		add(secondFormat, getPlaceName(findings.Places[1], language))
+	}
+	return strings.Join(sentences, " "), findings.Places[:min(len(findings.Places), summaryPlaceCount)]
+}
+
+// addCaveats appends what the search could not establish, whoever worded answer.
+func addCaveats(answer string, findings Findings, language locale.Language) string {
+	if findings.LacksPosition {
+		answer += " " + lacksPositionText.In(language)
+	}
+	if findings.LacksHours {
+		answer += " " + lacksHoursText.In(language)
+	}
+	return answer
+}
+
+// isInArea is false for a place that only has the area in its name.
+func isInArea(place *model.Place, areaID string) bool {
+	for _, id := range []*string{place.RegionID, &place.ZoneID, &place.CityID, place.SubCityID} {
+		if id != nil && *id == areaID {
+			return true
+		}
+	}
+	return false
+}
