@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { getDraftContent, matchesReview } from '../utils/review-content';
 import { useOutboxItems } from './use-outbox';
 import { useRuntime } from './use-runtime';
 import { useAccountId, useUser } from './use-session';
+import { getDraftContent, matchesReview } from '../utils/review-content';
 
 const summarizePlace = ({ id, nameEn, nameAm, category, city, cityAm, subCity, subCityAm, coverKey }) => ({
   id,

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { cacheOwnReview, deleteReview, fetchPlaceReviews } from '../services/review-service';
 import { useDiscardOutboxItem, useOutboxItems } from './use-outbox';
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useAppStore } from './use-runtime';
+import { cacheOwnReview, deleteReview, fetchPlaceReviews } from '../services/review-service';
 
 export const usePlaceReviews = (placeId) => {
   const client = useApiClient();

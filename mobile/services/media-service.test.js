@@ -1,8 +1,8 @@
 import { CanceledError } from 'axios';
 
 import { createRuntime } from '../runtime';
-import { createMemoryAdapters } from '../test/memory-adapters';
 import { uploadPhoto } from './media-service';
+import { createMemoryAdapters } from '../test/memory-adapters';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { probeConnection } from './connection-monitor';
 import { buildPlace, buildUser } from '../test/factories';
 import { ConnectionFailure, Refusal } from '../test/fake-server';
 import { createMemoryAdapters } from '../test/memory-adapters';
 import { createReviewServer } from '../test/review-server';
 import { startTestRuntime } from '../test/start-runtime';
-import { probeConnection } from './connection-monitor';
 
 const PHOTO_URIS = ['cache://first.jpg', 'cache://second.jpg'];
 const TEXT = 'The injera is fresh and the staff are kind.';

@@ -1,6 +1,6 @@
-import { matchesReview } from '../utils/review-content';
 import { uploadPhoto } from './media-service';
 import { createReview, updateReview } from './review-service';
+import { matchesReview } from '../utils/review-content';
 
 /** Neither the device nor the server has the photo any more. */
 export class LostPhotoError extends Error {

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { CropFrame } from './crop-frame';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { usePanZoom } from '../../hooks/use-pan-zoom';
 import { usePhotoCrop } from '../../hooks/use-photo-crop';
@@ -11,11 +12,11 @@ import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { fitSize, getCoverSize, getCropRectangle, IDENTITY_TRANSFORM } from '../../utils/crop-geometry';
 import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { ScreenFooter } from '../ui/screen-footer';
 import { SegmentedControl } from '../ui/segmented-control';
-import { CropFrame } from './crop-frame';
 
 const ASPECT_RATIOS = { original: undefined, square: 1, wide: 4 / 3 };
 const ZOOM_STEP = 1.3;
@@ -63,6 +64,7 @@ export const CropEditor = ({ uri, onCropped, onSkip }) => {
               <CropFrame size={frame} margin={Math.max(stage.width, stage.height) / 2} />
             </>
           )}
+          {!photo && hasFailed && <Icon name="image-outline" size={56} color="borderStrong" />}
           {!photo && !hasFailed && <ActivityIndicator size="large" color={colors.onCover} />}
         </View>
       </GestureDetector>

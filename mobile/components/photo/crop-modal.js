@@ -1,10 +1,10 @@
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useTheme } from '../../hooks/use-theme';
-import { useTranslation } from '../../hooks/use-translation';
 import { CropEditor } from './crop-editor';
 import { PhotoToolbar } from './photo-toolbar';
+import { useTheme } from '../../hooks/use-theme';
+import { useTranslation } from '../../hooks/use-translation';
 
 /** The crop step of each photo in the queue of `picker`, which usePhotoPicker returns. */
 export const CropModal = ({ picker, onCropped }) => {

@@ -1,13 +1,13 @@
 import { Linking, StyleSheet, View } from 'react-native';
 
+import { CropModal } from './crop-modal';
+import { PhotoTile } from './photo-tile';
 import { SPACING } from '../../constants/theme';
 import { usePhotoPicker } from '../../hooks/use-photo-picker';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
-import { CropModal } from './crop-modal';
-import { PhotoTile } from './photo-tile';
 
 /**
  * A photo has a `uri` in the cache, a `path` in the file store, or a media `key` on the server.

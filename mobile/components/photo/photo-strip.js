@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { PrivatePhoto } from './private-photo';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Photo } from '../ui/photo';
 import { Touchable } from '../ui/touchable';
-import { PrivatePhoto } from './private-photo';
 
 /** A row of thumbnails that open the photo viewer. */
 export const PhotoStrip = ({ photoKeys, isPrivate = false }) => {

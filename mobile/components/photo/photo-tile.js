@@ -1,14 +1,14 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { PrivatePhoto } from './private-photo';
+import { ProgressBar } from './progress-bar';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useFileUri } from '../../hooks/use-file-uri';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Icon } from '../ui/icon';
 import { Touchable } from '../ui/touchable';
-import { PrivatePhoto } from './private-photo';
-import { ProgressBar } from './progress-bar';
 
 /** One photo of a PhotoField. It has a remove button if it has `onRemove`. */
 export const PhotoTile = ({ photo, position, progress, onRemove }) => {

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { PrivatePhoto } from './private-photo';
 import { SPACING } from '../../constants/theme';
 import { usePanZoom } from '../../hooks/use-pan-zoom';
 import { useTheme } from '../../hooks/use-theme';
@@ -11,7 +12,6 @@ import { useTranslation } from '../../hooks/use-translation';
 import { fitSize } from '../../utils/crop-geometry';
 import { Button } from '../ui/button';
 import { Photo } from '../ui/photo';
-import { PrivatePhoto } from './private-photo';
 
 /**
  * One page of the photo viewer. It shows the thumbnail at once, and loads the full photo only

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardSheet } from './discard-sheet';
 import { SPACING } from '../../constants/theme';
 import { useOutboxItemState } from '../../hooks/use-outbox';
 import { useTranslation } from '../../hooks/use-translation';
@@ -12,7 +13,6 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { DiscardSheet } from './discard-sheet';
 
 const ICONS = {
   draft: { name: 'create-outline', color: 'textSecondary' },

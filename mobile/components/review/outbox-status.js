@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { OutboxCard } from './outbox-card';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useOutboxItems } from '../../hooks/use-outbox';
-import { OutboxCard } from './outbox-card';
 
 /** A card for each of the account's unsent reviews, or only for that of `placeId`. It has its own margins. */
 export const OutboxStatus = ({ placeId, style }) => {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { RatingSummary } from './rating-summary';
+import { ReviewCard } from './review-card';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 import { StateView } from '../ui/state-view';
 import { Text } from '../ui/text';
-import { RatingSummary } from './rating-summary';
-import { ReviewCard } from './review-card';
 
 /**
  * The Reviews tab of a place: the rating, the user's own review, and the newest of the others.

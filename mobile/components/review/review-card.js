@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { OwnerReply } from './owner-reply';
+import { ReviewMenu } from './review-menu';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatRelativeTime } from '../../utils/format-date';
@@ -14,8 +16,6 @@ import { Notice } from '../ui/notice';
 import { Stars } from '../ui/stars';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { OwnerReply } from './owner-reply';
-import { ReviewMenu } from './review-menu';
 
 /**
  * A whole review. Its heading is its author, or its place if it carries one, as in a user's own list.

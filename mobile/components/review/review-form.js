@@ -3,6 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { AcceptanceNote } from './acceptance-note';
+import { DiscardSheet } from './discard-sheet';
+import { RatingField } from './rating-field';
 import INPUT_LIMITS from '../../constants/input-limits.json';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
@@ -22,9 +25,6 @@ import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
-import { AcceptanceNote } from './acceptance-note';
-import { DiscardSheet } from './discard-sheet';
-import { RatingField } from './rating-field';
 
 /** The composer's form. It stores every change as a draft, and hands the finished review to the outbox. */
 export const ReviewForm = ({ place, onClose }) => {
