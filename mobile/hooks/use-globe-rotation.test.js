@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { useGlobeRotation } from './use-globe-rotation';
 import { INITIAL_ORIENTATION } from '../utils/globe/orientation';
 import { GLOBE_RADIUS } from '../utils/globe/projection';
-import { useGlobeRotation } from './use-globe-rotation';
 
 const GlobeStub = ({ ref }) => {
   const rotation = useGlobeRotation(180);

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useMapColors } from './use-map-colors';
 import { createColumnPolygons, createColumns } from '../utils/map/columns';
 import {
   createCountryWall,
@@ -9,7 +10,6 @@ import {
   dimColors,
 } from '../utils/map/layers';
 import { getWallDegrees } from '../utils/map/layout';
-import { useMapColors } from './use-map-colors';
 
 const MAX_COLUMN_ZOOM = 7;
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useApiClient, useRuntime } from './use-runtime';
 import { fetchMarkers, fetchZones, readStoredZones, storeZones } from '../services/zone-service';
 import { createAtlas } from '../utils/map/atlas';
-import { useApiClient, useRuntime } from './use-runtime';
 
 const ZONES_KEY = ['zones'];
 const ZONES_STALE_TIME_MS = 10 * 60_000;

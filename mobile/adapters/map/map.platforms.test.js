@@ -2,6 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform, View } from 'react-native';
 
+import { createMapAdapter } from './index';
+import { NativeMapView } from './native-map-view';
 import {
   getNativeMap,
   getNativeMarkers,
@@ -11,8 +13,6 @@ import {
 } from '../../test/native-map';
 import { buildRectangle } from '../../test/zone-fixtures';
 import { createPolygon } from '../../utils/map/layers';
-import { createMapAdapter } from './index';
-import { NativeMapView } from './native-map-view';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('expo-constants', () => ({

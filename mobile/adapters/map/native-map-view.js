@@ -3,13 +3,13 @@ import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useMapColors } from '../../hooks/use-map-colors';
-import { FLIGHT_DURATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../utils/map/camera';
 import { createBaseStyle } from './base-style';
 import { getLayersKey, useMountOrder } from './child-order';
 import { fromCoordinate, fromNativeCamera, toNativeCamera } from './native-camera';
 import { NativeMarker } from './native-marker';
 import { PolygonLayer } from './polygon-layer';
+import { useMapColors } from '../../hooks/use-map-colors';
+import { FLIGHT_DURATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../utils/map/camera';
 
 // Apple Maps has its own muted style. Its zoom limits would reset the pitch.
 const PLATFORM_PROPS = Platform.select({

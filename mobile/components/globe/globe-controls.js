@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BubbleSwatch } from './bubble-swatch';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
-import { BubbleSwatch } from './bubble-swatch';
 
 const ZOOM_FACTOR = 2;
 

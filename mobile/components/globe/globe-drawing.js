@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { FramePath } from './frame-path';
+import { SphereCircle } from './sphere-circle';
 import { GLOBE_COLORS as COLORS } from '../../constants/map-colors';
 import { ETHIOPIA_POSITION } from '../../utils/globe/communities';
 import { createBubble, createRoute, drawFrame } from '../../utils/globe/projection';
-import { FramePath } from './frame-path';
-import { SphereCircle } from './sphere-circle';
 
 const GLOW_SCALE = 1.16;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));

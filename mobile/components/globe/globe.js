@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { BubbleLabel } from './bubble-label';
+import { GlobeDrawing } from './globe-drawing';
 import world from '../../assets/globe/world.json';
 import { useTranslation } from '../../hooks/use-translation';
 import { createScene, findBubble, GLOBE_RADIUS } from '../../utils/globe/projection';
-import { BubbleLabel } from './bubble-label';
-import { GlobeDrawing } from './globe-drawing';
 
 const TAP_TOLERANCE = 18;
 

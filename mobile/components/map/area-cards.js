@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AreaSilhouette } from './area-silhouette';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,7 +9,6 @@ import { getName } from '../../utils/names';
 import { Card } from '../ui/card';
 import { HorizontalScroll } from '../ui/horizontal-scroll';
 import { Text } from '../ui/text';
-import { AreaSilhouette } from './area-silhouette';
 
 export const AreaCards = ({ areas, category, onSelect }) => {
   const { colors } = useTheme();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { CategoryCount } from './category-count';
 import { CATEGORY_IDS } from '../../constants/categories';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useRequireAccount } from '../../hooks/use-session';
@@ -8,7 +9,6 @@ import { useTranslation } from '../../hooks/use-translation';
 import { countPlaces } from '../../utils/map/atlas';
 import { Button } from '../ui/button';
 import { StateView } from '../ui/state-view';
-import { CategoryCount } from './category-count';
 
 /** The area's count for each category, largest first. Each opens Search, after calling `onLeave`. */
 export const AreaCounts = ({ area, activeCategory, onLeave }) => {

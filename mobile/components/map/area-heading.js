@@ -1,9 +1,9 @@
+import { SheetHeading } from './sheet-heading';
 import { useTranslation } from '../../hooks/use-translation';
 import { getAdjacentArea, getRegionName } from '../../utils/map/atlas';
 import { getName, getSecondaryName } from '../../utils/names';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
-import { SheetHeading } from './sheet-heading';
 
 export const AreaHeading = ({ atlas, area, onSelect }) => {
   const { t, language } = useTranslation();

@@ -1,6 +1,6 @@
+import { MarkerDisc } from './marker-disc';
 import { CATEGORIES } from '../../constants/categories';
 import { Icon } from '../ui/icon';
-import { MarkerDisc } from './marker-disc';
 
 export const CategoryPin = ({ category, size = 30 }) => (
   <MarkerDisc color={CATEGORIES[category].color} size={size}>

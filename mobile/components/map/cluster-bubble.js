@@ -1,8 +1,8 @@
+import { MarkerDisc } from './marker-disc';
 import { CATEGORIES } from '../../constants/categories';
 import { useTheme } from '../../hooks/use-theme';
 import { formatNumber } from '../../utils/format-number';
 import { Text } from '../ui/text';
-import { MarkerDisc } from './marker-disc';
 
 const MIN_SIZE = 27;
 const SIZE_PER_DECADE = 5;

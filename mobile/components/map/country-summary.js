@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { AreaCards } from './area-cards';
+import { ShadeLegend } from './shade-legend';
+import { SheetHeading } from './sheet-heading';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { countPlaces, rankAreas } from '../../utils/map/atlas';
 import { joinDetails } from '../../utils/names';
 import { Notice } from '../ui/notice';
-import { AreaCards } from './area-cards';
-import { ShadeLegend } from './shade-legend';
-import { SheetHeading } from './sheet-heading';
 
 const CARD_COUNT = 12;
 

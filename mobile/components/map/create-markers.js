@@ -1,11 +1,11 @@
+import { CategoryPin } from './category-pin';
+import { ClusterBubble } from './cluster-bubble';
+import { MapLabel } from './map-label';
 import { formatNumber } from '../../utils/format-number';
 import { countPlaces, sortByPlaceCount } from '../../utils/map/atlas';
 import { getDegreesPerPoint } from '../../utils/map/camera';
 import { dropOverlappingLabels } from '../../utils/map/labels';
 import { getName, joinDetails } from '../../utils/names';
-import { CategoryPin } from './category-pin';
-import { ClusterBubble } from './cluster-bubble';
-import { MapLabel } from './map-label';
 
 // Each function returns MapMarkers. `style` is { t, language, isDark }, on which a marker's view depends.
 

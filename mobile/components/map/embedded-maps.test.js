@@ -3,14 +3,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { MiniMap } from './mini-map';
+import { PositionPicker } from './position-picker';
 import { RuntimeContext } from '../../hooks/use-runtime';
 import { createRuntime } from '../../runtime';
 import { buildPlace } from '../../test/factories';
 import { createFakeServer } from '../../test/fake-server';
 import { createMemoryAdapters } from '../../test/memory-adapters';
 import { ZONE_LIST } from '../../test/zone-fixtures';
-import { MiniMap } from './mini-map';
-import { PositionPicker } from './position-picker';
 
 const FIELD_LABEL = 'Latitude and longitude';
 

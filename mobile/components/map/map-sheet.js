@@ -2,9 +2,9 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COLLAPSED_INDEX, EXPANDED_INDEX, SheetHandle } from './sheet-handle';
 import { RADIUS, SHADOW, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
-import { COLLAPSED_INDEX, EXPANDED_INDEX, SheetHandle } from './sheet-handle';
 
 /** A sideways drag scrolls a row of cards instead of moving the sheet. */
 const GESTURE_THRESHOLD = [-8, 8];

@@ -1,14 +1,14 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CategoryPin } from './category-pin';
+import { LocatorDrawing } from './locator-drawing';
+import { MapLabel } from './map-label';
 import { RADIUS } from '../../constants/theme';
 import { useMapAdapter } from '../../hooks/use-map-adapter';
 import { useMapColors } from '../../hooks/use-map-colors';
 import { useTranslation } from '../../hooks/use-translation';
 import { getLocality } from '../../utils/names';
-import { CategoryPin } from './category-pin';
-import { LocatorDrawing } from './locator-drawing';
-import { MapLabel } from './map-label';
 
 const HEIGHT = 150;
 const ZOOM = 15;

@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MapLabel } from './map-label';
+import { MarkerDisc } from './marker-disc';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useMapAdapter } from '../../hooks/use-map-adapter';
 import { useMapColors } from '../../hooks/use-map-colors';
@@ -11,8 +13,6 @@ import { ETHIOPIA_BOUNDS } from '../../utils/map/atlas';
 import { fitCamera } from '../../utils/map/camera';
 import { createShadedZones } from '../../utils/map/layers';
 import { Icon } from '../ui/icon';
-import { MapLabel } from './map-label';
-import { MarkerDisc } from './marker-disc';
 
 const HEIGHT = 260;
 const COUNTRY_CAMERA = { ...fitCamera(ETHIOPIA_BOUNDS, { width: 280, height: 190 }), pitch: 0 };

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useMapAdapter } from '../../hooks/use-map-adapter';
 import { PickerMap } from './picker-map';
 import { PositionField } from './position-field';
+import { SPACING } from '../../constants/theme';
+import { useMapAdapter } from '../../hooks/use-map-adapter';
 
 /** @param {{ position?: { lat: number, lng: number } | null, onChange: (position: object) => void }} props */
 export const PositionPicker = ({ position, onChange }) => {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AreaCounts } from './area-counts';
+import { ZoneRows } from './zone-rows';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
 import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
-import { AreaCounts } from './area-counts';
-import { ZoneRows } from './zone-rows';
 
 /** Takes the map's position in a build that cannot show one. */
 export const ZoneDirectory = ({ atlas, stage }) => {

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAndroidBack } from '../../hooks/use-android-back';
-import { useMapSelection } from '../../hooks/use-map-selection';
-import { useTranslation } from '../../hooks/use-translation';
 import { AreaCounts } from './area-counts';
 import { AreaHeading } from './area-heading';
 import { CategoryChips } from './category-chips';
@@ -13,6 +10,9 @@ import { MapSheet } from './map-sheet';
 import { SubCityChips } from './sub-city-chips';
 import { ZoneListSheet } from './zone-list-sheet';
 import { ZoneMap } from './zone-map';
+import { useAndroidBack } from '../../hooks/use-android-back';
+import { useMapSelection } from '../../hooks/use-map-selection';
+import { useTranslation } from '../../hooks/use-translation';
 
 /** The map with its controls and its sheet. */
 export const ZoneExplorer = ({ atlas, stage }) => {

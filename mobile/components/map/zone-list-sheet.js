@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { ZoneRows } from './zone-rows';
 import { useTranslation } from '../../hooks/use-translation';
 import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
-import { ZoneRows } from './zone-rows';
 
 export const ZoneListSheet = ({ atlas, category, onSelect, onClose }) => {
   const { t } = useTranslation();

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { createColumnMarkers, createPlaceMarkers, createSubCityMarkers } from './create-markers';
+import { MapNotes } from './map-notes';
 import { useMapAdapter } from '../../hooks/use-map-adapter';
 import { useMapLayers } from '../../hooks/use-map-layers';
 import { useTheme } from '../../hooks/use-theme';
@@ -11,8 +13,6 @@ import { getMarkerViewport } from '../../utils/map/camera';
 import { findColumnZone } from '../../utils/map/columns';
 import { PlaceRow } from '../place/place-row';
 import { Sheet } from '../ui/sheet';
-import { createColumnMarkers, createPlaceMarkers, createSubCityMarkers } from './create-markers';
-import { MapNotes } from './map-notes';
 
 /** The map itself: its layers and markers for `selection`, and what a tap on them does. */
 export const ZoneMap = ({ atlas, category, selection, height }) => {

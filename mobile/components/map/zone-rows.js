@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AreaSilhouette } from './area-silhouette';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { countPlaces } from '../../utils/map/atlas';
@@ -9,7 +10,6 @@ import { getName, getSecondaryName } from '../../utils/names';
 import { ListRow } from '../ui/list-row';
 import { StateView } from '../ui/state-view';
 import { Text } from '../ui/text';
-import { AreaSilhouette } from './area-silhouette';
 
 /** The zones and sub-cities that match `query`, under their regions. */
 export const ZoneRows = ({ atlas, query, category, onSelect }) => {

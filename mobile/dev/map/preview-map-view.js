@@ -1,10 +1,10 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useMapColors } from '../../hooks/use-map-colors';
-import { clamp, MAX_ZOOM, MIN_ZOOM } from '../../utils/map/camera';
 import { createProjection } from './projection';
 import { usePreviewCamera } from './use-preview-camera';
+import { useMapColors } from '../../hooks/use-map-colors';
+import { clamp, MAX_ZOOM, MIN_ZOOM } from '../../utils/map/camera';
 
 const MAX_TAP_DISTANCE = 5;
 const WHEEL_PIXELS_PER_ZOOM = 300;

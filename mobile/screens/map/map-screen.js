@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DiasporaView } from './diaspora-view';
+import { EthiopiaView } from './ethiopia-view';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { MIN_TOUCH_SIZE, SHADOW, SPACING } from '../../constants/theme';
 import { useMapColors } from '../../hooks/use-map-colors';
 import { useTranslation } from '../../hooks/use-translation';
-import { DiasporaView } from './diaspora-view';
-import { EthiopiaView } from './ethiopia-view';
 
 const VIEWS = { ethiopia: EthiopiaView, diaspora: DiasporaView };
 const SWITCH_TOP = 9;

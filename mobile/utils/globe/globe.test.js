@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import diaspora from '../../assets/globe/diaspora.json';
-import world from '../../assets/globe/world.json';
 import { listCommunities } from './communities';
 import { getNearestLongitude, getOrientation } from './orientation';
 import {
@@ -13,6 +11,8 @@ import {
   GLOBE_RADIUS,
   projectVector,
 } from './projection';
+import diaspora from '../../assets/globe/diaspora.json';
+import world from '../../assets/globe/world.json';
 
 const communities = listCommunities(diaspora);
 const scene = createScene(world, communities);

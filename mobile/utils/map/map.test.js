@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import { LIGHT_MAP_COLORS } from '../../constants/map-colors';
-import { buildRectangle, ZONE_LIST } from '../../test/zone-fixtures';
 import { createAtlas, findAreaAt, getAdjacentArea, getArea } from './atlas';
 import { fitCamera, getMarkerViewport } from './camera';
 import { createColumns, findColumnZone } from './columns';
@@ -11,6 +9,8 @@ import { createRaisedArea, createShadedZones } from './layers';
 import { getClusterCamera } from './layout';
 import { formatPosition, parsePosition } from './position-text';
 import { searchAreas } from './zone-search';
+import { LIGHT_MAP_COLORS } from '../../constants/map-colors';
+import { buildRectangle, ZONE_LIST } from '../../test/zone-fixtures';
 
 const atlas = createAtlas(ZONE_LIST);
 const [gondar, shager, addis, tselemti] = atlas.zones;
