@@ -1,8 +1,9 @@
 package main
 
 import (
-	"fmt"
+	"context"
 	"net"
+	"strconv"
 
 	"sefer/internal/app"
 	"sefer/internal/config"
@@ -13,16 +14,18 @@ import (
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
-		Short: "Serve the HTTP API on PORT",
+		Short: "Serve the HTTP API on LISTEN_HOST and PORT",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			return runWithApp(func(server *app.App, settings config.Config) error {
-				listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+				listener, err := net.Listen("tcp", net.JoinHostPort(settings.ListenHost, strconv.Itoa(settings.Port)))
 				if err != nil {
 					return err
 				}
-				server.Services.Logger.Info("listening", "port", settings.Port)
-				return app.Serve(command.Context(), listener, server.Router)
+				server.Services.Logger.Info("listening", "address", listener.Addr().String())
+				return runWithMetrics(command.Context(), server, settings.MetricsAddress, func(ctx context.Context) error {
+					return app.Serve(ctx, listener, server.Router)
+				})
 			})
 		},
 	}

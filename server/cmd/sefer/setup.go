@@ -1,8 +1,11 @@
 package main
 
 import (
+	"context"
 	"errors"
+	"fmt"
 	"log/slog"
+	"net"
 	"os"
 	"time"
 
@@ -11,6 +14,7 @@ import (
 	"sefer/internal/database"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 )
 
@@ -41,4 +45,16 @@ func runWithApp(run func(*app.App, config.Config) error) error {
 		return err
 	}
 	return errors.Join(run(server, settings), server.Close())
+}
+
+// runWithMetrics calls run while it serves the metrics of server on address.
+func runWithMetrics(ctx context.Context, server *app.App, address string, run func(context.Context) error) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen for metrics: %w", err)
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return app.Serve(ctx, listener, server.Services.Metrics.NewHandler()) })
+	group.Go(func() error { return run(ctx) })
+	return group.Wait()
 }

@@ -13,8 +13,8 @@ func newWorkerCommand() *cobra.Command {
 		Short: "Run the background jobs",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return runWithApp(func(server *app.App, _ config.Config) error {
-				return server.Worker.Run(command.Context())
+			return runWithApp(func(server *app.App, settings config.Config) error {
+				return runWithMetrics(command.Context(), server, settings.WorkerMetricsAddress, server.Worker.Run)
 			})
 		},
 	}

@@ -23,7 +23,8 @@ const SendCodeJob = "account:send-code"
 const (
 	codeLifetime      = 10 * time.Minute
 	possibleCodeCount = 1_000_000
-	maxSendRetryCount = 2
+	// With the delays of package jobs, the retries last longer than codeLifetime.
+	maxSendRetryCount = 11
 )
 
 var (
@@ -91,9 +92,14 @@ func (s *SignIn) SendCode(ctx context.Context, request CodeRequest) error {
 	if err != nil {
 		return err
 	}
-	return s.Mailer.Send(mailer.Message{
+	err = s.Mailer.Send(mailer.Message{
 		To:      request.Address,
 		Subject: fmt.Sprintf(codeSubjectFormat.In(request.Language), code),
 		Text:    fmt.Sprintf(codeTextFormat.In(request.Language), code, int(codeLifetime.Minutes())),
 	})
+	if errors.Is(err, mailer.ErrRejected) {
+		// Unlike SkipRetry, RevokeTask keeps no archived copy of the address in Redis.
+		return errors.Join(err, asynq.RevokeTask)
+	}
+	return err
 }

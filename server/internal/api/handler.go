@@ -16,6 +16,7 @@ import (
 	"sefer/internal/guide"
 	"sefer/internal/listing"
 	"sefer/internal/media"
+	"sefer/internal/metrics"
 	"sefer/internal/moderation"
 	"sefer/internal/notification"
 	"sefer/internal/placepage"
@@ -33,11 +34,10 @@ import (
 
 // Handler implements every operation of openapi.yaml.
 type Handler struct {
-	StrictServerInterface
-
 	DB           *gorm.DB
 	Now          func() time.Time
 	Logger       *slog.Logger
+	Metrics      *metrics.Metrics
 	Limiter      ratelimit.Shared
 	HealthChecks map[string]HealthCheck
 

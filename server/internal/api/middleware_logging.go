@@ -5,6 +5,8 @@ import (
 	"net/http"
 	"time"
 
+	"sefer/internal/redact"
+
 	"github.com/gin-gonic/gin"
 )
 
@@ -21,7 +23,18 @@ func (h *Handler) logRequest(c *gin.Context) {
 	}
 	if c.Writer.Status() >= http.StatusInternalServerError && len(c.Errors) > 0 {
 		level = slog.LevelError
-		attributes = append(attributes, slog.String("error", c.Errors.Last().Error()))
+		attributes = append(attributes, slog.String("error", redact.FormatError(c.Errors.Last().Err)))
 	}
 	h.Logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+}
+
+// measureRequest gives all unknown routes one label, so that a client cannot add series.
+func (h *Handler) measureRequest(c *gin.Context) {
+	start := time.Now()
+	c.Next()
+	route := "unknown"
+	if c.FullPath() != "" {
+		route = c.Request.Method + " " + c.FullPath()
+	}
+	h.Metrics.ObserveRequest(route, c.Writer.Status(), time.Since(start))
 }

@@ -30,7 +30,7 @@ func NewRouter(handler *Handler, settings config.Config) (http.Handler, error) {
 	if err := engine.SetTrustedProxies(settings.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(handler.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
+	engine.Use(handler.logRequest, handler.measureRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
 	if len(settings.CORSOrigins) > 0 {
 		engine.Use(varyByOrigin, newCORSMiddleware(settings.CORSOrigins))
 	}

@@ -18,6 +18,7 @@ import (
 	"sefer/internal/guide"
 	"sefer/internal/jobs"
 	"sefer/internal/media"
+	"sefer/internal/metrics"
 	"sefer/internal/objectstore"
 	"sefer/internal/placepage"
 	"sefer/internal/question"
@@ -66,8 +67,15 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, errors.Join(err, redisClient.Close())
 	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, errors.Join(err, redisClient.Close())
+	}
 	app := &App{DB: db, Redis: redisClient, Worker: jobs.NewWorker(redisClient, dependencies.Logger)}
 	app.Services = app.newServices(settings, dependencies)
+	app.Services.Metrics = metrics.New(pool)
+	app.Services.Metrics.ObserveFeedClients(app.Services.FeedHub.CountClients)
+	app.Worker.Observe(app.Services.Metrics.ObserveJob)
 	if app.Router, err = api.NewRouter(app.Services, settings); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}

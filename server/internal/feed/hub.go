@@ -49,13 +49,32 @@ func StartHub(client *redis.Client, maxClientCount int) *Hub {
 		maxClientCount: maxClientCount,
 		queues:         map[queue]struct{}{},
 	}
-	messages := hub.subscription.Channel()
-	go func() {
-		for message := range messages {
-			hub.broadcastEvent([]byte(message.Payload))
-		}
-	}()
+	go hub.forwardMessages(hub.subscription.ChannelWithSubscriptions())
 	return hub
+}
+
+// forwardMessages disconnects every client when the subscription is renewed, because events may have been
+// lost meanwhile. The app looks for missed posts each time that it connects.
+func (h *Hub) forwardMessages(messages <-chan any) {
+	wasSubscribed := false
+	for message := range messages {
+		switch typed := message.(type) {
+		case *redis.Message:
+			h.broadcastEvent([]byte(typed.Payload))
+		case *redis.Subscription:
+			if wasSubscribed {
+				h.removeAllClients()
+			}
+			wasSubscribed = true
+		}
+	}
+}
+
+// CountClients returns the number of open sockets.
+func (h *Hub) CountClients() int {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	return len(h.queues)
 }
 
 // Serve upgrades request to a WebSocket and returns when it closes. An error means that it wrote no response.
@@ -83,10 +102,8 @@ func (h *Hub) Serve(writer http.ResponseWriter, request *http.Request) error {
 func (h *Hub) Close() error {
 	h.mutex.Lock()
 	h.isClosed = true
-	for events := range h.queues {
-		h.removeClientLocked(events)
-	}
 	h.mutex.Unlock()
+	h.removeAllClients()
 	h.connections.Wait()
 	return h.subscription.Close()
 }
@@ -107,6 +124,14 @@ func (h *Hub) removeClient(events queue) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.removeClientLocked(events)
+}
+
+func (h *Hub) removeAllClients() {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	for events := range h.queues {
+		h.removeClientLocked(events)
+	}
 }
 
 func (h *Hub) removeClientLocked(events queue) {

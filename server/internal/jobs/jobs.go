@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"time"
 
+	"sefer/internal/redact"
+
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 )
@@ -48,7 +50,7 @@ type Worker struct {
 // NewWorker returns a Worker with no handlers.
 func NewWorker(redisClient *redis.Client, logger *slog.Logger) *Worker {
 	logFailure := func(ctx context.Context, task *asynq.Task, err error) {
-		logger.ErrorContext(ctx, "job failed", "type", task.Type(), "error", err)
+		logger.ErrorContext(ctx, "job failed", "type", task.Type(), "error", redact.FormatError(err))
 	}
 	return &Worker{
 		server: asynq.NewServerFromRedisClient(redisClient, asynq.Config{
@@ -64,6 +66,17 @@ func NewWorker(redisClient *redis.Client, logger *slog.Logger) *Worker {
 		mux:       asynq.NewServeMux(),
 		intervals: map[string]time.Duration{},
 	}
+}
+
+// Observe calls observer with the result of every attempt of a job.
+func (w *Worker) Observe(observer func(jobType string, err error)) {
+	w.mux.Use(func(next asynq.Handler) asynq.Handler {
+		return asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) error {
+			err := next.ProcessTask(ctx, task)
+			observer(task.Type(), err)
+			return err
+		})
+	})
 }
 
 // Handle registers handler for the jobs of jobType.

@@ -2,14 +2,21 @@
 package mailer
 
 import (
+	"errors"
 	"fmt"
-	"strings"
+	"net/textproto"
 
 	"sefer/internal/config"
 
 	"github.com/go-mail/mail"
 	"github.com/google/uuid"
 )
+
+// minPermanentReplyCode is the first SMTP reply code that forbids a retry.
+const minPermanentReplyCode = 500
+
+// ErrRejected means that the server refused a message permanently.
+var ErrRejected = errors.New("email rejected")
 
 // Message is one email to one address.
 type Message struct {
@@ -23,7 +30,7 @@ type Mailer struct {
 	Settings config.SMTP
 }
 
-// Send delivers message on a new connection. Its error never holds the recipient's address.
+// Send delivers message on a new connection. Its error can quote message, so log it through package redact.
 func (m Mailer) Send(message Message) error {
 	email := mail.NewMessage(mail.SetEncoding(mail.QuotedPrintable))
 	email.SetHeader("From", m.Settings.From)
@@ -37,9 +44,15 @@ func (m Mailer) Send(message Message) error {
 	if m.Settings.RequireTLS {
 		dialer.StartTLSPolicy = mail.MandatoryStartTLS
 	}
-	if err := dialer.DialAndSend(email); err != nil {
-		// SMTP servers quote the address in their refusals, and the caller logs this error.
-		return fmt.Errorf("send email: %s", strings.ReplaceAll(err.Error(), message.To, "[recipient]"))
+	err := dialer.DialAndSend(email)
+	if failure, ok := errors.AsType[*mail.SendError](err); ok {
+		err = failure.Cause
+		if reply, ok := errors.AsType[*textproto.Error](err); ok && reply.Code >= minPermanentReplyCode {
+			err = errors.Join(ErrRejected, err)
+		}
+	}
+	if err != nil {
+		return fmt.Errorf("send email: %w", err)
 	}
 	return nil
 }
