@@ -79,7 +79,7 @@ func TestSearchDoesNotFindDifferentName(t *testing.T) {
 	server := newSearchServer(t)
 	server.createCity("Adama", "አዳማ")
 	server.createCity("Adaba", "አዳባ")
-	for _, name := range []string{"ቶሞካ ቡና", "Bale Lodge", "Adaba Lodge", "Lucy Lodge"} {
+	for _, name := range []string{"ቶሞካ ቡና", "Bale Lodge", "Adaba Lodge", "Lucy Lodge", "Quarit Lodge"} {
 		server.createNamed(name, model.CategoryHotel, apptest.MoveToGondar)
 	}
 
@@ -88,6 +88,7 @@ func TestSearchDoesNotFindDifferentName(t *testing.T) {
 		"typo in four letters":      "lury",
 		"area one vowel away":       "Bole",
 		"area one typo away":        "Adama",
+		"consonants of a name":      "qwerty",
 		"nonsense":                  "xqzvw",
 		"nonsense with a category":  "xqzvw hotel",
 		"two words that none has":   "lucy xqzvw jjkpt",
@@ -125,6 +126,7 @@ func TestSearchOrdersByRelevanceOnEveryDate(t *testing.T) {
 		"word before prefix":                  {text: "Goba", expected: []string{"Goba Hotel", "Gobana Hotel"}},
 		"word before prefix, of a known town": {text: "Goba", expected: []string{"Goba Hotel", "Gobana Hotel"}, isArea: true},
 		"homophone before variant":            {text: "ሰላም", expected: []string{"ሠላም ሆቴል", "ሳላም ሆቴል"}},
+		"first word before later word":        {text: "Hilton", expected: []string{"Hilton Grand Garden", "Oilibya Hilton"}},
 		"variant before typo":                 {text: "Sheraton", expected: []string{"Shereton Hotel", "Sheratok Hotel"}},
 		"whole name before longer name":       {text: "Lucy", expected: []string{"Lucy Hotel", "Lucy Garden Hotel"}},
 	} {

@@ -42,7 +42,8 @@ func TestRotationIsFair(t *testing.T) {
 	t.Run("first-page exposure is uniform", func(t *testing.T) {
 		chiSquared := 0.0
 		for _, hotel := range hotels {
-			chiSquared += math.Pow(exposures[hotel.ID]-mean, 2) / variance
+			deviation := exposures[hotel.ID] - mean
+			chiSquared += deviation * deviation / variance
 		}
 		assert.InDelta(t, hotelCount, chiSquared, maxZScore*math.Sqrt(2*hotelCount))
 	})

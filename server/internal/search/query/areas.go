@@ -14,6 +14,8 @@ const (
 	maxAreaWordCount = 4
 	// minMajorPopulation is the size from which a town's name always means the town.
 	minMajorPopulation = 50_000
+	// neighbourhoodCountFactor makes up for the places around a neighbourhood that belong to the next one.
+	neighbourhoodCountFactor = 4
 )
 
 // findAreaPhrase returns the longest area name that starts at words[start]. Its area is nil if there is none.
@@ -88,11 +90,17 @@ func (p Parser) isMainlyArea(joined string, candidate *model.Area) bool {
 	for word := range p.Names.MatchVariants(joined) {
 		frequency = max(frequency, p.Names.GetFrequency(word))
 	}
-	return p.Areas.GetPlaceCount(candidate.ID) >= frequency
+	placeCount := p.Areas.GetPlaceCount(candidate.ID)
+	if candidate.Level == model.LevelNeighbourhood {
+		placeCount *= neighbourhoodCountFactor
+	}
+	return placeCount >= frequency
 }
 
+// isMajor reports whether a name always means candidate. Only a well-known neighbourhood, like Merkato, has aliases.
 func isMajor(candidate *model.Area) bool {
-	return candidate.Level == model.LevelRegion || candidate.Level == model.LevelSubCity || candidate.Population >= minMajorPopulation
+	return candidate.Level == model.LevelRegion || candidate.Level == model.LevelSubCity ||
+		candidate.Level == model.LevelNeighbourhood && len(candidate.Aliases) > 0 || candidate.Population >= minMajorPopulation
 }
 
 // chooseArea returns the last area, or the innermost of nested ones, as in "Bole, Addis Ababa".

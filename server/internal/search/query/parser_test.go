@@ -19,11 +19,12 @@ func newParser() query.Parser {
 		{ID: "bale", Level: model.LevelZone, NameEn: "Bale", NameAm: "ባሌ"},
 		{ID: "yeka", Level: model.LevelSubCity, NameEn: "Yeka", NameAm: "የካ"},
 		{ID: "selam", Level: model.LevelCity, NameEn: "Selam", NameAm: "ሰላም"},
+		{ID: "merkato", Level: model.LevelNeighbourhood, NameEn: "Merkato", NameAm: "መርካቶ", Aliases: model.StringList{"Mercato"}},
 		{ID: "kele", Level: model.LevelCity, NameEn: "Kele", NameAm: "ቀለ"},
 	}
 	return query.Parser{
 		Areas: area.NewCatalog(areas, map[string]int{"jimma-zone": 300, "jimma": 200, "bole": 900, "selam": 2, "kele": 5}),
-		Names: term.NewVocabulary(map[string]int{"selam": 80, "በቀለ": 9, "hotel": 900, "market": 50, "marked": 30}),
+		Names: term.NewVocabulary(map[string]int{"selam": 80, "merkato": 40, "በቀለ": 9, "hotel": 900, "market": 50, "marked": 30}),
 	}
 }
 
@@ -33,6 +34,7 @@ func TestParseReadsArea(t *testing.T) {
 		"a city before its zone":             {"jima hotel", "jimma"},
 		"Bole":                               {"bole", "bole"},
 		"Bale":                               {"bale", "bale"},
+		"a well-known neighbourhood":         {"merkato cafe", "merkato"},
 		"after a prefix":                     {"በየካ", "yeka"},
 		"that starts like a prefix":          {"የካ", "yeka"},
 		"no village with a common name":      {"selam hotel", ""},
@@ -55,7 +57,7 @@ func TestParseReadsCategory(t *testing.T) {
 		"buna bank":      model.CategoryBank,
 		"pizza cafe":     model.CategoryCafe,
 		"churches":       model.CategoryLandmark,
-		"resturant":      model.CategoryRestaurant,
+		"restaurnat":     model.CategoryRestaurant,
 		"ምግብ ቤቶች":        model.CategoryRestaurant,
 		"marked":         "",
 		"meet me at six": "",

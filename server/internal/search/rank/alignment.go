@@ -18,6 +18,8 @@ type alignment struct {
 	similarities []term.Similarity
 	// extraWordCount counts the distinctive words of the name that the query lacks.
 	extraWordCount int
+	// startsWithExtraWord is true for "Oilibya Hilton" and false for "Hilton Addis", if the query is "Hilton".
+	startsWithExtraWord bool
 	// isExact is true if the query spells a whole displayed name, and isExactAlias for any other whole name.
 	isExact, isExactAlias bool
 }
@@ -84,6 +86,7 @@ func (a aligner) align(name []string) alignment {
 		isMatched := slices.ContainsFunc(spans, func(matched span) bool { return matched.start <= index && index < matched.end })
 		if !isMatched && !isCommon(name, index) {
 			result.extraWordCount++
+			result.startsWithExtraWord = result.startsWithExtraWord || index == 0
 		}
 	}
 	return result

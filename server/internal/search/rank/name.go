@@ -21,7 +21,7 @@ const (
 )
 
 var similarityShares = [...]float64{
-	term.Exact: 0, term.Variant: 0.05, term.Near: 0.12, term.Prefix: 0.35, term.Close: 0.3, term.Distant: 0.55, absent: 1,
+	term.Exact: 0, term.Variant: 0.05, term.Near: 0.12, term.Prefix: 0.25, term.Close: 0.3, term.Distant: 0.55, absent: 1,
 }
 
 const (
@@ -29,7 +29,8 @@ const (
 	maxWeight = 10
 	minWeight = 3
 	// extraWordPenalty applies to the first word of a name that the query lacks, and less to each further one.
-	extraWordPenalty = 1.0
+	extraWordPenalty      = 1.0
+	extraFirstWordPenalty = 0.7
 	// maxPenaltyShare is the part of the query's weight that an incomplete match may lack.
 	maxPenaltyShare = 0.7
 	// sufficientCount is the number of places after which no doubtful one is listed.
@@ -101,6 +102,10 @@ func scoreName(parsed *query.Query, weights []float64, candidate Candidate, alig
 	if parsed.IsAreaRequired && !candidate.IsInArea {
 		return score{}, false
 	}
+	// Consonants alone, with no other word to confirm them, would let "qwerty" find Quarit.
+	if len(parsed.Words) == 1 && aligned.similarities[0] == term.Distant {
+		return score{}, false
+	}
 	result := score{id: candidate.ID}
 	var totalWeight float64
 	var absentCount, presentCount, certainCount int
@@ -125,6 +130,9 @@ func scoreName(parsed *query.Query, weights []float64, candidate Candidate, alig
 	lacksOneMinorWord := absentCount == 1 && result.penalty <= maxPenaltyShare*totalWeight
 	isAccepted := absentCount == 0 || certainCount > 0 && (presentCount > 1 || lacksOneMinorWord)
 	result.penalty += extraWordPenalty * math.Sqrt(float64(aligned.extraWordCount))
+	if aligned.startsWithExtraWord {
+		result.penalty += extraFirstWordPenalty
+	}
 	return result, isAccepted
 }
 

@@ -11,6 +11,9 @@ import (
 // MinTypoLetterCount is the length from which a word may contain one typo.
 const MinTypoLetterCount = 5
 
+// minNearSoundLength is the length below which one vowel makes another word.
+const minNearSoundLength = 4
+
 // Similarity tells how a word of the Vocabulary resembles a typed word. A lower value is closer.
 type Similarity int
 
@@ -153,7 +156,7 @@ func (v *Vocabulary) AddSoundAlikes(matches Matches, typed string) {
 			continue
 		}
 		switch distance := getSoundDistance(sound, entry.sound); {
-		case distance <= minorEditCost:
+		case distance <= minorEditCost && len(sound) >= minNearSoundLength:
 			matches.Add(entry.word, Near)
 		case distance <= (len(sound)+1)/3:
 			matches.Add(entry.word, Close)
