@@ -70,8 +70,11 @@ module.exports = [
   createListScene('claims', {
     name: 'moderation-empty',
     prepare: ({ page }) =>
-      page.route(matchApi(/^\/moderation\/claims$/), (route) =>
-        route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: { items: [] } }),
+      page.route(matchApi(/^\/moderation\/(claims|counts)$/), (route) =>
+        route.fulfill({
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          json: route.request().url().endsWith('/counts') ? { claims: 0 } : { items: [] },
+        }),
       ),
     locate: ({ page, t }) => getText(page, t('moderation.list.claims.empty')),
   }),

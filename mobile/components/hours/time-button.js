@@ -38,6 +38,8 @@ export const TimeButton = ({ label, minutes, isExpanded, onPress }) => {
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
