@@ -119,7 +119,7 @@ for (const [language, review] of Object.entries(REVIEWS)) {
     await choosePhotos({ page, t }, [photo]);
     await tapButton('crop', getButton(page, t('review.crop.confirm')));
     await captureFrame('post', 2, page.getByTestId('photo-tile'));
-    await tapButton('post', getButton(page, t('review.submit')));
+    await tapButton('post', getButton(page, t('review.post')));
     await expect(getButton(page, t('review.edit'))).toBeVisible();
     await page
       .getByTestId('review-card')

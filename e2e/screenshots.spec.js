@@ -1,7 +1,8 @@
 // Captures every scene in both languages, both themes and two phone sizes, into screenshots/.
+// A scene fails if the app logs a warning.
 const path = require('node:path');
 
-const { test } = require('@playwright/test');
+const { expect, test } = require('@playwright/test');
 
 const { openScene, SCENES } = require('./support/scenes');
 
@@ -12,9 +13,15 @@ const VIEWPORTS = [
 ];
 const SETTLE_DELAY_MS = 500;
 
+// The browser itself logs each failed request, which the error and offline scenes cause on purpose.
+const isAppWarning = (message) => ['warning', 'error'].includes(message.type()) && !/^(Failed to load resource|WebSocket connection)/.test(message.text());
+
 for (const scene of SCENES) {
   for (const language of ['en', 'am']) {
     test(`${scene.name} ${language}`, async ({ page }) => {
+      const warnings = [];
+      page.on('pageerror', (error) => warnings.push(error.message));
+      page.on('console', (message) => isAppWarning(message) && warnings.push(message.text()));
       await openScene(page, scene, language);
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
@@ -25,6 +32,7 @@ for (const scene of SCENES) {
           await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
         }
       }
+      expect(warnings).toEqual([]);
     });
   }
 }
