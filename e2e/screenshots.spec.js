@@ -14,7 +14,9 @@ const VIEWPORTS = [
 const SETTLE_DELAY_MS = 500;
 
 // The browser itself logs each failed request, which the error and offline scenes cause on purpose.
-const isAppWarning = (message) => ['warning', 'error'].includes(message.type()) && !/^(Failed to load resource|WebSocket connection)/.test(message.text());
+const isAppWarning = (message) =>
+  ['warning', 'error'].includes(message.type()) &&
+  !/^(Failed to load resource|WebSocket connection)/.test(message.text());
 
 for (const scene of SCENES) {
   for (const language of ['en', 'am']) {

@@ -5,7 +5,9 @@ const { getText, openApp } = require('../support/app');
 const { listLatinText } = require('../support/latin-text');
 const { openScene, SCENES } = require('../support/scenes');
 
-test('acceptance check 12: switching to Amharic in Profile changes labels and place names', async ({ page }) => {
+test('acceptance check 12: switching to Amharic in Profile changes labels and place names', async ({
+  page,
+}) => {
   const place = await findPlace('Sample Injera House');
   await openApp(page, { path: '/search' });
   await page.getByRole('searchbox').fill(place.nameEn);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { pickVideo } from '../services/video-picker';
 import { useToast } from './use-toast';
+import { pickVideo } from '../services/video-picker';
 
 /** Holds the clip that a moderator is titling or removing. */
 export const useClipEditor = () => {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { addClip, fetchClips, removeClip, retitleClip } from '../services/clip-service';
 import { useApiClient, useRuntime } from './use-runtime';
+import { addClip, fetchClips, removeClip, retitleClip } from '../services/clip-service';
 
 export const useClips = () => {
   const client = useApiClient();

@@ -1,5 +1,5 @@
-import { probeConnection } from '../services/connection-monitor';
 import { useApiClient, useAppStore } from './use-runtime';
+import { probeConnection } from '../services/connection-monitor';
 
 export const useIsOffline = () => useAppStore('connection', (connection) => connection.isOffline);
 

@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { askGuide, fetchGuideHistory } from '../services/guide-service';
 import { usePosition } from './use-position';
 import { useApiClient, useAppStore } from './use-runtime';
+import { askGuide, fetchGuideHistory } from '../services/guide-service';
 
 const HISTORY_KEY = ['me', 'guide'];
 

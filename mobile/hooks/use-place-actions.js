@@ -1,8 +1,8 @@
 import { Linking, Share } from 'react-native';
 
-import { getMapsAppUrl, getShareText } from '../utils/place-links';
 import { useToast } from './use-toast';
 import { useTranslation } from './use-translation';
+import { getMapsAppUrl, getShareText } from '../utils/place-links';
 
 /** Returns the actions that hand a place to another app. */
 export const usePlaceActions = (place) => {

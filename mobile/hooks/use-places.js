@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { fetchAreas, fetchPlace, searchPlaces } from '../services/place-service';
 import { useApiClient } from './use-runtime';
 import { useSnapshot } from './use-saved-places';
+import { fetchAreas, fetchPlace, searchPlaces } from '../services/place-service';
 
 const AREA_LIST_LIMIT = 40;
 

@@ -1,8 +1,8 @@
 import * as Haptics from 'expo-haptics';
 
-import { selectSavedList } from '../stores/saved-store';
 import { useAppStore, useRuntime } from './use-runtime';
 import { useAccountId, useRequireAccount } from './use-session';
+import { selectSavedList } from '../stores/saved-store';
 
 /** @returns {import('../types/api').components['schemas']['SavedPlace'][]} */
 export const useSaves = () => {

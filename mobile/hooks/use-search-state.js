@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { changeFilter, hasFilters, toSearchParams } from '../utils/search-filters';
 import { useDebouncedValue } from './use-debounced-value';
 import { usePosition } from './use-position';
+import { changeFilter, hasFilters, toSearchParams } from '../utils/search-filters';
 
 const pickFilters = ({ category, zone, subCity } = {}) => ({ category, zone, subCity });
 

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../services/api-error';
 import { useAppStore } from './use-runtime';
 import { useTranslation } from './use-translation';
+import { getErrorMessage } from '../services/api-error';
 
 export const useToast = () => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { I18n } from 'i18n-js';
 
-import { formatNumber } from '../utils/format-number';
 import am from './am';
 import en from './en';
+import { formatNumber } from '../utils/format-number';
 
 export const CATALOGS = { am, en };
 

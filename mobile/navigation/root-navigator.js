@@ -3,9 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 
+import { STACK_ROUTES } from './routes';
 import { useAppStore, useRuntime } from '../hooks/use-runtime';
 import { useTheme } from '../hooks/use-theme';
-import { STACK_ROUTES } from './routes';
 import { ONBOARDING_ROUTES } from './routes/onboarding-routes';
 import { TAB_ROUTES } from './routes/tab-routes';
 import { TabNavigator } from './tab-navigator';

@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
 
-import { selectSavedList } from '../stores/saved-store';
 import { ApiError } from './api-error';
 import { fetchPlace } from './place-service';
 import { fetchSavedPlaces, savePlace, unsavePlace } from './saved-service';
 import { deleteAccountSnapshots, openSnapshotFiles } from './snapshot-files';
+import { selectSavedList } from '../stores/saved-store';
 
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
 const FINAL_REFUSAL_STATUSES = [404, 422];

@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { probeConnection } from './connection-monitor';
 import { selectSavedList } from '../stores/saved-store';
 import { buildPlaceDetail, buildReview, buildUser } from '../test/factories';
 import { createFakeServer, Refusal } from '../test/fake-server';
 import { createMemoryAdapters } from '../test/memory-adapters';
 import { startTestRuntime } from '../test/start-runtime';
-import { probeConnection } from './connection-monitor';
 
 const user = buildUser();
 const mesob = buildPlaceDetail({ reviews: { items: [buildReview({ photoKeys: ['photo-1'] })] } });

@@ -1,5 +1,5 @@
-import { deleteAccountSnapshots } from '../services/snapshot-files';
 import { createPersistedStore } from './persisted-store';
+import { deleteAccountSnapshots } from '../services/snapshot-files';
 
 const EMPTY_LIST = { saves: [], unsentChanges: {} };
 

@@ -1,5 +1,5 @@
-import { buildPlace } from '../test/factories';
 import { searchSavedPlaces } from './offline-search';
+import { buildPlace } from '../test/factories';
 
 const cafe = buildPlace({ nameEn: "Kaldi's Café", nameAm: 'ሠላም ካፌ', category: 'cafe' });
 const hotel = buildPlace({

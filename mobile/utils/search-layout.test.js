@@ -1,5 +1,5 @@
-import { buildPlace } from '../test/factories';
 import { arrangeSearchRows } from './search-layout';
+import { buildPlace } from '../test/factories';
 
 const arrangeUnreviewed = (totalCount, filters = {}) => {
   const results = Array.from({ length: Math.min(totalCount, 20) }, () => buildPlace());

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { GuideExchange } from './guide-exchange';
+import { PendingExchange } from './pending-exchange';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { StateView } from '../ui/state-view';
-import { GuideExchange } from './guide-exchange';
-import { PendingExchange } from './pending-exchange';
 
 /** The messages so far. It scrolls to the start of the newest, so that an answer is read from its first line. */
 export const GuideConversation = ({ messages, ask }) => {

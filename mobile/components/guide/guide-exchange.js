@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GuideTurn } from './guide-turn';
+import { QuestionBubble } from './question-bubble';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { ContentMenu } from '../moderation/content-menu';
@@ -8,8 +10,6 @@ import { PlaceRow } from '../place/place-row';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { GuideTurn } from './guide-turn';
-import { QuestionBubble } from './question-bubble';
 
 /** @param {{ message: import('../../types/api').components['schemas']['GuideMessage'] }} props */
 export const GuideExchange = memo(({ message }) => {

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { GuideTurn } from './guide-turn';
+import { QuestionBubble } from './question-bubble';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getErrorMessage } from '../../services/api-error';
@@ -8,8 +10,6 @@ import { Notice } from '../ui/notice';
 import { Skeleton } from '../ui/skeleton';
 import { SkeletonBlock } from '../ui/skeleton-block';
 import { Text } from '../ui/text';
-import { GuideTurn } from './guide-turn';
-import { QuestionBubble } from './question-bubble';
 
 /** The question that `ask`, a mutation, is sending or failed to send. */
 export const PendingExchange = ({ ask }) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { ClipPoster } from './clip-poster';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatDuration, getClipTitle } from '../../utils/clips';
@@ -8,7 +9,6 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { ListRow } from '../ui/list-row';
 import { Touchable } from '../ui/touchable';
-import { ClipPoster } from './clip-poster';
 
 /** A clip in the Help list. A moderator passes `onRetitle` and `onRemove`. */
 export const ClipCard = ({ clip, onRetitle, onRemove }) => {

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClipPoster } from './clip-poster';
+import { ClipVideo } from './clip-video';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useMediaSource } from '../../hooks/use-media-source';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,8 +10,6 @@ import { formatDuration, getClipMediaKey } from '../../utils/clips';
 import { joinDetails } from '../../utils/names';
 import { Notice } from '../ui/notice';
 import { Touchable } from '../ui/touchable';
-import { ClipPoster } from './clip-poster';
-import { ClipVideo } from './clip-video';
 
 /** Shows the poster until it is tapped, and again after the clip ends or fails. */
 export const ClipPlayer = ({ clip }) => {

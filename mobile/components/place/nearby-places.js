@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceCard } from './place-card';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatDistance, getDistanceMeters } from '../../utils/distance';
-import { getOpeningStatus } from '../../utils/opening-hours';
 import { joinDetails } from '../../utils/names';
+import { getOpeningStatus } from '../../utils/opening-hours';
 import { HorizontalScroll } from '../ui/horizontal-scroll';
 import { SectionHeader } from '../ui/section-header';
-import { PlaceCard } from './place-card';
 
 /** Cards of `places` with their distance from `origin`. It draws nothing for an empty list. */
 export const NearbyPlaces = ({ title, action, places, origin }) => {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FactRow } from './fact-row';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatWeekday } from '../../utils/format-date';
 import { formatDayHours, formatNextChange } from '../../utils/format-hours';
 import { getDayIndex, getOpeningStatus } from '../../utils/opening-hours';
 import { Text } from '../ui/text';
-import { FactRow } from './fact-row';
 
 const DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { FactRow } from './fact-row';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { Text } from '../ui/text';
-import { FactRow } from './fact-row';
 
 /** Leads an owner to the dashboard, and anyone to claim a place that has no owner. */
 export const OwnershipRow = ({ place }) => {

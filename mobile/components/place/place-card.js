@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceCover } from './place-cover';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
-import { PlaceCover } from './place-cover';
 
 /** A place in a row that scrolls sideways. `highlight` is its last line, in the primary colour. */
 export const PlaceCard = ({ place, details, highlight }) => {

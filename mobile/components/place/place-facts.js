@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { FactRow } from './fact-row';
+import { OpeningHours } from './opening-hours';
+import { OwnershipRow } from './ownership-row';
 import { usePlaceActions } from '../../hooks/use-place-actions';
 import { useRequireAccount, useUser } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatPhone } from '../../utils/phone';
 import { getAddress } from '../../utils/place-links';
 import { Text } from '../ui/text';
-import { FactRow } from './fact-row';
-import { OpeningHours } from './opening-hours';
-import { OwnershipRow } from './ownership-row';
 
 /** Hours, address, phones and ownership. Unknown hours invite a correction. */
 export const PlaceFacts = ({ place }) => {

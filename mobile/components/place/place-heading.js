@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PlaceCover } from './place-cover';
 import { CATEGORIES } from '../../constants/categories';
 import { RADIUS, SCREEN_MARGIN, SHADOW, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
@@ -13,7 +14,6 @@ import { Icon } from '../ui/icon';
 import { Stars } from '../ui/stars';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { PlaceCover } from './place-cover';
 
 export const COVER_HEIGHT = 168;
 const EMBLEM_SIZE = 68;

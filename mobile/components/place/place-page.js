@@ -2,6 +2,13 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NearbyPlaces } from './nearby-places';
+import { PlaceAbout } from './place-about';
+import { PlaceActions } from './place-actions';
+import { PlaceFacts } from './place-facts';
+import { COVER_HEIGHT, PlaceHeading } from './place-heading';
+import { PlaceMap } from './place-map';
+import { PlaceTopBar } from './place-top-bar';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
@@ -13,13 +20,6 @@ import { Notice } from '../ui/notice';
 import { ScreenFooter } from '../ui/screen-footer';
 import { Text } from '../ui/text';
 import { UnderlineTabs } from '../ui/underline-tabs';
-import { NearbyPlaces } from './nearby-places';
-import { PlaceAbout } from './place-about';
-import { PlaceActions } from './place-actions';
-import { PlaceFacts } from './place-facts';
-import { COVER_HEIGHT, PlaceHeading } from './place-heading';
-import { PlaceMap } from './place-map';
-import { PlaceTopBar } from './place-top-bar';
 
 const TABS = { reviews: PlaceReviews, questions: PlaceQuestions, about: PlaceAbout };
 const TOP_BAR_HEIGHT = 60;

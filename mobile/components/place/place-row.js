@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceCover } from './place-cover';
+import { PlaceDetailsLine } from './place-details-line';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName, getSecondaryName } from '../../utils/names';
 import { SaveButton } from '../saved/save-button';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { PlaceCover } from './place-cover';
-import { PlaceDetailsLine } from './place-details-line';
 
 /**
  * A place in a list. It opens the place, after calling `onOpen`. `details` replaces the third line.

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { AreaSheet } from './area-sheet';
+import { CategorySheet } from './category-sheet';
+import { SortSheet } from './sort-sheet';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
 import { canChooseSubCity } from '../../utils/search-filters';
 import { Chip } from '../ui/chip';
 import { HorizontalScroll } from '../ui/horizontal-scroll';
-import { AreaSheet } from './area-sheet';
-import { CategorySheet } from './category-sheet';
-import { SortSheet } from './sort-sheet';
 
 const SHEETS = {
   category: CategorySheet,

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 
+import { NoMatches } from './no-matches';
 import { useSaves } from '../../hooks/use-saved-places';
 import { useTranslation } from '../../hooks/use-translation';
 import { searchSavedPlaces } from '../../utils/offline-search';
 import { PlaceRow } from '../place/place-row';
 import { SectionHeader } from '../ui/section-header';
 import { StateView } from '../ui/state-view';
-import { NoMatches } from './no-matches';
 
 /** Search while offline: the saved places that match the text and the filters. */
 export const OfflineResults = ({ search }) => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ReadingChips } from './reading-chips';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { usePosition } from '../../hooks/use-position';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,7 +9,6 @@ import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
 import { SectionHeader } from '../ui/section-header';
 import { Text } from '../ui/text';
-import { ReadingChips } from './reading-chips';
 
 // A shorter list is on the screen at once, so a nearby row would only repeat it.
 const MIN_COUNT_FOR_NEARBY = 5;

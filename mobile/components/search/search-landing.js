@@ -1,5 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { CategoryGrid } from './category-grid';
+import { FirstReviewBand } from './first-review-band';
+import { RecentSearches } from './recent-searches';
+import { SearchSuggestions } from './search-suggestions';
 import { SPACING } from '../../constants/theme';
 import { usePlaceSearch } from '../../hooks/use-places';
 import { usePosition } from '../../hooks/use-position';
@@ -8,10 +12,6 @@ import { PlaceRow } from '../place/place-row';
 import { QueryView } from '../ui/query-view';
 import { SectionHeader } from '../ui/section-header';
 import { SkeletonRows } from '../ui/skeleton-rows';
-import { CategoryGrid } from './category-grid';
-import { FirstReviewBand } from './first-review-band';
-import { RecentSearches } from './recent-searches';
-import { SearchSuggestions } from './search-suggestions';
 
 const NEARBY_ROW_COUNT = 3;
 

@@ -1,6 +1,10 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
+import { FirstReviewBand } from './first-review-band';
+import { NoMatches } from './no-matches';
+import { ResultsHeader } from './results-header';
+import { SearchSuggestions } from './search-suggestions';
 import { usePlaceSearch } from '../../hooks/use-places';
 import { usePosition } from '../../hooks/use-position';
 import { useTranslation } from '../../hooks/use-translation';
@@ -8,10 +12,6 @@ import { arrangeSearchRows } from '../../utils/search-layout';
 import { PlaceRow } from '../place/place-row';
 import { PagedList } from '../ui/paged-list';
 import { QueryView } from '../ui/query-view';
-import { FirstReviewBand } from './first-review-band';
-import { NoMatches } from './no-matches';
-import { ResultsHeader } from './results-header';
-import { SearchSuggestions } from './search-suggestions';
 
 const getRowType = (row) => row.type;
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './icon';
+import { Text } from './text';
 import { CATEGORIES } from '../../constants/categories';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { addOpacity } from '../../utils/color';
 import { hashText } from '../../utils/text';
-import { Icon } from './icon';
-import { Text } from './text';
 
 const PALETTE = Object.values(CATEGORIES);
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './icon';
+import { Text } from './text';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { useTheme } from '../../hooks/use-theme';
-import { Icon } from './icon';
-import { Text } from './text';
 
 /** A short status label. */
 export const Badge = ({ label, icon, tone = 'neutral', style }) => {

@@ -1,12 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { Icon } from './icon';
-import { Text } from './text';
-import { Touchable } from './touchable';
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from './touchable';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
-import { Touchable } from './touchable';
 
 /** A bordered surface, pressable if it has `onPress`. `isFlush` removes the padding, for rows and photos. */
 export const Card = ({ isFlush = false, style, ...props }) => {

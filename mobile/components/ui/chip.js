@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 
 export const Chip = ({ label, icon, trailingIcon, isSelected = false, isVerbatim, ...props }) => {
   const { colors } = useTheme();

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { useTranslation } from '../../hooks/use-translation';
-import { getErrorMessage } from '../../services/api-error';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/use-translation';
+import { getErrorMessage } from '../../services/api-error';
 
 /** Asks before an action. `confirm` is the props of its Button. `error` shows a failed attempt. */
 export const ConfirmSheet = ({ message, confirm, cancelLabel, error, onClose, children, ...sheetProps }) => {

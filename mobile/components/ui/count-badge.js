@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from './text';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
-import { Text } from './text';
 
 const MAX_COUNT = 99;
 

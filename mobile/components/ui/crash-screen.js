@@ -1,6 +1,6 @@
-import { useTranslation } from '../../hooks/use-translation';
 import { Screen } from './screen';
 import { StateView } from './state-view';
+import { useTranslation } from '../../hooks/use-translation';
 
 export const CrashScreen = ({ onRetry }) => {
   const { t } = useTranslation();

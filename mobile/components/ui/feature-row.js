@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { Text } from './text';
 import { ToneIcon } from './tone-icon';
+import { SPACING } from '../../constants/theme';
 
 /** An icon beside a short title and its explanation. */
 export const FeatureRow = ({ icon, tone, title, message }) => (

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 
+import { TextField } from './text-field';
 import { useTranslation } from '../../hooks/use-translation';
 import { validateLength } from '../../utils/text';
-import { TextField } from './text-field';
 
 /**
  * A TextField bound to react-hook-form. `limits` is an entry of constants/input-limits.json, and

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 
 const VARIANTS = {
   plain: { background: 'transparent', foreground: 'text' },

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_HEIGHT, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { CONTROL_HEIGHT, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 
 /** A row of a menu or a sheet. A pressable row ends in a chevron unless `trailing` replaces it. */
 export const ListRow = ({

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './icon';
+import { Text } from './text';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { useTheme } from '../../hooks/use-theme';
-import { Icon } from './icon';
-import { Text } from './text';
 
 const DEFAULT_ICONS = {
   neutral: 'information-circle-outline',

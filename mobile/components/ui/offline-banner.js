@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './icon';
+import { Text } from './text';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { Icon } from './icon';
-import { Text } from './text';
 
 export const OfflineBanner = () => {
   const { colors } = useTheme();

@@ -1,8 +1,8 @@
+import { SkeletonRows } from './skeleton-rows';
+import { StateView } from './state-view';
 import { useConnectionProbe } from '../../hooks/use-connection';
 import { useTranslation } from '../../hooks/use-translation';
 import { getErrorMessage } from '../../services/api-error';
-import { SkeletonRows } from './skeleton-rows';
-import { StateView } from './state-view';
 
 /**
  * Renders `children(data)` once `query` has data, and its loading, offline or error state until then.

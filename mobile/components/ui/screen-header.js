@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from './icon-button';
+import { Text } from './text';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { IconButton } from './icon-button';
-import { Text } from './text';
 
 /** A tab's large title, or a pushed screen's bar with a back button. */
 export const ScreenHeader = ({ title, trailing, isTab, onBack }) => {

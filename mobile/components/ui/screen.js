@@ -1,11 +1,11 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
 import { OfflineBanner } from './offline-banner';
 import { ScreenFooter } from './screen-footer';
 import { ScreenHeader } from './screen-header';
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 
 /**
  * The frame of a screen: safe areas, the offline banner, the header, and room for the keyboard.

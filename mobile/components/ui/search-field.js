@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { useTranslation } from '../../hooks/use-translation';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
+import { useTranslation } from '../../hooks/use-translation';
 
 export const SearchField = ({ value, onChangeText, placeholder, ...props }) => {
   const { t } = useTranslation();

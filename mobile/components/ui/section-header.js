@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { Button } from './button';
 import { Text } from './text';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 
 /** A section's title, inset by the screen margin. `action` is the props of a text Button at its end. */
 export const SectionHeader = ({ title, subtitle, action, trailing, style }) => (

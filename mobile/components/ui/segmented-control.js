@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 
 /** @param {{ options: { value: string, label: string, isVerbatim?: boolean }[] }} props */
 export const SegmentedControl = ({ options, value, onChange, style }) => {

@@ -2,11 +2,11 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from './icon-button';
+import { Text } from './text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { IconButton } from './icon-button';
-import { Text } from './text';
 
 /**
  * A modal bottom sheet whose children scroll and have no side padding. `header` and `footer` stay fixed.

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { Skeleton } from './skeleton';
 import { SkeletonBlock } from './skeleton-block';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 
 /** The loading state of a list. */
 export const SkeletonRows = ({ rowCount = 7 }) => (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from '../../hooks/use-translation';
 import { Icon } from './icon';
+import { useTranslation } from '../../hooks/use-translation';
 
 const STAR_VALUES = [1, 2, 3, 4, 5];
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
-import { TONES } from '../../constants/tones';
-import { useTheme } from '../../hooks/use-theme';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { TONES } from '../../constants/tones';
+import { useTheme } from '../../hooks/use-theme';
 
 /** An empty, error or offline state. `action` and `secondaryAction` are Button props. */
 export const StateView = ({ icon, title, message, action, secondaryAction, tone = 'success', style }) => {

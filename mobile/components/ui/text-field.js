@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Input } from './input';
+import { Text } from './text';
 import { SPACING } from '../../constants/theme';
 import { formatNumber } from '../../utils/format-number';
 import { countCharacters } from '../../utils/text';
-import { Input } from './input';
-import { Text } from './text';
 
 /** A labelled input with its error or hint below it. `counterLimit` shows a character counter. */
 export const TextField = ({ label, hint, error, counterLimit, style, ...inputProps }) => (

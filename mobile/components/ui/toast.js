@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Icon } from './icon';
+import { Text } from './text';
 import { RADIUS, SCREEN_MARGIN, SHADOW, SPACING } from '../../constants/theme';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useTheme } from '../../hooks/use-theme';
-import { Icon } from './icon';
-import { Text } from './text';
 
 const DURATION_MS = 4000;
 // Clears the tab bar and a screen's footer.

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './icon';
 import { RADIUS } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
 import { useTheme } from '../../hooks/use-theme';
-import { Icon } from './icon';
 
 /** An icon on a tinted tile. */
 export const ToneIcon = ({ icon, tone = 'success' }) => {

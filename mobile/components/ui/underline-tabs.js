@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 
 /** @param {{ options: { value: string, label: string }[] }} props */
 export const UnderlineTabs = ({ options, value, onChange }) => {
