@@ -56,7 +56,7 @@ module.exports = defineConfig([
   { files: ['mobile/components/ui/text.js'], rules: { 'no-restricted-imports': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['*.js', 'mobile/*.config.js', 'e2e/**', 'scripts/**'],
+    files: ['*.js', 'mobile/**/*.config.js', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -1,9 +1,18 @@
+// The settings come from the environment, or from a .env file. .env.example lists them.
 import nativeStrings from './locales/native/en.json';
+import privacyManifests from './privacy-manifest.json';
 
 const APPLICATION_ID = 'et.sefer.app';
 const BRAND_COLOR = '#078930';
 const DARK_BRAND_COLOR = '#065F46';
 const MARK_IMAGE = './assets/adaptive-icon-foreground.png';
+
+const getSetting = (name) => process.env[name] || undefined;
+
+const buildNumber = getSetting('SEFER_BUILD_NUMBER') ?? '1';
+const androidMapsKey = getSetting('GOOGLE_MAPS_ANDROID_KEY');
+// The plugin uploads source maps, and fails a native build that has no token.
+const sentryPlugins = getSetting('SENTRY_AUTH_TOKEN') ? ['@sentry/react-native/expo'] : [];
 
 export default {
   name: 'Sefer',
@@ -17,11 +26,25 @@ export default {
   locales: { am: './locales/native/am.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP reaches only a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests,
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
+    // A backup would copy drafts, unsent photos and the account's email address off the phone.
+    allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays, because the camera needs it on Android 9 and older.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: MARK_IMAGE,
       backgroundImage: './assets/adaptive-icon-background.png',
@@ -58,12 +81,13 @@ export default {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    ...sentryPlugins,
   ],
   extra: {
-    apiUrl: process.env.SEFER_API_URL,
-    contactEmail: process.env.SEFER_CONTACT_EMAIL,
-    hasAndroidMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
-    sentryDsn: process.env.SENTRY_DSN,
+    apiUrl: getSetting('SEFER_API_URL'),
+    contactEmail: getSetting('SEFER_CONTACT_EMAIL'),
+    hasAndroidMapsKey: Boolean(androidMapsKey),
+    sentryDsn: getSetting('SENTRY_DSN'),
   },
 };

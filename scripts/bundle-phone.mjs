@@ -4,7 +4,7 @@ import { readFileSync, statSync } from 'node:fs';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 
-execFileSync('npx', ['expo', 'export', '--platform', 'android', '--platform', 'ios'], {
+execFileSync('npx', ['expo', 'export', '--platform', 'android', '--platform', 'ios', '--source-maps'], {
   cwd: 'mobile',
   stdio: 'inherit',
 });

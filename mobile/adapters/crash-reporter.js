@@ -23,7 +23,13 @@ export const createCrashReporter = () => {
   const { sentryDsn } = Constants.expoConfig.extra;
   if (typeof sentryDsn === 'string') {
     // Breadcrumbs record request URLs, and native crashes bypass beforeSend.
-    Sentry.init({ dsn: sentryDsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: redactEvent });
+    Sentry.init({
+      dsn: sentryDsn,
+      sendDefaultPii: false,
+      enableAutoSessionTracking: false,
+      maxBreadcrumbs: 0,
+      beforeSend: redactEvent,
+    });
   }
   return { report: (error) => Sentry.captureException(error) };
 };
