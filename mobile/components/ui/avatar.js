@@ -2,13 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { CATEGORIES } from '../../constants/categories';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
-import { addOpacity } from '../../utils/color';
-import { hashText } from '../../utils/text';
-
-const PALETTE = Object.values(CATEGORIES);
+import { getAvatarColors } from '../../utils/avatar-colors';
 
 const getTextVariant = (size) => {
   if (size >= 56) return 'title';
@@ -17,14 +13,9 @@ const getTextVariant = (size) => {
 
 /** The first letter of `name` in a colour of its own, or a neutral figure without a name. */
 export const Avatar = ({ name, size = 40 }) => {
-  const { colors, isDark } = useTheme();
-  const swatch = name && PALETTE[hashText(name) % PALETTE.length];
-  const color = swatch ? swatch[isDark ? 'lightColor' : 'color'] : colors.textSecondary;
+  const { color, backgroundColor } = getAvatarColors(name, useTheme());
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: addOpacity(color, 0.14) }]}
-    >
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       {name ? (
         <Text variant={getTextVariant(size)} allowFontScaling={false} isVerbatim style={{ color }}>
           {Array.from(name)[0].toUpperCase()}
