@@ -84,7 +84,7 @@ module.exports = [
       await page.getByRole('textbox', { name: t('owner.field.description') }).fill('');
       await getButton(page, t('common.back')).click();
     },
-    locate: ({ page, t }) => getText(page, t('owner.form.discardTitle')),
+    locate: ({ page, t }) => getText(page, t('common.discard.title')),
   },
   {
     name: 'owner-hours',

@@ -121,7 +121,7 @@ test('leaving an edited listing asks first, and discarding saves nothing', async
   await page.getByRole('textbox', { name: t('owner.field.description') }).fill('Diesel and petrol.');
 
   await getButton(page, t('common.back')).click();
-  await getButton(page, t('owner.form.discard')).click();
+  await getButton(page, t('common.discard.confirm')).click();
 
   await expect(getButton(page, t('owner.editHours'))).toBeVisible();
   expect(await fetchPlace(place)).not.toHaveProperty('description');

@@ -2,16 +2,6 @@ import * as SecureStore from 'expo-secure-store';
 
 import { tokenStore } from './token-store';
 
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => items.set(key, value)),
-    deleteItemAsync: async (key) => items.delete(key),
-  };
-});
-
 describe('tokenStore', () => {
   it('reads the token that it wrote', async () => {
     await tokenStore.writeToken('secret');

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { createURL } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +19,8 @@ const getPaths = (routes) =>
   Object.fromEntries(routes.filter(({ path }) => path !== undefined).map(({ name, path }) => [name, path]));
 
 const LINKING = {
-  prefixes: ['sefer://'],
+  // In Expo Go, createURL returns exp://<host>/--/.
+  prefixes: ['sefer://', createURL('/')],
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: getPaths(TAB_ROUTES) }, ...getPaths(STACK_ROUTES) },

@@ -22,6 +22,8 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true],
   isLoaded: () => true,
 }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `exp://127.0.0.1:8081/--${path}` }));
+jest.mock('expo-secure-store', () => require('./secure-store'));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CodeInput } from './code-input';
 import { RequestError } from './request-error';
 import { StepHeading } from './step-heading';
+import { useAndroidBack } from '../../hooks/use-android-back';
 import { useSecondsUntil } from '../../hooks/use-seconds-until';
 import { useRequestCode, useVerifyCode } from '../../hooks/use-sign-in';
 import { useToast } from '../../hooks/use-toast';
@@ -22,6 +23,7 @@ export const CodeStep = ({ email, sentAt = 0, onResent, onChangeEmail }) => {
   const verifyCode = useVerifyCode(email);
   const requestCode = useRequestCode();
   const resendSeconds = useSecondsUntil(sentAt + RESEND_DELAY_MS);
+  useAndroidBack(true, onChangeEmail);
 
   // A refused code makes room for the next one. After any other failure it stays, for a retry.
   const submitCode = (completeCode) =>

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import INPUT_LIMITS from '../../constants/input-limits.json';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
+import { useDraft } from '../../hooks/use-draft';
 import { useTranslation } from '../../hooks/use-translation';
 import { validateLength } from '../../utils/text';
 import { Chip } from '../ui/chip';
@@ -17,7 +17,7 @@ const SUGGESTIONS = ['injera', 'pharmacy', 'gondar', 'hotel'];
 export const GuideComposer = ({ isBusy, onAsk }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [text, setText] = useState('');
+  const [text = '', setText] = useDraft('guide');
   const canAsk = !isBusy && !isOffline;
   const canSend = canAsk && !validateLength(text, LIMITS, t);
 

@@ -12,6 +12,8 @@ import { Text } from '../ui/text';
 
 const configurePlayer = (player) => {
   player.muted = true;
+  // The clip is silent, so music or a call in another app keeps playing.
+  player.audioMixingMode = 'mixWithOthers';
   player.timeUpdateEventInterval = 0.5;
 };
 

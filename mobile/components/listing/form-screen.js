@@ -46,12 +46,12 @@ export const FormScreen = ({ title, trailing, form, mutation, submitLabel, onSub
       {children}
       <ConfirmSheet
         isVisible={blockedAction !== null}
-        title={t('owner.form.discardTitle')}
-        message={t('owner.form.discardMessage')}
-        cancelLabel={t('owner.form.keepEditing')}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        cancelLabel={t('common.discard.cancel')}
         confirm={{
           variant: 'danger',
-          label: t('owner.form.discard'),
+          label: t('common.discard.confirm'),
           onPress: () => navigation.dispatch(blockedAction),
         }}
         onClose={() => setBlockedAction(null)}

@@ -47,7 +47,7 @@ export const PlaceTools = ({ place }) => {
     },
   ];
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <PlaceLabel place={place} />
       <View style={styles.badges}>
         <Badge

@@ -4,13 +4,15 @@ import { useForm } from 'react-hook-form';
 import { ChoiceList } from './choice-list';
 import { NoteField } from './note-field';
 import { SheetForm } from './sheet-form';
+import { useSheetGuard } from '../../hooks/use-sheet-guard';
 import { useTranslation } from '../../hooks/use-translation';
 
 /** Asks a moderator for a standard reason, their own words or both, and sends them with `mutation`. */
 export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone }) => {
   const { t } = useTranslation();
   const [reasonCode, setReasonCode] = useState();
-  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  useSheetGuard(formState.isDirty);
 
   return (
     <SheetForm

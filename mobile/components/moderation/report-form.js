@@ -6,6 +6,7 @@ import { NoteField } from './note-field';
 import { SheetForm } from './sheet-form';
 import { REPORT_REASONS } from '../../constants/moderation';
 import { useReport } from '../../hooks/use-moderation';
+import { useSheetGuard } from '../../hooks/use-sheet-guard';
 import { useTranslation } from '../../hooks/use-translation';
 
 /** Reports one item of content, from inside a Sheet. */
@@ -13,7 +14,8 @@ export const ReportForm = ({ target, onDone }) => {
   const { t } = useTranslation();
   const report = useReport(target);
   const [reason, setReason] = useState();
-  const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { note: '' } });
+  useSheetGuard(formState.isDirty);
   const options = REPORT_REASONS.filter(
     (value) => value !== 'not_visited' || target.targetType === 'review',
   ).map((value) => ({ value, title: t(`moderation.report.reason.${value}`) }));

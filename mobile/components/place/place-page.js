@@ -44,6 +44,8 @@ export const PlacePage = ({ place }) => {
     <View style={[styles.page, { backgroundColor: colors.background }]}>
       <PlaceTopBar place={place} isSolid={isPastCover} />
       <ScrollView
+        // A review's Sheet is a descendant, and would lose the first tap while its keyboard is open.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         contentContainerStyle={[styles.content, !canReview && { paddingBottom: insets.bottom + SPACING.lg }]}
         onScroll={({ nativeEvent }) =>

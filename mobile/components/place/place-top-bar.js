@@ -32,6 +32,9 @@ export const PlaceTopBar = ({ place, isSolid }) => {
       ]}
     >
       {isFocused && !isSolid && <StatusBar style="light" />}
+      {!isSolid && Boolean(place.coverKey) && (
+        <View style={[styles.statusBarShade, { height: insets.top, backgroundColor: colors.coverControl }]} />
+      )}
       <OfflineBanner />
       <View style={styles.row}>
         <IconButton
@@ -52,6 +55,8 @@ export const PlaceTopBar = ({ place, isSolid }) => {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  // Keeps the white status bar legible on a bright photo.
+  statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0 },
   solid: { borderBottomWidth: 1 },
   row: {
     flexDirection: 'row',

@@ -19,7 +19,7 @@ export const BlockedUserList = () => {
         users.length > 0 ? (
           <PagedList
             query={query}
-            renderItem={({ item }) => <BlockedUserRow user={item} />}
+            renderItem={({ item }) => <BlockedUserRow key={item.id} user={item} />}
             ItemSeparatorComponent={Divider}
             ListHeaderComponent={<Notice message={t('profile.blocks.explanation')} style={styles.notice} />}
           />

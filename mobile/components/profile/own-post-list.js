@@ -42,7 +42,11 @@ export const OwnPostList = ({ postType }) => {
         posts.length > 0 ? (
           <PagedList
             query={query}
-            renderItem={({ item }) => <View style={styles.item}>{renderPost(item)}</View>}
+            renderItem={({ item }) => (
+              <View key={item.id} style={styles.item}>
+                {renderPost(item)}
+              </View>
+            )}
           />
         ) : (
           <StateView

@@ -30,6 +30,8 @@ export const OfflineResults = ({ search }) => {
       data={places}
       keyExtractor={(place) => place.id}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <PlaceRow place={item} />}
       ListHeaderComponent={
         <SectionHeader

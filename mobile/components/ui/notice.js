@@ -4,6 +4,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { TONES } from '../../constants/tones';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useTheme } from '../../hooks/use-theme';
 
 const DEFAULT_ICONS = {
@@ -17,6 +18,7 @@ const DEFAULT_ICONS = {
 export const Notice = ({ title, message, tone = 'neutral', icon = DEFAULT_ICONS[tone], style, children }) => {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'error' && message);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScroll } from './form-scroll';
 import { OfflineBanner } from './offline-banner';
 import { ScreenFooter } from './screen-footer';
 import { ScreenHeader } from './screen-header';
@@ -23,10 +24,13 @@ export const Screen = ({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab || footer ? 0 : insets.bottom;
+  // The keyboard covers the home bar, so the padding that clears the bar can go behind it.
+  const coveredInset = isTab ? 0 : Math.max(insets.bottom - SPACING.md, 0);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-coveredInset}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       <OfflineBanner />
@@ -35,9 +39,7 @@ export const Screen = ({
       )}
       <View style={[styles.fill, { paddingBottom: bottomInset }]}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.scrollContent}>{children}</FormScroll>
         ) : (
           children
         )}

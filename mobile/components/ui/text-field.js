@@ -19,7 +19,6 @@ export const TextField = ({ label, hint, error, counterLimit, style, ...inputPro
           variant="detail"
           color={error ? 'errorText' : 'textSecondary'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           style={styles.message}
         >
           {error || hint}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './icon';
@@ -24,32 +24,37 @@ export const Toast = () => {
     return () => clearTimeout(timeout);
   }, [toast, hideToast]);
 
-  if (!toast) return null;
+  // The overlay stays mounted, because it learns of the keyboard only as the keyboard opens.
   return (
-    <View
-      role="status"
-      style={[styles.toast, { backgroundColor: colors.inverse, bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
-      <Icon name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onInverse" />
-      <Text variant="detailStrong" color="onInverse" style={styles.message}>
-        {toast.message}
-      </Text>
-    </View>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
+      {toast && (
+        <View
+          role="status"
+          style={[
+            styles.toast,
+            { backgroundColor: colors.inverse, marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
+        >
+          <Icon name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onInverse" />
+          <Text variant="detailStrong" color="onInverse" style={styles.message}>
+            {toast.message}
+          </Text>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 };
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
   toast: {
     ...SHADOW,
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    marginHorizontal: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     padding: 14,
     borderRadius: RADIUS.control,
-    pointerEvents: 'none',
   },
   message: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/ui/icon-button';
 import { Screen } from '../../components/ui/screen';
 import { SearchField } from '../../components/ui/search-field';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/use-android-back';
 import { useIsOffline } from '../../hooks/use-connection';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useSearchState } from '../../hooks/use-search-state';
@@ -19,6 +20,7 @@ export const SearchScreen = ({ navigation, route }) => {
   const search = useSearchState(route.params);
   const { query, isActive, resetSearch } = search;
   const isOffline = useIsOffline();
+  useAndroidBack(isActive, resetSearch);
   const inputRef = useRef(null);
   const addRecentSearch = useAppStore('settings', (settings) => settings.addRecentSearch);
   const rememberQuery = useCallback(() => query && addRecentSearch(query), [query, addRecentSearch]);
