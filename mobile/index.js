@@ -1,18 +1,8 @@
 import { registerRootComponent } from 'expo';
 
-import { getApiUrl } from './adapters/api-url';
-import { createCrashReporter } from './adapters/crash-reporter';
-import { fileStore } from './adapters/file-store';
-import { createMapAdapter } from './adapters/map';
-import { tokenStore } from './adapters/token-store';
+import { createPhoneAdapters } from './adapters';
 import { createApp } from './App';
 
-const { App } = createApp({
-  apiUrl: getApiUrl(),
-  crashReporter: createCrashReporter(),
-  fileStore,
-  map: createMapAdapter(),
-  tokenStore,
-});
+const { App } = createApp(createPhoneAdapters());
 
 registerRootComponent(App);
