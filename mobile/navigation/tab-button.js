@@ -10,7 +10,11 @@ import { useTranslation } from '../hooks/use-translation';
 
 const useNoBadge = () => 0;
 
-export const TabButton = ({ tab: { name, icon, useBadgeCount = useNoBadge }, isSelected, onPress }) => {
+export const TabButton = ({
+  tab: { name, icon, selectedIcon, useBadgeCount = useNoBadge },
+  isSelected,
+  onPress,
+}) => {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const badgeCount = useBadgeCount();
@@ -20,7 +24,7 @@ export const TabButton = ({ tab: { name, icon, useBadgeCount = useNoBadge }, isS
     <Touchable role="tab" aria-selected={isSelected} style={styles.button} onPress={onPress}>
       {isSelected && <View style={[styles.indicator, { backgroundColor: colors.primary }]} />}
       <View>
-        <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+        <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
       <Text

@@ -5,12 +5,13 @@ import { useSaveClip } from '../../hooks/use-clips';
 import { useTranslation } from '../../hooks/use-translation';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { FormField } from '../ui/form-field';
+import { SheetGuard } from '../ui/sheet-guard';
 
 /** Titles a stored clip, or a picked video, which it then uploads. */
 export const ClipTitleSheet = ({ clip, onClose }) => {
   const { t } = useTranslation();
   const save = useSaveClip(clip);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { titleAm: clip.titleAm ?? '', titleEn: clip.titleEn ?? '' },
   });
   const saveTitles = ({ titleAm, titleEn }) =>
@@ -31,6 +32,7 @@ export const ClipTitleSheet = ({ clip, onClose }) => {
     >
       <FormField control={control} name="titleAm" limits={INPUT_LIMITS.ClipTitle} label={t('help.titleAm')} />
       <FormField control={control} name="titleEn" limits={INPUT_LIMITS.ClipTitle} label={t('help.titleEn')} />
+      <SheetGuard hasUnsentText={formState.isDirty} />
     </ConfirmSheet>
   );
 };

@@ -4,15 +4,14 @@ import { useForm } from 'react-hook-form';
 import { ChoiceList } from './choice-list';
 import { NoteField } from './note-field';
 import { SheetForm } from './sheet-form';
-import { useSheetGuard } from '../../hooks/use-sheet-guard';
 import { useTranslation } from '../../hooks/use-translation';
+import { SheetGuard } from '../ui/sheet-guard';
 
 /** Asks a moderator for a standard reason, their own words or both, and sends them with `mutation`. */
 export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone }) => {
   const { t } = useTranslation();
   const [reasonCode, setReasonCode] = useState();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { reason: '' } });
-  useSheetGuard(formState.isDirty);
 
   return (
     <SheetForm
@@ -36,6 +35,7 @@ export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone
         label={t('moderation.reason.note')}
         validate={(text) => (reasonCode || text.trim() ? undefined : t('moderation.reason.required'))}
       />
+      <SheetGuard hasUnsentText={formState.isDirty} />
     </SheetForm>
   );
 };

@@ -6,8 +6,8 @@ import { NoteField } from './note-field';
 import { SheetForm } from './sheet-form';
 import { REPORT_REASONS } from '../../constants/moderation';
 import { useReport } from '../../hooks/use-moderation';
-import { useSheetGuard } from '../../hooks/use-sheet-guard';
 import { useTranslation } from '../../hooks/use-translation';
+import { SheetGuard } from '../ui/sheet-guard';
 
 /** Reports one item of content, from inside a Sheet. */
 export const ReportForm = ({ target, onDone }) => {
@@ -15,7 +15,6 @@ export const ReportForm = ({ target, onDone }) => {
   const report = useReport(target);
   const [reason, setReason] = useState();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { note: '' } });
-  useSheetGuard(formState.isDirty);
   const options = REPORT_REASONS.filter(
     (value) => value !== 'not_visited' || target.targetType === 'review',
   ).map((value) => ({ value, title: t(`moderation.report.reason.${value}`) }));
@@ -33,6 +32,7 @@ export const ReportForm = ({ target, onDone }) => {
     >
       <ChoiceList options={options} value={reason} onChange={setReason} />
       {reason && <NoteField control={control} name="note" label={t('moderation.report.note')} />}
+      <SheetGuard hasUnsentText={formState.isDirty} />
     </SheetForm>
   );
 };

@@ -7,11 +7,12 @@ import { DisplayNameField } from '../account/display-name-field';
 import { RequestError } from '../account/request-error';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
+import { SheetGuard } from '../ui/sheet-guard';
 
 /** Edits the display name. Mount it only while it is open, so that it starts from the current name. */
 export const NameSheet = ({ user, onClose }) => {
   const { t } = useTranslation();
-  const { control, submit, isPending, error } = useProfileForm({
+  const { control, submit, isDirty, isPending, error } = useProfileForm({
     defaultValues: { displayName: user.displayName },
     onSuccess: onClose,
   });
@@ -27,6 +28,7 @@ export const NameSheet = ({ user, onClose }) => {
       <View style={styles.form}>
         <DisplayNameField control={control} autoFocus onSubmitEditing={submit} />
         <RequestError error={error} />
+        <SheetGuard hasUnsentText={isDirty} />
       </View>
     </Sheet>
   );

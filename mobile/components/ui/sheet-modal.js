@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscardPrompt } from './discard-prompt';
 import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
+import { SheetGuardContext } from './sheet-guard';
 import { Text } from './text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useSheetEntrance } from '../../hooks/use-sheet-entrance';
-import { SheetGuardContext } from '../../hooks/use-sheet-guard';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 

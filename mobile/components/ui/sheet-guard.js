@@ -2,11 +2,12 @@ import { createContext, useContext, useEffect } from 'react';
 
 export const SheetGuardContext = createContext(null);
 
-/** While `hasUnsentText`, the enclosing Sheet asks before it closes. */
-export const useSheetGuard = (hasUnsentText) => {
+/** While `hasUnsentText`, the enclosing Sheet asks before it closes. It draws nothing. */
+export const SheetGuard = ({ hasUnsentText }) => {
   const setIsGuarded = useContext(SheetGuardContext);
   useEffect(() => {
     setIsGuarded(hasUnsentText);
     return () => setIsGuarded(false);
   }, [hasUnsentText, setIsGuarded]);
+  return null;
 };
