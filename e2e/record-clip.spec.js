@@ -47,6 +47,7 @@ const drawFrame = ({ screenshot, captions, box }) => {
 const createRecorder = (page, testInfo) => {
   const frames = [];
   const captureFrame = async (captionName, durationSec, target) => {
+    if (target) await expect(target).toBeEnabled();
     await target?.scrollIntoViewIfNeeded();
     if (durationSec >= 1) await page.waitForTimeout(SETTLE_DELAY_MS);
     const screenshot = (await page.screenshot()).toString('base64');
@@ -136,7 +137,7 @@ for (const [language, review] of Object.entries(REVIEWS)) {
         '-i',
         posterFrame,
         '-vf',
-        'crop=iw*0.8:iw*0.6:iw*0.1:ih*0.34',
+        'crop=iw*0.8:iw*0.54:iw*0.1:ih*0.34',
         '-q:v',
         '6',
         path.join(OUTPUT_DIRECTORY, 'add-photo.jpg'),
