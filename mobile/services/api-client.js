@@ -12,12 +12,17 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export const createApiClient = ({ apiUrl, httpAdapter }, { connection, session, settings }) => {
   const client = create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter: httpAdapter });
 
-  client.interceptors.request.use((request) => {
-    const { token } = session.getState();
-    request.headers.set('Accept-Language', settings.getState().language);
-    if (token) request.headers.set('Authorization', `Bearer ${token}`, false);
-    return request;
-  });
+  // Synchronous, so that a request carries the token of the account that its caller checked.
+  client.interceptors.request.use(
+    (request) => {
+      const { token } = session.getState();
+      request.headers.set('Accept-Language', settings.getState().language);
+      if (token) request.headers.set('Authorization', `Bearer ${token}`, false);
+      return request;
+    },
+    undefined,
+    { synchronous: true },
+  );
 
   client.interceptors.response.use(
     (response) => {

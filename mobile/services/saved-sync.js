@@ -9,11 +9,10 @@ import { selectSavedList } from '../stores/saved-store';
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
 const FINAL_REFUSAL_STATUSES = [404, 422];
 
-/** Returns the steps of one sync. Each stops as soon as `accountId` is no longer the device's account. */
-const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId) => {
+/** Returns the steps of one sync. Each stops as soon as `isCurrent` returns false. */
+const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, isCurrent) => {
   const getSaved = () => stores.saved.getState();
   const getList = () => selectSavedList(getSaved(), accountId);
-  const isCurrent = () => stores.session.getState().accountId === accountId;
   const isOnline = () => isCurrent() && !stores.connection.getState().isOffline;
   const canSend = () => isOnline() && Boolean(stores.session.getState().token);
   const openFiles = (placeId) => openSnapshotFiles(adapters, accountId, placeId);
@@ -105,7 +104,8 @@ export const startSavedSync = (runtime) => {
     isQueued = false;
     const { accountId } = stores.session.getState();
     if (isStopped || !accountId) return;
-    const steps = createSteps(runtime, accountId);
+    const isCurrent = () => !isStopped && stores.session.getState().accountId === accountId;
+    const steps = createSteps(runtime, accountId, isCurrent);
     if (loadedAccountId !== accountId) await steps.loadSnapshots();
     loadedAccountId = accountId;
     await steps.sendChanges();

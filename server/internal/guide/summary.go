@@ -26,8 +26,8 @@ var (
 	nearestFormat   = locale.Text{En: "The nearest match is %s.", Am: "በጣም ቅርቡ %s ነው።"}
 	firstFormat     = locale.Text{En: "You could start with %s.", Am: "%s ለመጀመር ይሆንዎታል።"}
 	firstAreaFormat = locale.Text{En: "In %s, you could start with %s.", Am: "በ%s ውስጥ %s ለመጀመር ይሆንዎታል።"}
-	oneReviewFormat = locale.Text{En: "Its one review gives it %.0f out of 5.", Am: "በአንድ አስተያየት ከ5 %.0f አግኝቷል።"}
-	ratingFormat    = locale.Text{En: "Its %d reviews average %.1f out of 5.", Am: "በ%d አስተያየቶች በአማካይ ከ5 %.1f አግኝቷል።"}
+	oneReviewFormat = locale.Text{En: "Its one review gives it %d out of 5.", Am: "በአንድ አስተያየት ከ5 %d አግኝቷል።"}
+	ratingFormat    = locale.Text{En: "Its %d reviews average %s out of 5.", Am: "በ%d አስተያየቶች በአማካይ ከ5 %s አግኝቷል።"}
 	secondFormat    = locale.Text{En: "%s is another option.", Am: "ሌላው አማራጭ %s ነው።"}
 )
 
@@ -53,9 +53,9 @@ func summarize(findings Findings, language locale.Language) (string, []*model.Pl
 	}
 	switch {
 	case first.ReviewCount == 1:
-		add(oneReviewFormat, first.AvgRating)
+		add(oneReviewFormat, int(first.AvgRating))
 	case first.ReviewCount > 1:
-		add(ratingFormat, first.ReviewCount, first.AvgRating)
+		add(ratingFormat, first.ReviewCount, fmt.Sprintf("%.1f", first.AvgRating))
 	}
 	if len(findings.Places) > 1 && findings.Places[1].NameEn != first.NameEn {
 		add(secondFormat, getPlaceName(findings.Places[1], language))
