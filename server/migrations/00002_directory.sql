@@ -65,6 +65,7 @@ CREATE TABLE places (
     updated_at       timestamptz NOT NULL
 );
 CREATE INDEX places_owner_id ON places (owner_id) WHERE owner_id IS NOT NULL;
+CREATE INDEX places_removed ON places (id) WHERE status = 'removed';
 CREATE INDEX places_position ON places USING gist (point(lng, lat));
 
 -- One row. Every change to areas or to the listed fields of a place increments version,

@@ -23,11 +23,13 @@ CREATE TABLE search_entries (
 );
 CREATE INDEX search_entries_terms ON search_entries USING gin (terms) WITH (fastupdate = off);
 CREATE INDEX search_entries_position ON search_entries USING gist (point(lng, lat));
-CREATE INDEX search_entries_category ON search_entries (category) INCLUDE (place_id, review_count);
-CREATE INDEX search_entries_region ON search_entries (region_id, category) INCLUDE (place_id, review_count);
-CREATE INDEX search_entries_zone ON search_entries (zone_id, category) INCLUDE (place_id, review_count);
-CREATE INDEX search_entries_city ON search_entries (city_id, category) INCLUDE (place_id, review_count);
-CREATE INDEX search_entries_sub_city ON search_entries (sub_city_id, category) INCLUDE (place_id, review_count);
+CREATE INDEX search_entries_category ON search_entries (category) INCLUDE (place_id, review_count, avg_rating);
+CREATE INDEX search_entries_unreviewed ON search_entries (category) INCLUDE (place_id) WHERE review_count = 0;
+CREATE INDEX search_entries_open ON search_entries USING gist (open_minutes);
+CREATE INDEX search_entries_region ON search_entries (region_id, category) INCLUDE (place_id, review_count, avg_rating);
+CREATE INDEX search_entries_zone ON search_entries (zone_id, category) INCLUDE (place_id, review_count, avg_rating);
+CREATE INDEX search_entries_city ON search_entries (city_id, category) INCLUDE (place_id, review_count, avg_rating);
+CREATE INDEX search_entries_sub_city ON search_entries (sub_city_id, category) INCLUDE (place_id, review_count, avg_rating);
 CREATE INDEX search_entries_neighbourhood ON search_entries (neighbourhood_id) WHERE neighbourhood_id IS NOT NULL;
 
 -- One row. Every transaction that changes a place or its entry increments version,

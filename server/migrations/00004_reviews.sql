@@ -21,6 +21,7 @@ CREATE TABLE reviews (
     UNIQUE (place_id, author_fingerprint)
 );
 CREATE INDEX reviews_by_place ON reviews (place_id, created_at DESC, id DESC);
+CREATE INDEX reviews_ratings ON reviews (place_id, rating) WHERE status = 'visible';
 CREATE INDEX reviews_by_author ON reviews (author_id, created_at DESC, id DESC);
 CREATE INDEX reviews_feed ON reviews (created_at DESC, id DESC) WHERE status = 'visible';
 CREATE INDEX reviews_pending ON reviews (created_at, id) WHERE status = 'pending';

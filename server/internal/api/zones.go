@@ -27,18 +27,18 @@ func (h *Handler) ListZones(ctx context.Context, _ ListZonesRequestObject) (List
 
 // ListZoneMarkers implements GET /zones/{zoneId}/markers.
 func (h *Handler) ListZoneMarkers(ctx context.Context, request ListZoneMarkersRequestObject) (ListZoneMarkersResponseObject, error) {
+	view, err := h.newPresenter(ctx)
+	if err != nil {
+		return nil, err
+	}
 	params := request.Params
-	markers, err := h.Zones.ListMarkers(ctx, zone.MarkerQuery{
+	markers, err := h.Zones.ListMarkers(ctx, view.areas, zone.MarkerQuery{
 		ZoneID:    request.ZoneID,
 		SubCityID: getOrZero(params.SubCityID),
 		Category:  model.Category(getOrZero(params.Category)),
 		Viewport:  orb.Bound{Min: orb.Point{params.West, params.South}, Max: orb.Point{params.East, params.North}},
 		Spacing:   params.Spacing,
 	})
-	if err != nil {
-		return nil, err
-	}
-	view, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}

@@ -121,10 +121,13 @@ func restoreContent(tx *gorm.DB, target Target) error {
 }
 
 // queryCases selects the cases with status whose content still exists, together with that content.
+// LIMIT makes PostgreSQL look each item up by its id, where a plain join scans every post.
 func queryCases(db *gorm.DB, status model.CaseStatus) *gorm.DB {
 	withContent := db.Table("report_cases").
 		Select("report_cases.*, text, author_id, place_id, reportable_content.status AS content_status").
-		Joins("JOIN reportable_content USING (target_type, target_id)")
+		Joins(`CROSS JOIN LATERAL (
+			SELECT * FROM reportable_content WHERE target_type = report_cases.target_type AND target_id = report_cases.target_id LIMIT 1
+		) AS reportable_content`)
 	return db.Model(&model.ReportCase{}).Table("(?) AS report_cases", withContent).Scopes(place.ExcludeRemoved).Where("status = ?", status)
 }
 

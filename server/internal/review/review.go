@@ -67,7 +67,7 @@ func (s *Service) ListForPlace(
 func (s *Service) CountRatings(ctx context.Context, placeID uuid.UUID) ([]int, error) {
 	var counts []int
 	err := s.DB.WithContext(ctx).Raw(`
-		SELECT count(reviews.id) FROM generate_series(1, 5) AS stars
+		SELECT count(rating) FROM generate_series(1, 5) AS stars
 		LEFT JOIN reviews ON rating = stars AND place_id = ? AND status = ?
 		GROUP BY stars ORDER BY stars`, placeID, model.StatusVisible).Scan(&counts).Error
 	return counts, err
@@ -78,5 +78,7 @@ func (s *Service) FindOwn(ctx context.Context, viewer *model.User, placeID uuid.
 	if viewer == nil {
 		return nil, nil
 	}
-	return findOptional(s.DB.WithContext(ctx).Scopes(preloadAuthorAndPhotos).Where("place_id = ? AND author_id = ?", placeID, viewer.ID))
+	// The fingerprint selects the unique index.
+	return findOptional(s.DB.WithContext(ctx).Scopes(preloadAuthorAndPhotos).
+		Where("place_id = ? AND author_fingerprint = ? AND author_id = ?", placeID, viewer.EmailFingerprint, viewer.ID))
 }

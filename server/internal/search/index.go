@@ -22,7 +22,7 @@ const deleteInactiveEntriesSQL = `
 	WHERE places.id = ANY(@ids) AND places.status <> 'active' AND place_id = places.id`
 
 const upsertEntriesSQL = `
-	INSERT INTO search_entries (place_id, lat, lng, avg_rating, review_count, category,
+	INSERT INTO search_entries AS stored (place_id, lat, lng, avg_rating, review_count, category,
 		region_id, zone_id, city_id, sub_city_id, neighbourhood_id, open_minutes, names, terms)
 	SELECT id, lat, lng, avg_rating, review_count, category,
 		region_id, zone_id, city_id, sub_city_id, neighbourhood_id, open_minutes::int4multirange, names, string_to_array(terms, ' ')
@@ -34,10 +34,23 @@ const upsertEntriesSQL = `
 		lat = excluded.lat, lng = excluded.lng, category = excluded.category,
 		region_id = excluded.region_id, zone_id = excluded.zone_id, city_id = excluded.city_id,
 		sub_city_id = excluded.sub_city_id, neighbourhood_id = excluded.neighbourhood_id,
-		open_minutes = excluded.open_minutes, names = excluded.names, terms = excluded.terms`
+		open_minutes = excluded.open_minutes, names = excluded.names, terms = excluded.terms
+	WHERE (stored.lat, stored.lng, stored.category, stored.names, stored.terms,
+			stored.region_id, stored.zone_id, stored.city_id, stored.sub_city_id, stored.neighbourhood_id)
+		IS DISTINCT FROM (excluded.lat, excluded.lng, excluded.category, excluded.names, excluded.terms,
+			excluded.region_id, excluded.zone_id, excluded.city_id, excluded.sub_city_id, excluded.neighbourhood_id)`
 
-// IndexPlaces updates the search entries of places, which tx has already stored, and increments the directory version.
+const updateOpenMinutesSQL = `
+	UPDATE search_entries SET open_minutes = minutes::int4multirange
+	FROM unnest(@ids::uuid[], @openMinutes::text[]) AS entry (id, minutes)
+	WHERE place_id = id AND open_minutes <> minutes::int4multirange`
+
+// topicReviewCount bounds the cost of a write to a place that has thousands of reviews.
+const topicReviewCount = 100
+
+// IndexPlaces updates the search entries of places, which tx has already stored.
 // Call it after a change to a place's names, category, position, areas, hours or status.
+// It increments the directory version, which reloads caches, only if more than the hours changed.
 func IndexPlaces(tx *gorm.DB, places []model.Place) error {
 	if len(places) == 0 {
 		return nil
@@ -57,10 +70,15 @@ func IndexPlaces(tx *gorm.DB, places []model.Place) error {
 		}
 	}
 	arguments := pgx.NamedArgs{"ids": ids, "openMinutes": openMinutes, "names": names, "terms": terms}
-	for _, statement := range []string{deleteInactiveEntriesSQL, upsertEntriesSQL} {
-		if _, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, arguments); err != nil {
-			return fmt.Errorf("index %d places: %w", len(places), err)
-		}
+	if _, err := executeStatements(tx, arguments, updateOpenMinutesSQL); err != nil {
+		return fmt.Errorf("index hours of %d places: %w", len(places), err)
+	}
+	changedCount, err := executeStatements(tx, arguments, deleteInactiveEntriesSQL, upsertEntriesSQL)
+	if err != nil {
+		return fmt.Errorf("index %d places: %w", len(places), err)
+	}
+	if changedCount == 0 {
+		return nil
 	}
 	// A reopened place gets a new entry, which has no topics yet.
 	if err := IndexReviews(tx, reviewedIDs...); err != nil {
@@ -69,11 +87,30 @@ func IndexPlaces(tx *gorm.DB, places []model.Place) error {
 	return area.IncrementVersion(tx)
 }
 
-// IndexReviews records the topics that the visible reviews of each place mention. Call it after a review changes.
+// executeStatements returns the number of rows that statements changed.
+func executeStatements(tx *gorm.DB, arguments pgx.NamedArgs, statements ...string) (int64, error) {
+	var total int64
+	for _, statement := range statements {
+		result, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, arguments)
+		if err != nil {
+			return 0, err
+		}
+		rowCount, err := result.RowsAffected()
+		if err != nil {
+			return 0, err
+		}
+		total += rowCount
+	}
+	return total, nil
+}
+
+// IndexReviews records the topics that the newest topicReviewCount visible reviews of each place mention.
+// Call it after a review changes.
 func IndexReviews(tx *gorm.DB, placeIDs ...uuid.UUID) error {
 	for _, placeID := range placeIDs {
 		var texts []string
-		err := tx.Model(&model.Review{}).Where("place_id = ? AND status = ?", placeID, model.StatusVisible).Pluck("text", &texts).Error
+		err := tx.Model(&model.Review{}).Where("place_id = ? AND status = ?", placeID, model.StatusVisible).
+			Order("created_at DESC, id DESC").Limit(topicReviewCount).Pluck("text", &texts).Error
 		if err != nil {
 			return fmt.Errorf("read reviews of place %s: %w", placeID, err)
 		}

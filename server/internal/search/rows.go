@@ -20,6 +20,8 @@ const (
 	priorRating      = 3.5
 )
 
+var trialRadiiMeters = []float64{1000, 5000, 50_000}
+
 // rowRequest selects a run of rows from a selection.
 type rowRequest struct {
 	order order
@@ -116,24 +118,30 @@ func (s *Service) countPlaces(ctx context.Context, selected selection) (int, err
 	return counts[0], nil
 }
 
-// findNearby returns the nearest places. The small radius spares a city's thousands of places from being sorted.
+// findNearby returns the nearest places within NearbyRadiusMeters.
 func (s *Service) findNearby(ctx context.Context, selected selection, day int64, position orb.Point) ([]*model.Place, error) {
-	radiiMeters := []float64{1500, NearbyRadiusMeters}
-	if selected.listing == nil {
-		radiiMeters = radiiMeters[1:]
+	rows, err := s.findOrderedRows(ctx, selected, rowRequest{
+		order: order{Sort: SortDistance, Day: day, Origin: position}, limit: nearbyLimit, radiusMeters: NearbyRadiusMeters,
+	})
+	return listPlaces(rows), err
+}
+
+// findOrderedRows is findRows, which for a listing by distance first tries each of trialRadiiMeters.
+// A radius that holds request.limit rows holds the nearest ones, and spares the sort of a whole category.
+func (s *Service) findOrderedRows(ctx context.Context, selected selection, request rowRequest) ([]row, error) {
+	if request.order.Sort != SortDistance || selected.listing == nil {
+		return s.findRows(ctx, selected, request)
 	}
-	request := rowRequest{order: order{Sort: SortDistance, Day: day, Origin: position}, limit: nearbyLimit}
-	var rows []row
-	for _, request.radiusMeters = range radiiMeters {
-		var err error
-		if rows, err = s.findRows(ctx, selected, request); err != nil {
-			return nil, err
-		}
-		if len(rows) == nearbyLimit {
+	trial := request
+	for _, trial.radiusMeters = range trialRadiiMeters {
+		if request.radiusMeters > 0 && trial.radiusMeters >= request.radiusMeters {
 			break
 		}
+		if rows, err := s.findRows(ctx, selected, trial); err != nil || len(rows) == request.limit {
+			return rows, err
+		}
 	}
-	return listPlaces(rows), nil
+	return s.findRows(ctx, selected, request)
 }
 
 func listPlaces(rows []row) []*model.Place {

@@ -124,7 +124,7 @@ func (s *Service) buildPage(ctx context.Context, parser query.Parser, key pageKe
 }
 
 func (s *Service) readPage(ctx context.Context, selected selection, key pageKey) (Result, error) {
-	rows, err := s.findRows(ctx, selected, rowRequest{order: key.Order, after: key.After, limit: key.limit + 1})
+	rows, err := s.findOrderedRows(ctx, selected, rowRequest{order: key.Order, after: key.After, limit: key.limit + 1})
 	if err != nil {
 		return Result{}, err
 	}

@@ -1,8 +1,6 @@
 package zone
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
@@ -45,9 +43,7 @@ func reduceClusters(clusters []cluster, spacing float64, maxCount int) []cluster
 func mergeClusters(clusters []cluster, spacing float64) []cluster {
 	var merged []cluster
 	for _, candidate := range clusters {
-		index := slices.IndexFunc(merged, func(existing cluster) bool {
-			return planar.DistanceSquared(existing.center, candidate.center) < spacing*spacing
-		})
+		index := findClusterNear(merged, candidate.center, spacing)
 		if index < 0 {
 			merged = append(merged, candidate)
 		} else {
@@ -55,4 +51,14 @@ func mergeClusters(clusters []cluster, spacing float64) []cluster {
 		}
 	}
 	return merged
+}
+
+// findClusterNear returns the index of the first of clusters within spacing of point, or -1.
+func findClusterNear(clusters []cluster, point orb.Point, spacing float64) int {
+	for index := range clusters {
+		if planar.DistanceSquared(clusters[index].center, point) < spacing*spacing {
+			return index
+		}
+	}
+	return -1
 }

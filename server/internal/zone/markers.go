@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"sefer/internal/area"
 	"sefer/internal/model"
 
 	"github.com/google/uuid"
@@ -45,16 +46,16 @@ type Marker struct {
 }
 
 // ListMarkers clusters the places that match query into at most MaxMarkerCount markers.
-func (s *Service) ListMarkers(ctx context.Context, query MarkerQuery) ([]Marker, error) {
+func (s *Service) ListMarkers(ctx context.Context, catalog *area.Catalog, query MarkerQuery) ([]Marker, error) {
 	if query.Viewport.Left() >= query.Viewport.Right() || query.Viewport.Bottom() >= query.Viewport.Top() {
 		return nil, ErrInvertedViewport
 	}
-	points, err := s.loadPoints(ctx, query)
+	positions, err := s.loadPositions(ctx, catalog, query.ZoneID)
 	if err != nil {
 		return nil, fmt.Errorf("load positions: %w", err)
 	}
 	spacing := max(query.Spacing, getExtent(query.Viewport)/maxMarkersPerSide)
-	clusters := reduceClusters(points, spacing, MaxMarkerCount)
+	clusters := reduceClusters(selectPoints(positions, query), spacing, MaxMarkerCount)
 
 	markers := make([]Marker, len(clusters))
 	markerByPlaceID := map[uuid.UUID]*Marker{}
@@ -78,29 +79,6 @@ func (s *Service) ListMarkers(ctx context.Context, query MarkerQuery) ([]Marker,
 		marker.Places = append(marker.Places, place)
 	}
 	return markers, nil
-}
-
-// loadPoints returns one cluster for each matching place, in a stable order.
-func (s *Service) loadPoints(ctx context.Context, query MarkerQuery) ([]cluster, error) {
-	var rows []struct {
-		ID       uuid.UUID
-		Lat, Lng float64
-	}
-	// GORM leaves the zero fields of a struct out of the condition.
-	filter := model.Place{Category: query.Category, Status: model.PlaceActive}
-	if query.SubCityID != "" {
-		filter.SubCityID = &query.SubCityID
-	}
-	viewport := query.Viewport
-	err := s.DB.WithContext(ctx).Model(&model.Place{}).Where(&filter).Where("zone_id = ?", query.ZoneID).
-		Where("point(lng, lat) <@ box(point(?, ?), point(?, ?))", viewport.Left(), viewport.Bottom(), viewport.Right(), viewport.Top()).
-		Order("id").Find(&rows).Error
-	points := make([]cluster, len(rows))
-	for index, row := range rows {
-		center := orb.Point{row.Lng, row.Lat}
-		points[index] = cluster{center: center, bound: center.Bound(), placeIDs: []uuid.UUID{row.ID}}
-	}
-	return points, err
 }
 
 func getExtent(bound orb.Bound) float64 {

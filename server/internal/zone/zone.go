@@ -28,11 +28,14 @@ type Atlas struct {
 	version   int64
 }
 
-// Service keeps the Atlas of the current directory version in memory.
+// Service keeps the Atlas and the positions of the current directory version in memory.
 type Service struct {
 	DB    *gorm.DB
 	mutex sync.Mutex
 	atlas *Atlas
+
+	positionsMutex    sync.Mutex
+	positionsByZoneID map[string]zonePositions
 }
 
 // LoadAtlas returns the Atlas for the version of catalog. It queries only if the directory changed.
@@ -88,9 +91,9 @@ func (s *Service) countPlaces(ctx context.Context) (map[countKey]int, error) {
 		Category   model.Category
 		PlaceCount int
 	}
-	err := s.DB.WithContext(ctx).Model(&model.Place{}).
+	err := s.DB.WithContext(ctx).Table("search_entries").
 		Select("zone_id, sub_city_id, category, count(*) AS place_count").
-		Where("status = ?", model.PlaceActive).Group("zone_id, sub_city_id, category").Scan(&groups).Error
+		Group("zone_id, sub_city_id, category").Scan(&groups).Error
 	counts := map[countKey]int{}
 	for _, group := range groups {
 		counts[countKey{group.ZoneID, group.Category}] += group.PlaceCount
