@@ -41,7 +41,7 @@ export const PlacePage = ({ place }) => {
   const generatedLanguage = getGeneratedLanguage(place);
 
   return (
-    <View style={[styles.page, { backgroundColor: colors.background }]}>
+    <View testID="place-page" style={[styles.page, { backgroundColor: colors.background }]}>
       <PlaceTopBar place={place} isSolid={isPastCover} />
       <ScrollView
         // A review's Sheet is a descendant, and would lose the first tap while its keyboard is open.
