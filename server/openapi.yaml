@@ -1133,7 +1133,12 @@ components:
         lang: { $ref: '#/components/schemas/Language' }
         photoKeys: { type: array, items: { type: string } }
         status: { $ref: '#/components/schemas/ContentStatus' }
-        statusReason: { type: string, enum: [phone_number, link, reported, moderator, own_place] }
+        statusReason:
+          type: string
+          enum: [phone_number, link, replaces_hidden, reported, moderator, own_place]
+        moderatorReason:
+          type: string
+          description: Why a moderator hid the review, in the request's language.
         ownerReply: { type: string }
         ownerRepliedAt: { type: string, format: date-time }
         editedAt: { type: string, format: date-time }

@@ -1505,7 +1505,9 @@ export interface components {
             photoKeys: string[];
             status: components["schemas"]["ContentStatus"];
             /** @enum {string} */
-            statusReason?: "phone_number" | "link" | "reported" | "moderator" | "own_place";
+            statusReason?: "phone_number" | "link" | "replaces_hidden" | "reported" | "moderator" | "own_place";
+            /** @description Why a moderator hid the review, in the request's language. */
+            moderatorReason?: string;
             ownerReply?: string;
             /** Format: date-time */
             ownerRepliedAt?: string;

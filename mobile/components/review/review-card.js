@@ -61,7 +61,13 @@ export const ReviewCard = ({ review, style, children }) => {
           icon={status === 'hidden' ? 'eye-off-outline' : 'time-outline'}
           title={t(`review.status.${status}`)}
           message={review.statusReason && t(`review.statusReason.${review.statusReason}`)}
-        />
+        >
+          {Boolean(review.moderatorReason) && (
+            <Text variant="detailStrong" isVerbatim>
+              {review.moderatorReason}
+            </Text>
+          )}
+        </Notice>
       )}
       <TranslatableText sourceType="review" source={review} />
       <PhotoStrip photoKeys={review.photoKeys} isPrivate={status !== 'visible'} />

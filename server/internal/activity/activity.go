@@ -19,7 +19,8 @@ type Service struct {
 
 // ListReviews returns one page of author's reviews, with their places and photos.
 func (s *Service) ListReviews(ctx context.Context, author *model.User, request page.Request) (page.Page[model.Review], error) {
-	return page.Find[model.Review](s.selectPosts(ctx, author).Scopes(review.PreloadDetails), page.NewestFirst, request)
+	query := s.selectPosts(ctx, author).Scopes(review.PreloadDetails, review.MarkBlockedReplies(author))
+	return page.Find[model.Review](query, page.NewestFirst, request)
 }
 
 // ListQuestions returns one page of author's questions, with their places and answer counts.

@@ -69,3 +69,19 @@ func TestBlockUserRejectsUnknownUser(t *testing.T) {
 
 	assert.Equal(t, http.StatusNotFound, member.Put(getBlockPath(&model.User{ID: uuid.New()}), nil).Status)
 }
+
+func TestBlockHidesOwnerReplyFromBlockerOnly(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	owned, author := server.CreatePlace(), server.NewMember()
+	owner := server.NewOwner(owned)
+	owner.Put("/reviews/"+author.CreateReview(owned).ID.String()+"/reply", map[string]string{"text": "Thank you."}).RequireSuccess()
+
+	author.Put("/me/blocks/"+owner.User.ID.String(), nil).RequireSuccess()
+
+	path := "/places/" + owned.ID.String()
+	blockerView := apptest.Decode[api.PlaceDetail](author.Get(path))
+	assert.Nil(t, blockerView.Reviews.Items[0].OwnerReply)
+	assert.Nil(t, blockerView.Viewer.Review.OwnerReply)
+	assert.NotNil(t, apptest.Decode[api.PlaceDetail](server.NewMember().Get(path)).Reviews.Items[0].OwnerReply)
+}

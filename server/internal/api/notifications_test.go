@@ -78,3 +78,54 @@ func TestAnswerNotificationQuotesQuestion(t *testing.T) {
 	require.Len(t, actual, 1)
 	assert.Equal(t, &asked.Text, actual[0].QuestionText)
 }
+
+// createNotifiedAnswer returns an asker, the author of an answer to that asker's question, and the answer.
+func createNotifiedAnswer(t *testing.T, server *apptest.Server) (asker, author *apptest.Client, answer api.Answer) {
+	asker, author = server.NewMember(), server.NewMember()
+	body := api.NewAnswer{ID: uuid.New(), QuestionID: server.CreateQuestion(asker.User).ID, Text: "Yes, behind the building."}
+	answer = apptest.Decode[api.Answer](author.Post("/answers", body))
+	require.Len(t, listOwnNotifications(asker), 1)
+	return asker, author, answer
+}
+
+func TestDeletedAnswerLeavesNoNotification(t *testing.T) {
+	t.Parallel()
+	asker, author, answer := createNotifiedAnswer(t, apptest.NewServer(t))
+
+	author.Delete("/answers/" + answer.ID.String()).RequireSuccess()
+
+	assert.Empty(t, listOwnNotifications(asker))
+}
+
+func TestHiddenAnswerIsNotCountedAsUnread(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	asker, _, answer := createNotifiedAnswer(t, server)
+
+	server.NewModerator().SetHidden(api.ReportTargetTypeAnswer, answer.ID, true).RequireSuccess()
+
+	assert.Zero(t, apptest.Decode[api.Profile](asker.Get("/me")).UnreadCount)
+}
+
+func TestReviewOfBlockedAuthorDoesNotNotifyOwner(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	owned, author := server.CreatePlace(), server.NewMember()
+	owner := server.NewOwner(owned)
+	owner.Put("/me/blocks/"+author.User.ID.String(), nil).RequireSuccess()
+
+	author.CreateReview(owned)
+
+	assert.Empty(t, listOwnNotifications(owner))
+}
+
+func TestRemovedPlaceLeavesNoNotification(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	member := server.NewMember()
+	createNotification(t, server, member, model.NotificationPlaceApproved)
+
+	require.NoError(t, server.DB.Exec("UPDATE places SET status = ?", model.PlaceRemoved).Error)
+
+	assert.Empty(t, listOwnNotifications(member))
+}

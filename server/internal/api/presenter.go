@@ -110,7 +110,10 @@ func (p presenter) presentReview(review *model.Review) Review {
 		EditedAt:     review.EditedAt,
 		CreatedAt:    review.CreatedAt,
 	}
-	if review.OwnerReplyStatus == model.StatusVisible || p.viewer.IsModerator() {
+	if review.StatusReason == model.ReasonModerator {
+		view.ModeratorReason = p.presentReason(review.ModeratorReason)
+	}
+	if !review.IsReplyBlocked && (review.OwnerReplyStatus == model.StatusVisible || p.viewer.IsModerator()) {
 		view.OwnerReply, view.OwnerRepliedAt = review.OwnerReply, review.OwnerRepliedAt
 	}
 	return view

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"time"
 
+	"sefer/internal/account"
 	"sefer/internal/decision"
 	"sefer/internal/media"
 	"sefer/internal/model"
@@ -43,6 +44,10 @@ func (s *Service) Submit(ctx context.Context, claimant *model.User, input Input)
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		claimed, err := place.Lock(tx, input.PlaceID)
 		if err != nil {
+			return err
+		}
+		// The lock keeps a claim from outliving a concurrent deletion of the account.
+		if _, err := account.LockUser(tx, claimant.ID); err != nil {
 			return err
 		}
 		submitted, err = findByDocument(tx, claimant, input)

@@ -43,7 +43,7 @@ func (s *Service) List(ctx context.Context, viewer *model.User, request page.Req
 	// One extra row of each kind tells page.Cut whether another page follows.
 	extended := page.Request{Cursor: request.Cursor, Limit: request.Limit + 1}
 	reviewQuery := db.Where("reviews.status = ?", model.StatusVisible).
-		Scopes(account.ExcludeBlockedAuthors(viewer), place.ExcludeRemoved, review.PreloadDetails)
+		Scopes(account.ExcludeBlockedAuthors(viewer), place.ExcludeRemoved, review.PreloadDetails, review.MarkBlockedReplies(viewer))
 	reviews, err := page.Find[model.Review](reviewQuery, page.NewestFirst, extended)
 	if err != nil {
 		return page.Page[Item]{}, err

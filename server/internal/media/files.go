@@ -38,8 +38,8 @@ func (s *Service) FindFile(ctx context.Context, viewer *model.User, key string, 
 	return nil, apperror.ErrNotFound
 }
 
-// findPhoto serves the photos of places and of visible reviews to everyone, other attached photos
-// to their uploader and to moderators, and unattached photos to their uploader.
+// findPhoto serves the photos of listed places and of their visible reviews to everyone, other attached
+// photos to their uploader and to moderators, and unattached photos to their uploader.
 func (s *Service) findPhoto(ctx context.Context, viewer *model.User, key string, size Size) (*File, error) {
 	var photo struct {
 		UploaderID   uuid.UUID
@@ -48,8 +48,10 @@ func (s *Service) findPhoto(ctx context.Context, viewer *model.User, key string,
 	}
 	result := s.DB.WithContext(ctx).Raw(`
 		SELECT uploader_id, `+unattachedCondition+` AS is_unattached,
-			place_id IS NOT NULL OR EXISTS (SELECT FROM reviews WHERE id = media.review_id AND status = ?) AS is_public
-		FROM media WHERE key = ? AND NOT is_expired`, model.StatusVisible, key).Scan(&photo)
+			EXISTS (
+				SELECT FROM places WHERE status <> ? AND id = coalesce(
+					media.place_id, (SELECT place_id FROM reviews WHERE id = media.review_id AND status = ?))) AS is_public
+		FROM media WHERE key = ? AND NOT is_expired`, model.PlaceRemoved, model.StatusVisible, key).Scan(&photo)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return nil, result.Error
 	}

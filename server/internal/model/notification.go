@@ -30,6 +30,7 @@ type Notification struct {
 	ReviewID   *uuid.UUID
 	QuestionID *uuid.UUID
 	Question   *Question
+	AnswerID   *uuid.UUID
 	ReadAt     *time.Time
 	CreatedAt  time.Time
 }

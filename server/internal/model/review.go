@@ -23,11 +23,12 @@ type StatusReason string
 
 // The status reasons.
 const (
-	ReasonPhoneNumber StatusReason = "phone_number"
-	ReasonLink        StatusReason = "link"
-	ReasonReported    StatusReason = "reported"
-	ReasonModerator   StatusReason = "moderator"
-	ReasonOwnPlace    StatusReason = "own_place"
+	ReasonPhoneNumber    StatusReason = "phone_number"
+	ReasonLink           StatusReason = "link"
+	ReasonReplacesHidden StatusReason = "replaces_hidden"
+	ReasonReported       StatusReason = "reported"
+	ReasonModerator      StatusReason = "moderator"
+	ReasonOwnPlace       StatusReason = "own_place"
 )
 
 // Review is one user's rating of one place.
@@ -44,12 +45,21 @@ type Review struct {
 	Photos            []Media
 	Status            ContentStatus
 	StatusReason      StatusReason
+	ModeratorReason   Reason `gorm:"embedded;embeddedPrefix:moderator_reason_"`
 	IsAnnouncementDue bool
 	OwnerReply        *string
 	OwnerReplyStatus  ContentStatus `gorm:"default:visible"`
 	OwnerRepliedAt    *time.Time
 	EditedAt          *time.Time
 	CreatedAt         time.Time
+	// IsReplyBlocked is computed by the query that loads the review for a viewer.
+	IsReplyBlocked bool `gorm:"->"`
+}
+
+// ReviewHold sends an address's next review of a place to a moderator, because its last one was hidden.
+type ReviewHold struct {
+	PlaceID           uuid.UUID `gorm:"primaryKey"`
+	AuthorFingerprint string    `gorm:"primaryKey"`
 }
 
 // GetPageKey implements page.Keyed.

@@ -48,7 +48,7 @@ func (s *Service) DecideReview(ctx context.Context, id uuid.UUID, readEditedAt t
 			err = review.SetStatus(tx, id, model.StatusVisible, "")
 		} else {
 			action.Kind = model.ActionReviewRejected
-			err = s.hideContent(tx, Target{Type: model.TargetReview, ID: id})
+			err = s.hideContent(tx, Target{Type: model.TargetReview, ID: id}, verdict.Reason)
 		}
 		if err != nil {
 			return err

@@ -9,6 +9,7 @@ import (
 	"sefer/internal/model"
 	"sefer/internal/page"
 	"sefer/internal/place"
+	"sefer/internal/review"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -83,16 +84,18 @@ func (s *Service) DecideContent(ctx context.Context, target Target, verdict deci
 		if err != nil {
 			return err
 		}
-		kind, applyVerdict := model.ActionContentHidden, s.hideContent
+		action := model.ModerationAction{TargetID: target.ID.String(), PlaceID: decided.PlaceID, UserID: decided.AuthorID, Reason: verdict.Reason}
 		if verdict.IsApproved {
-			kind, applyVerdict = model.ActionContentRestored, restoreContent
+			action.Kind = model.ActionContentRestored
+			err = restoreContent(tx, target)
+		} else {
+			action.Kind = model.ActionContentHidden
+			err = s.hideContent(tx, target, verdict.Reason)
 		}
-		if err := applyVerdict(tx, target); err != nil {
+		if err != nil {
 			return err
 		}
-		return s.Log.Record(tx, verdict.Moderator, model.ModerationAction{
-			Kind: kind, TargetID: target.ID.String(), PlaceID: decided.PlaceID, UserID: decided.AuthorID, Reason: verdict.Reason,
-		})
+		return s.Log.Record(tx, verdict.Moderator, action)
 	})
 	if err != nil || target.Type != model.TargetReview {
 		return err
@@ -102,13 +105,18 @@ func (s *Service) DecideContent(ctx context.Context, target Target, verdict deci
 }
 
 // hideContent leaves a hidden case even without reports, so that a moderator can find and restore target.
-func (s *Service) hideContent(tx *gorm.DB, target Target) error {
+func (s *Service) hideContent(tx *gorm.DB, target Target, reason model.Reason) error {
 	caseID, err := s.findOrOpenCase(tx, target)
 	if err != nil {
 		return err
 	}
 	if err := tx.Model(&model.ReportCase{ID: caseID}).Update("status", model.CaseHidden).Error; err != nil {
 		return err
+	}
+	if target.Type == model.TargetReview {
+		if err := review.SetModeratorReason(tx, target.ID, reason); err != nil {
+			return err
+		}
 	}
 	return contentStores[target.Type].setStatus(tx, target.ID, model.StatusHidden, model.ReasonModerator)
 }

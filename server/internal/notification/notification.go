@@ -7,6 +7,7 @@ import (
 
 	"sefer/internal/model"
 	"sefer/internal/page"
+	"sefer/internal/place"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,7 +27,7 @@ type Service struct {
 
 // List returns one page of the notifications of userID, newest first, with their places and questions.
 func (s *Service) List(ctx context.Context, userID uuid.UUID, request page.Request) (page.Page[model.Notification], error) {
-	query := s.DB.WithContext(ctx).Preload("Place").Preload("Question").Where("user_id = ?", userID)
+	query := s.selectReadable(ctx, userID).Preload("Place").Preload("Question")
 	return page.Find[model.Notification](query, page.NewestFirst, request)
 }
 
@@ -46,5 +47,21 @@ func (s *Service) MarkRead(ctx context.Context, userID, newestID uuid.UUID) erro
 }
 
 func (s *Service) selectUnread(ctx context.Context, userID uuid.UUID) *gorm.DB {
-	return s.DB.WithContext(ctx).Model(&model.Notification{}).Where("user_id = ? AND read_at IS NULL", userID)
+	return s.selectReadable(ctx, userID).Where("read_at IS NULL")
+}
+
+// selectReadable leaves out the notifications of a removed place, and of a post that is hidden or whose author userID blocked.
+func (s *Service) selectReadable(ctx context.Context, userID uuid.UUID) *gorm.DB {
+	return s.DB.WithContext(ctx).Model(&model.Notification{}).Scopes(place.ExcludeRemoved).Where("user_id = ?", userID).Where(`
+		NOT EXISTS (
+			SELECT FROM (
+				SELECT status, author_id FROM answers WHERE id = notifications.answer_id
+				UNION ALL
+				SELECT status, author_id FROM reviews WHERE id = notifications.review_id AND notifications.kind = ?
+				UNION ALL
+				SELECT owner_reply_status, owner_id FROM reviews JOIN places ON places.id = reviews.place_id
+				WHERE reviews.id = notifications.review_id AND notifications.kind = ?
+			) AS post
+			WHERE status <> ? OR author_id IN (SELECT blocked_user_id FROM blocks WHERE blocks.user_id = notifications.user_id))`,
+		model.NotificationNewReview, model.NotificationOwnerReply, model.StatusVisible)
 }

@@ -97,6 +97,6 @@ func notifyAsker(tx *gorm.DB, question *model.Question, answer *model.Answer) er
 	}
 	return notification.Create(tx, model.Notification{
 		UserID: question.AuthorID, Kind: model.NotificationAnswer,
-		PlaceID: question.PlaceID, QuestionID: &question.ID, CreatedAt: answer.CreatedAt,
+		PlaceID: question.PlaceID, QuestionID: &question.ID, AnswerID: &answer.ID, CreatedAt: answer.CreatedAt,
 	})
 }

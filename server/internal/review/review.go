@@ -58,7 +58,7 @@ func (s *Service) ListForPlace(
 	ctx context.Context, viewer *model.User, placeID uuid.UUID, request page.Request,
 ) (page.Page[model.Review], error) {
 	query := s.DB.WithContext(ctx).
-		Scopes(preloadAuthorAndPhotos, account.ExcludeBlockedAuthors(viewer)).
+		Scopes(preloadAuthorAndPhotos, account.ExcludeBlockedAuthors(viewer), MarkBlockedReplies(viewer)).
 		Where("place_id = ? AND status = ?", placeID, model.StatusVisible)
 	return page.Find[model.Review](query, page.NewestFirst, request)
 }
@@ -79,6 +79,6 @@ func (s *Service) FindOwn(ctx context.Context, viewer *model.User, placeID uuid.
 		return nil, nil
 	}
 	// The fingerprint selects the unique index.
-	return findOptional(s.DB.WithContext(ctx).Scopes(preloadAuthorAndPhotos).
+	return findOptional(s.DB.WithContext(ctx).Scopes(preloadAuthorAndPhotos, MarkBlockedReplies(viewer)).
 		Where("place_id = ? AND author_fingerprint = ? AND author_id = ?", placeID, viewer.EmailFingerprint, viewer.ID))
 }

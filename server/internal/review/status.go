@@ -37,7 +37,16 @@ func SetStatus(tx *gorm.DB, reviewID uuid.UUID, status model.ContentStatus, reas
 	if err != nil {
 		return err
 	}
+	if err := updateHold(tx, locked, status, reason); err != nil {
+		return err
+	}
 	return RefreshPlace(tx, locked.PlaceID)
+}
+
+// SetModeratorReason stores the explanation that the author of a review sees while a moderator keeps it hidden.
+func SetModeratorReason(tx *gorm.DB, reviewID uuid.UUID, reason model.Reason) error {
+	return tx.Model(&model.Review{ID: reviewID}).
+		Updates(map[string]any{"moderator_reason_code": reason.Code, "moderator_reason_note": reason.Note}).Error
 }
 
 // lockReview takes the lock of place.Lock, also on a removed place, and then reads the review.

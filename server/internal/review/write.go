@@ -49,7 +49,9 @@ func (s *Service) Create(ctx context.Context, author *model.User, id, placeID uu
 		if err := replaceReviewOfDeletedAccount(tx, created); err != nil {
 			return err
 		}
-		setText(created, content.Text)
+		if err := setText(tx, created, content.Text); err != nil {
+			return err
+		}
 		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(created)
 		if result.Error != nil {
 			return result.Error
@@ -75,7 +77,9 @@ func (s *Service) Update(ctx context.Context, author *model.User, id uuid.UUID, 
 		}
 		// An unchanged text is not screened again, because a moderator may have approved it.
 		if content.Text != edited.Text {
-			setText(edited, content.Text)
+			if err := setText(tx, edited, content.Text); err != nil {
+				return err
+			}
 		}
 		edited.Rating, edited.EditedAt = content.Rating, new(s.Now())
 		err = tx.Model(edited).Select("rating", "text", "lang", "status", "status_reason", "edited_at").Updates(edited).Error
@@ -111,8 +115,7 @@ func lockOwnReview(tx *gorm.DB, author *model.User, id uuid.UUID) (*model.Review
 	return locked, nil
 }
 
-// replaceReviewOfDeletedAccount keeps one review per email address and place. If the replaced review
-// was hidden, created is hidden too.
+// replaceReviewOfDeletedAccount keeps one review per email address and place.
 func replaceReviewOfDeletedAccount(tx *gorm.DB, created *model.Review) error {
 	previous, err := findOptional(tx.Where("place_id = ? AND author_fingerprint = ?", created.PlaceID, created.AuthorFingerprint))
 	if err != nil || previous == nil {
@@ -121,16 +124,23 @@ func replaceReviewOfDeletedAccount(tx *gorm.DB, created *model.Review) error {
 	if previous.AuthorID == created.AuthorID {
 		return ErrAlreadyReviewed
 	}
-	created.Status, created.StatusReason = previous.Status, previous.StatusReason
 	return tx.Delete(previous).Error
 }
 
-// setText sets the text of written with its language and status. A hidden review stays hidden.
-func setText(written *model.Review, text string) {
+// setText sets the text of written with its language and status. What reports or a moderator hid stays hidden.
+func setText(tx *gorm.DB, written *model.Review, text string) error {
 	written.Text, written.Lang = text, locale.DetectLanguage(text)
-	if written.Status != model.StatusHidden {
+	// The callers refuse an owner, so ReasonOwnPlace here belongs to an ownership that has ended.
+	if written.Status == model.StatusHidden && written.StatusReason != model.ReasonOwnPlace {
+		return nil
+	}
+	isHeld, err := hasHold(tx, written)
+	if isHeld {
+		written.Status, written.StatusReason = model.StatusPending, model.ReasonReplacesHidden
+	} else {
 		written.Status, written.StatusReason = screenText(text)
 	}
+	return err
 }
 
 func hasContent(stored *model.Review, content Content) bool {
