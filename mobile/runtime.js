@@ -33,7 +33,6 @@ const BACKGROUND_TASKS = [
   startLocationRefresh,
   startSavedSync,
 
-  // Outbox
   startOutbox,
   startPhotoRecovery,
 ];
@@ -52,7 +51,6 @@ export const createRuntime = (adapters) => {
     toast: createToastStore(),
     saved: createSavedStore(adapters.fileStore),
 
-    // Outbox
     outbox: createOutboxStore(adapters),
     outboxProgress: createOutboxProgressStore(),
     photoPicker: createPhotoPickerStore(),

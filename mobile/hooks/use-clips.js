@@ -1,31 +1,25 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useApiClient, useRuntime } from './use-runtime';
+import { useWrite } from './use-write';
 import { addClip, fetchClips, removeClip, retitleClip } from '../services/clip-service';
+
+const CLIP_QUERY_KEYS = [['clips'], ['moderation']];
 
 export const useClips = () => {
   const client = useApiClient();
   return useQuery({ queryKey: ['clips'], queryFn: ({ signal }) => fetchClips(client, signal) });
 };
 
-const useClipMutation = (mutationFn) => {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: () =>
-      Promise.all(['clips', 'moderation'].map((key) => queryClient.invalidateQueries({ queryKey: [key] }))),
-  });
-};
-
 /** Saves the titles of `clip`: a stored one with an `id`, or a picked video with `uri` and `durationSec`. */
 export const useSaveClip = (clip) => {
   const runtime = useRuntime();
-  return useClipMutation((titles) =>
-    clip.id ? retitleClip(runtime.apiClient, clip.id, titles) : addClip(runtime, { ...clip, ...titles }),
-  );
+  return useWrite({
+    send: (client, titles) =>
+      clip.id ? retitleClip(client, clip.id, titles) : addClip(runtime, { ...clip, ...titles }),
+    staleKeys: CLIP_QUERY_KEYS,
+  });
 };
 
-export const useRemoveClip = (clip) => {
-  const client = useApiClient();
-  return useClipMutation(() => removeClip(client, clip.id));
-};
+export const useRemoveClip = (clip) =>
+  useWrite({ send: (client) => removeClip(client, clip.id), staleKeys: CLIP_QUERY_KEYS });

@@ -10,3 +10,12 @@ export const useDraft = (key) => {
   const setDraft = useAppStore('drafts', (store) => store.setDraft);
   return [draft, useCallback((value) => setDraft(accountId, key, value), [accountId, key, setDraft])];
 };
+
+/** Returns the number of the current account's drafts, which signing out would delete. */
+export const useDraftCount = () => {
+  const accountId = useAccountId();
+  return useAppStore(
+    'drafts',
+    (store) => Object.values(store.draftsByAccount[accountId] ?? {}).filter(Boolean).length,
+  );
+};

@@ -15,9 +15,6 @@ export const useOutboxItems = (placeId) => {
   );
 };
 
-/** Returns the number of drafts and unsent reviews, which signing out would delete. */
-export const useUnsentCount = () => useOutboxItems().length;
-
 /**
  * Returns what the outbox is doing with `item`, and while it is sending, the uploaded fraction of each photo.
  * @returns {{ state: 'draft' | 'sending' | 'offline' | 'retrying' | 'refused', progressById?: Record<string, number> }}

@@ -13,6 +13,7 @@ import {
   revokeSession,
   updateProfile,
 } from '../services/account-service';
+import { invalidateKeys } from '../services/query-client';
 
 export const PROFILE_KEY = ['me', 'profile'];
 const UNREAD_POLL_INTERVAL_MS = 60_000;
@@ -55,7 +56,7 @@ export const useUpdateProfile = () => {
       // A response that left the server before the change must not overwrite it.
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       stores.session.getState().setUser(user);
-      CONTENT_QUERY_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      invalidateKeys(queryClient, CONTENT_QUERY_KEYS);
     },
   });
 };

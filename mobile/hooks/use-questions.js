@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useRuntime } from './use-runtime';
+import { invalidateKeys } from '../services/query-client';
 import {
   createAnswer,
   createQuestion,
@@ -17,8 +18,9 @@ const selectThread = ({ pages }) => ({
 });
 
 /** Refetches the lists that show a question or its answer count. */
-const invalidateLists = (queryClient, { placeId }) =>
-  [['feed'], ['me'], ['place', placeId]].forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+const invalidateLists = (queryClient, { placeId }) => {
+  invalidateKeys(queryClient, [['feed'], ['me'], ['place', placeId]]);
+};
 
 const invalidateThread = (queryClient, question) => {
   invalidateLists(queryClient, question);

@@ -19,3 +19,8 @@ export class ApiError extends Error {
 /** Returns the sentence that a user sees for any error. */
 export const getErrorMessage = (error, t) =>
   error.isOffline ? t('common.offline.title') : (error.userMessage ?? t('common.error.message'));
+
+/** A rejection handler for a deletion, whose retry gets 404 if the first response was lost. */
+export const ignoreNotFound = (error) => {
+  if (error.status !== 404) throw error;
+};

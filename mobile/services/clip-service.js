@@ -1,3 +1,4 @@
+import { ignoreNotFound } from './api-error';
 import { uploadFile } from './media-service';
 
 /** @returns {Promise<import('../types/api').components['schemas']['Clip'][]>} */
@@ -8,4 +9,4 @@ export const addClip = (runtime, { uri, ...params }) => uploadFile(runtime, '/cl
 
 export const retitleClip = (client, clipId, titles) => client.put(`/clips/${clipId}`, titles);
 
-export const removeClip = (client, clipId) => client.delete(`/clips/${clipId}`);
+export const removeClip = (client, clipId) => client.delete(`/clips/${clipId}`).catch(ignoreNotFound);

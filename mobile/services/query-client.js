@@ -18,6 +18,10 @@ export const createQueryClient = () =>
     },
   });
 
+/** Marks stale the queries under each of `queryKeys`, and resolves when the active ones have reloaded. */
+export const invalidateKeys = (queryClient, queryKeys) =>
+  Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
 /** Tells TanStack Query of the connection and the foreground, and refetches when the session changes. */
 export const startQuerySync = ({ queryClient, stores }) => {
   onlineManager.setOnline(!stores.connection.getState().isOffline);

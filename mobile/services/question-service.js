@@ -1,3 +1,5 @@
+import { ignoreNotFound } from './api-error';
+
 /** @typedef {import('../types/api').components['schemas']} Schemas */
 
 // A new answer comes last, so a thread loads in pages that few threads exceed.
@@ -14,9 +16,9 @@ export const fetchPlaceQuestions = (client, placeId, { cursor, signal }) =>
 /** @param {Schemas['NewQuestion']} question */
 export const createQuestion = (client, question) => client.post('/questions', question);
 
-export const deleteQuestion = (client, id) => client.delete(`/questions/${id}`);
+export const deleteQuestion = (client, id) => client.delete(`/questions/${id}`).catch(ignoreNotFound);
 
 /** @param {Schemas['NewAnswer']} answer */
 export const createAnswer = (client, answer) => client.post('/answers', answer);
 
-export const deleteAnswer = (client, id) => client.delete(`/answers/${id}`);
+export const deleteAnswer = (client, id) => client.delete(`/answers/${id}`).catch(ignoreNotFound);

@@ -1,3 +1,6 @@
+import { ignoreNotFound } from './api-error';
+import { invalidateKeys } from './query-client';
+
 /** @typedef {import('../types/api').components['schemas']} Schemas */
 
 /**
@@ -13,7 +16,7 @@ export const createReview = (client, review, signal) => client.post('/reviews', 
 export const updateReview = (client, id, content, signal) =>
   client.put(`/reviews/${id}`, content, { signal });
 
-export const deleteReview = (client, id) => client.delete(`/reviews/${id}`);
+export const deleteReview = (client, id) => client.delete(`/reviews/${id}`).catch(ignoreNotFound);
 
 /** @returns {Promise<Schemas['ReviewPage']>} */
 export const fetchPlaceReviews = (client, placeId, { cursor, signal }) =>
@@ -21,9 +24,7 @@ export const fetchPlaceReviews = (client, placeId, { cursor, signal }) =>
 
 /** Marks stale every query that shows the reviews or the rating of a place. */
 export const invalidateReviewQueries = (queryClient, placeId) => {
-  for (const queryKey of [['place', placeId], ['places'], ['feed'], ['me']]) {
-    queryClient.invalidateQueries({ queryKey });
-  }
+  invalidateKeys(queryClient, [['place', placeId], ['places'], ['feed'], ['me']]);
 };
 
 /** Shows `review` as the user's own on its place at once, before the place has reloaded. */

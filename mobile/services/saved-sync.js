@@ -53,9 +53,12 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
   /** Returns a place that is newer than `snapshot`: the one that a screen loaded, or a fresh one. */
   const findNewerPlace = async (placeId, snapshot) => {
     const fetchedAt = snapshot?.fetchedAt ?? 0;
+    const { expiredAt } = getSaved();
     const loaded = queryClient.getQueryState(['place', placeId]);
-    if (loaded?.data && loaded.dataUpdatedAt > fetchedAt) return [loaded.data, loaded.dataUpdatedAt];
-    if (!isOnline() || Date.now() - fetchedAt < MAX_SNAPSHOT_AGE_MS) return null;
+    if (loaded?.data && loaded.dataUpdatedAt > Math.max(fetchedAt, expiredAt))
+      return [loaded.data, loaded.dataUpdatedAt];
+    const isFresh = fetchedAt > expiredAt && Date.now() - fetchedAt < MAX_SNAPSHOT_AGE_MS;
+    if (!isOnline() || isFresh) return null;
     return [await fetchPlace(apiClient, placeId), Date.now()];
   };
 
@@ -131,6 +134,7 @@ export const startSavedSync = (runtime) => {
   const appState = AppState.addEventListener('change', (state) => state === 'active' && requestSync());
   const unsubscribeFunctions = [
     stores.saved.subscribe((current, previous) => hasNewChange(current, previous) && requestSync()),
+    stores.saved.subscribe((current, previous) => current.expiredAt !== previous.expiredAt && requestSync()),
     stores.session.subscribe((current, previous) => current.token !== previous.token && requestSync()),
     stores.connection.subscribe(({ isOffline }) => !isOffline && requestSync()),
     queryClient.getQueryCache().subscribe((event) => isSavedPlaceLoaded(event) && requestSync()),

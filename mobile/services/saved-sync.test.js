@@ -78,6 +78,17 @@ describe('saved places', () => {
     await waitFor(() => expect(Object.keys(getSaved(secondRun).snapshots)).toEqual([buna.id]));
   });
 
+  it('drops from an expired snapshot the reviews that the server no longer sends', async () => {
+    const { server, adapters } = createSavedServer([mesob]);
+    const runtime = await startTestRuntime(adapters, user);
+    await waitForSnapshots(runtime, [mesob]);
+    server.handlers['GET /places/:id'] = () => ({ ...mesob, reviews: { items: [] } });
+
+    getSaved(runtime).expireSnapshots();
+
+    await waitFor(() => expect(getSaved(runtime).snapshots[mesob.id].place.reviews.items).toEqual([]));
+  });
+
   it('deletes the files of an unsaved place', async () => {
     const { adapters } = createSavedServer([mesob]);
     const runtime = await startTestRuntime(adapters, user);

@@ -14,7 +14,11 @@ const toSummary = ({ reviews, questions, nearby, viewer, ...summary }) => summar
 /** The list of saved places, and the current account's snapshots. services/saved-sync.js keeps both current. */
 export const createSavedStore = (fileStore) =>
   createPersistedStore(
-    { name: 'saved', version: 1, partialize: ({ listsByAccount }) => ({ listsByAccount }) },
+    {
+      name: 'saved',
+      version: 1,
+      partialize: ({ listsByAccount, expiredAt }) => ({ listsByAccount, expiredAt }),
+    },
     (set) => {
       const updateList = (accountId, getChanges) =>
         set((state) => {
@@ -28,6 +32,8 @@ export const createSavedStore = (fileStore) =>
         listsByAccount: {},
         /** @type {Record<string, import('../services/snapshot-files').Snapshot>} */
         snapshots: {},
+        /** A snapshot that was fetched at or before this time is fetched again. */
+        expiredAt: 0,
 
         setSaved: (accountId, place, isSaved) =>
           updateList(accountId, ({ saves, unsentChanges }) => {
@@ -57,6 +63,7 @@ export const createSavedStore = (fileStore) =>
             snapshots: snapshot ? { ...snapshots, [placeId]: snapshot } : omitKey(snapshots, placeId),
           })),
         setSnapshots: (snapshots) => set({ snapshots }),
+        expireSnapshots: () => set({ expiredAt: Date.now() }),
         clearAccountData: (accountId) => {
           set(({ listsByAccount }) => ({
             listsByAccount: omitKey(listsByAccount, accountId),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { useUnsentCount } from '../../hooks/use-outbox';
+import { useDraftCount } from '../../hooks/use-draft';
+import { useOutboxItems } from '../../hooks/use-outbox';
 import { useRevokeAndSignOut } from '../../hooks/use-profile';
 import { useUnsentSaveCount } from '../../hooks/use-saved-places';
 import { useTranslation } from '../../hooks/use-translation';
@@ -11,8 +12,11 @@ import { Notice } from '../ui/notice';
 export const SignOutRow = () => {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = useUnsentCount();
-  const unsentSaveCount = useUnsentSaveCount();
+  const unsentCounts = {
+    reviews: useOutboxItems().length,
+    drafts: useDraftCount(),
+    saves: useUnsentSaveCount(),
+  };
   const signOut = useRevokeAndSignOut();
   return (
     <>
@@ -29,12 +33,11 @@ export const SignOutRow = () => {
         confirm={{ variant: 'danger', label: t('profile.signOut.action'), onPress: signOut }}
         onClose={() => setIsConfirming(false)}
       >
-        {unsentCount > 0 && (
-          <Notice tone="warning" message={t('profile.signOut.unsent', { count: unsentCount })} />
-        )}
-        {unsentSaveCount > 0 && (
-          <Notice tone="warning" message={t('profile.signOut.unsentSaves', { count: unsentSaveCount })} />
-        )}
+        {Object.entries(unsentCounts)
+          .filter(([, count]) => count > 0)
+          .map(([kind, count]) => (
+            <Notice key={kind} tone="warning" message={t(`profile.signOut.unsent.${kind}`, { count })} />
+          ))}
       </ConfirmSheet>
     </>
   );

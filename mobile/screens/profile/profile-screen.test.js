@@ -104,6 +104,21 @@ describe('ProfileScreen', () => {
     expect(await screen.findByText(/^1 change to your saved places/)).toBeOnTheScreen();
   });
 
+  it('warns of question and answer drafts before signing out', async () => {
+    const user = buildUser();
+    const { runtime } = await openProfile({ user });
+    const { setDraft } = runtime.stores.drafts.getState();
+    await act(async () => {
+      setDraft(user.id, 'question:general', { text: 'Is there parking?' });
+      setDraft(user.id, 'answer:1', { text: 'Yes, there is.' });
+      setDraft(user.id, 'answer:2', undefined);
+    });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^2 questions, answers or replies/)).toBeOnTheScreen();
+  });
+
   it('asks for a new sign-in after the session expires', async () => {
     const { server, runtime } = await openProfile();
     server.handlers['GET /me'] = () => {
