@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient } from './use-runtime';
-import { useUser } from './use-session';
+import { useIsModerator } from './use-session';
 import { useTranslation } from './use-translation';
 import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
 import {
@@ -29,7 +29,7 @@ export const useQueueCounts = () => {
     queryFn: ({ signal }) => fetchQueueCounts(apiClient, signal),
     select: addTotal,
     staleTime: 0,
-    enabled: useUser()?.role === 'moderator',
+    enabled: useIsModerator(),
   });
 };
 

@@ -3,6 +3,8 @@ import { useAppStore, useRuntime } from './use-runtime';
 /** @returns {import('../types/api').components['schemas']['User'] | null} null for a visitor. */
 export const useUser = () => useAppStore('session', (session) => session.user);
 
+export const useIsModerator = () => useUser()?.role === 'moderator';
+
 /** Returns the id of the account whose data the device holds, also after its session expired. */
 export const useAccountId = () => useAppStore('session', (session) => session.accountId);
 

@@ -1,7 +1,7 @@
 const URI_PREFIX = 'file:///documents/';
 
 /** Returns a file store whose `files` map a path to its content. A copied file holds its source URI. */
-export const createMemoryFileStore = () => {
+const createMemoryFileStore = () => {
   const files = new Map();
   const writeFile = async (path, content) => {
     files.set(path, content);

@@ -13,3 +13,10 @@ export const getLocality = (place, language) =>
 
 /** Joins the parts of a line of details, leaving out the absent ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Returns the category and the locality of a place or a suggestion, as one line of details. */
+export const describePlace = (place, t, language) =>
+  joinDetails(t(`common.category.${place.category}`), getLocality(place, language));
+
+/** Returns the display name of `author`, which is absent for a deleted account. */
+export const getAuthorName = (author, t) => author?.displayName ?? t('common.deletedUser');

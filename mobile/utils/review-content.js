@@ -15,3 +15,6 @@ export const matchesReview = (draft, review) => {
     draft.photos.every(({ key }, index) => key === posted.photos[index].key)
   );
 };
+
+/** Tells whether `place` takes a review from the viewer: it is open, and the viewer does not own it. */
+export const canReviewPlace = (place) => place.status === 'active' && !place.viewer?.isOwner;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { PlaceLabel } from '../listing/place-label';
+import { PlaceLabel } from '../place/place-label';
 import { Card } from '../ui/card';
 import { Divider } from '../ui/divider';
 import { Icon } from '../ui/icon';

@@ -5,7 +5,7 @@ import { PhotoMosaic } from './photo-mosaic';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useByline } from '../../hooks/use-byline';
 import { useTranslation } from '../../hooks/use-translation';
-import { getLocality, getName, joinDetails } from '../../utils/names';
+import { describePlace, getName, joinDetails } from '../../utils/names';
 import { ReviewMenu } from '../review/review-menu';
 import { TranslatableText } from '../translation/translatable-text';
 import { Avatar } from '../ui/avatar';
@@ -37,7 +37,7 @@ export const PhotoReviewCard = ({ review }) => {
             <Stars rating={review.rating} size={15} />
           </View>
           <Text variant="detail" color="textSecondary" numberOfLines={1}>
-            {joinDetails(t(`common.category.${place.category}`), getLocality(place, language))}
+            {describePlace(place, t, language)}
           </Text>
         </View>
       </Touchable>

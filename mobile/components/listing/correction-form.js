@@ -5,7 +5,6 @@ import { FormScreen } from './form-screen';
 import { NameFields } from './name-fields';
 import { PhonesField } from './phones-field';
 import { PinField } from './pin-field';
-import { PlaceLabel } from './place-label';
 import { CORRECTION_KIND_ICONS } from '../../constants/moderation';
 import { useListingForm } from '../../hooks/use-listing-form';
 import { useSubmitCorrection } from '../../hooks/use-listings';
@@ -13,6 +12,7 @@ import { useTranslation } from '../../hooks/use-translation';
 import { HoursField } from '../hours/hours-field';
 import { ChoiceList } from '../moderation/choice-list';
 import { NoteField } from '../moderation/note-field';
+import { PlaceLabel } from '../place/place-label';
 import { Notice } from '../ui/notice';
 
 /** A member's report on `place`. The kind `wrong` shows the place's details for correction. */

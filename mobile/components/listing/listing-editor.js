@@ -1,8 +1,8 @@
 import { FormScreen } from './form-screen';
-import { PlaceLabel } from './place-label';
 import { useListingForm } from '../../hooks/use-listing-form';
 import { useUpdateListing } from '../../hooks/use-listings';
 import { useTranslation } from '../../hooks/use-translation';
+import { PlaceLabel } from '../place/place-label';
 
 /** A screen that saves a place's changed fields. `children({ form, mutation })` renders the fields. */
 export const ListingEditor = ({ place, title, children }) => {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { getLocality, joinDetails } from '../../utils/names';
+import { describePlace } from '../../utils/names';
 import { CategoryIcon } from '../place/category-icon';
 import { Text } from '../ui/text';
 
@@ -16,7 +16,7 @@ export const SuggestionHeading = ({ suggestion, trailing, children }) => {
           {suggestion.name}
         </Text>
         <Text variant="detail" color="textSecondary">
-          {joinDetails(t(`common.category.${suggestion.category}`), getLocality(suggestion, language))}
+          {describePlace(suggestion, t, language)}
         </Text>
         {children}
       </View>

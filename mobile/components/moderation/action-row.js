@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatDate, formatTime } from '../../utils/format-date';
-import { getName, joinDetails } from '../../utils/names';
+import { getAuthorName, getName, joinDetails } from '../../utils/names';
 import { Text } from '../ui/text';
 import { ToneIcon } from '../ui/tone-icon';
 
@@ -46,7 +46,7 @@ export const ActionRow = ({ item: action }) => {
         ))}
         <Text variant="caption" color="textSecondary" isVerbatim>
           {joinDetails(
-            action.moderator?.displayName ?? t('common.deletedUser'),
+            getAuthorName(action.moderator, t),
             formatDate(time, language),
             formatTime(time.getHours() * 60 + time.getMinutes(), language),
           )}

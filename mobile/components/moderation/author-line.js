@@ -5,7 +5,7 @@ import { SuspendForm } from './suspend-form';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatRelativeTime } from '../../utils/format-date';
-import { joinDetails } from '../../utils/names';
+import { getAuthorName, joinDetails } from '../../utils/names';
 import { Avatar } from '../ui/avatar';
 import { IconButton } from '../ui/icon-button';
 import { Sheet } from '../ui/sheet';
@@ -22,7 +22,7 @@ export const AuthorLine = ({ author, detail, createdAt }) => {
       <Avatar name={author?.displayName} size={36} />
       <View style={styles.texts}>
         <Text variant="detailStrong" isVerbatim={Boolean(author)}>
-          {author?.displayName ?? t('common.deletedUser')}
+          {getAuthorName(author, t)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails(detail, formatRelativeTime(createdAt, language))}

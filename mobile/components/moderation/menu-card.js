@@ -1,11 +1,9 @@
-import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../ui/card';
 import { CountBadge } from '../ui/count-badge';
-import { Divider } from '../ui/divider';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
+import { RowCard } from '../ui/row-card';
 import { ToneIcon } from '../ui/tone-icon';
 
 /**
@@ -13,24 +11,22 @@ import { ToneIcon } from '../ui/tone-icon';
  * @param {{ rows: { icon: string, tone?: string, title: string, subtitle?: string, count?: number, onPress: () => void }[] }} props
  */
 export const MenuCard = ({ rows }) => (
-  <Card isFlush>
-    {rows.map(({ icon, tone = 'neutral', count, ...rowProps }, index) => (
-      <Fragment key={rowProps.title}>
-        {index > 0 && <Divider />}
-        <ListRow
-          leading={<ToneIcon icon={icon} tone={tone} />}
-          trailing={
-            <>
-              <CountBadge count={count} />
-              <Icon name="chevron-forward" size={18} color="textSecondary" />
-            </>
-          }
-          style={styles.row}
-          {...rowProps}
-        />
-      </Fragment>
+  <RowCard>
+    {rows.map(({ icon, tone = 'neutral', count, ...rowProps }) => (
+      <ListRow
+        key={rowProps.title}
+        leading={<ToneIcon icon={icon} tone={tone} />}
+        trailing={
+          <>
+            <CountBadge count={count} />
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </>
+        }
+        style={styles.row}
+        {...rowProps}
+      />
     ))}
-  </Card>
+  </RowCard>
 );
 
 const styles = StyleSheet.create({

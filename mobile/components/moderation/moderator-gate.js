@@ -1,4 +1,4 @@
-import { useUser } from '../../hooks/use-session';
+import { useIsModerator } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { AccountGate } from '../account/account-gate';
 import { StateView } from '../ui/state-view';
@@ -6,7 +6,7 @@ import { StateView } from '../ui/state-view';
 /** Renders `children` for a moderator. Anyone else who follows a link here is told why there is nothing. */
 export const ModeratorGate = ({ children }) => {
   const { t } = useTranslation();
-  if (useUser()?.role === 'moderator') return children;
+  if (useIsModerator()) return children;
   return (
     <AccountGate>
       <StateView

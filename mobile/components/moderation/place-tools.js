@@ -9,7 +9,7 @@ import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useUpdateListing } from '../../hooks/use-listings';
 import { useRevokeOwnership } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
-import { PlaceLabel } from '../listing/place-label';
+import { PlaceLabel } from '../place/place-label';
 import { Badge } from '../ui/badge';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Sheet } from '../ui/sheet';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { PlaceLabel } from '../listing/place-label';
+import { PlaceLabel } from '../place/place-label';
 import { Card } from '../ui/card';
 import { Divider } from '../ui/divider';
 import { Icon } from '../ui/icon';

@@ -4,7 +4,7 @@ import { AuthorLine } from './author-line';
 import { Quote } from './quote';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { joinDetails } from '../../utils/names';
+import { getAuthorName, joinDetails } from '../../utils/names';
 import { PhotoStrip } from '../photo/photo-strip';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -32,7 +32,7 @@ export const ReportedContent = ({ reportCase }) => {
           <View style={styles.texts}>
             <Text variant="detailStrong">{t(`moderation.report.reason.${reason}`)}</Text>
             <Text variant="detail" color="textSecondary" isVerbatim>
-              {joinDetails(reporter?.displayName ?? t('common.deletedUser'), note)}
+              {joinDetails(getAuthorName(reporter, t), note)}
             </Text>
           </View>
         </View>

@@ -5,7 +5,7 @@ import { FactRow } from './fact-row';
 import { OpeningHours } from './opening-hours';
 import { OwnershipRow } from './ownership-row';
 import { usePlaceActions } from '../../hooks/use-place-actions';
-import { useRequireAccount, useUser } from '../../hooks/use-session';
+import { useIsModerator, useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatPhone } from '../../utils/phone';
 import { getAddress } from '../../utils/place-links';
@@ -17,7 +17,7 @@ export const PlaceFacts = ({ place }) => {
   const requireAccount = useRequireAccount();
   const { t, language } = useTranslation();
   const { callPhone, openInMaps } = usePlaceActions(place);
-  const isModerator = useUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
   const editRoute = place.viewer.isOwner ? 'OwnerDashboard' : 'ReportPlace';
 
   const renderHours = () => {

@@ -12,6 +12,7 @@ import { PlaceTopBar } from './place-top-bar';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
+import { canReviewPlace } from '../../utils/review-content';
 import { PlaceQuestions } from '../question/place-questions';
 import { OutboxStatus } from '../review/outbox-status';
 import { PlaceReviews } from '../review/place-reviews';
@@ -37,7 +38,7 @@ export const PlacePage = ({ place }) => {
   const [tab, setTab] = useState('reviews');
   const [isPastCover, setIsPastCover] = useState(false);
   const TabContent = TABS[tab];
-  const canReview = place.status === 'active' && !place.viewer.isOwner;
+  const canReview = canReviewPlace(place);
   const generatedLanguage = getGeneratedLanguage(place);
 
   return (

@@ -7,9 +7,7 @@ import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useOwnPosts } from '../../hooks/use-profile';
 import { useTranslation } from '../../hooks/use-translation';
 import { ReviewCard } from '../review/review-card';
-import { PagedList } from '../ui/paged-list';
-import { QueryView } from '../ui/query-view';
-import { StateView } from '../ui/state-view';
+import { QueryList } from '../ui/query-list';
 
 /** `emptyRoute` is the arguments of `navigate` for the empty state's button. */
 const POST_TYPES = {
@@ -37,30 +35,23 @@ export const OwnPostList = ({ postType }) => {
   const { icon, emptyRoute, renderPost } = POST_TYPES[postType];
 
   return (
-    <QueryView query={query}>
-      {(posts) =>
-        posts.length > 0 ? (
-          <PagedList
-            query={query}
-            renderItem={({ item }) => (
-              <View key={item.id} style={styles.item}>
-                {renderPost(item)}
-              </View>
-            )}
-          />
-        ) : (
-          <StateView
-            icon={icon}
-            title={t(`profile.activity.${postType}.emptyTitle`)}
-            message={t(`profile.activity.${postType}.emptyMessage`)}
-            action={{
-              label: t(`profile.activity.${postType}.emptyAction`),
-              onPress: () => navigation.navigate(...emptyRoute),
-            }}
-          />
-        )
-      }
-    </QueryView>
+    <QueryList
+      query={query}
+      renderItem={({ item }) => (
+        <View key={item.id} style={styles.item}>
+          {renderPost(item)}
+        </View>
+      )}
+      empty={{
+        icon,
+        title: t(`profile.activity.${postType}.emptyTitle`),
+        message: t(`profile.activity.${postType}.emptyMessage`),
+        action: {
+          label: t(`profile.activity.${postType}.emptyAction`),
+          onPress: () => navigation.navigate(...emptyRoute),
+        },
+      }}
+    />
   );
 };
 

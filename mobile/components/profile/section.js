@@ -1,9 +1,8 @@
-import { Children, Fragment } from 'react';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { Card } from '../ui/card';
-import { Divider } from '../ui/divider';
+import { RowCard } from '../ui/row-card';
 import { Text } from '../ui/text';
 
 /** A titled card with a divider between its rows. It draws nothing without rows. */
@@ -17,14 +16,7 @@ export const Section = ({ title, children }) => {
           {title}
         </Text>
       )}
-      <Card isFlush>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider style={styles.divider} />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
+      <RowCard dividerStyle={styles.divider}>{rows}</RowCard>
     </View>
   );
 };

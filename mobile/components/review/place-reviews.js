@@ -5,6 +5,7 @@ import { RatingSummary } from './rating-summary';
 import { ReviewCard } from './review-card';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
+import { canReviewPlace } from '../../utils/review-content';
 import { Button } from '../ui/button';
 import { StateView } from '../ui/state-view';
 import { Text } from '../ui/text';
@@ -20,13 +21,12 @@ export const PlaceReviews = ({ place }) => {
   const otherReviews = place.reviews.items.filter(({ id }) => id !== ownReview?.id);
 
   if (place.reviewCount === 0 && !ownReview) {
-    const isInvited = place.status === 'active' && !place.viewer?.isOwner;
     return (
       <StateView
         icon="star-outline"
         tone="warning"
         title={t('review.empty.title')}
-        message={isInvited && t('review.empty.message')}
+        message={canReviewPlace(place) && t('review.empty.message')}
       />
     );
   }

@@ -6,7 +6,7 @@ import { ReviewMenu } from './review-menu';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatRelativeTime } from '../../utils/format-date';
-import { getName, joinDetails } from '../../utils/names';
+import { getAuthorName, getName, joinDetails } from '../../utils/names';
 import { PhotoStrip } from '../photo/photo-strip';
 import { PlaceCover } from '../place/place-cover';
 import { TranslatableText } from '../translation/translatable-text';
@@ -40,7 +40,7 @@ export const ReviewCard = ({ review, style, children }) => {
           )}
           <View style={styles.titles}>
             <Text variant="bodyStrong" numberOfLines={1} isVerbatim={!place && Boolean(author)}>
-              {place ? getName(place, language) : (author?.displayName ?? t('common.deletedUser'))}
+              {place ? getName(place, language) : getAuthorName(author, t)}
             </Text>
             <View style={styles.details}>
               <Stars rating={review.rating} />

@@ -7,16 +7,15 @@ import { AcceptanceNote } from './acceptance-note';
 import { DiscardSheet } from './discard-sheet';
 import { RatingField } from './rating-field';
 import INPUT_LIMITS from '../../constants/input-limits.json';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
 import { useOutboxItemState } from '../../hooks/use-outbox';
 import { useReviewDraft } from '../../hooks/use-review-draft';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useToast } from '../../hooks/use-toast';
 import { useTranslation } from '../../hooks/use-translation';
-import { getLocality, getName, joinDetails } from '../../utils/names';
 import { PhotoField } from '../photo/photo-field';
-import { PlaceCover } from '../place/place-cover';
+import { PlaceLabel } from '../place/place-label';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Divider } from '../ui/divider';
@@ -24,12 +23,11 @@ import { FormField } from '../ui/form-field';
 import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
 
 /** The composer's form. It stores every change as a draft, and hands the finished review to the outbox. */
 export const ReviewForm = ({ place, onClose }) => {
   const navigation = useNavigation();
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const { showToast } = useToast();
   const isOffline = useIsOffline();
   const requireAccount = useRequireAccount();
@@ -100,17 +98,7 @@ export const ReviewForm = ({ place, onClose }) => {
       footer={footer}
     >
       <Card style={styles.card}>
-        <View style={styles.place}>
-          <PlaceCover place={place} iconSize={22} style={styles.cover} />
-          <View style={styles.names}>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {getName(place, language)}
-            </Text>
-            <Text variant="detail" color="textSecondary">
-              {joinDetails(t(`common.category.${place.category}`), getLocality(place, language))}
-            </Text>
-          </View>
-        </View>
+        <PlaceLabel place={place} coverSize={48} />
         <Divider />
         <RatingField control={control} isDisabled={isSending} />
       </Card>
@@ -155,7 +143,4 @@ export const ReviewForm = ({ place, onClose }) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.md },
-  place: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  cover: { width: 48, height: 48, borderRadius: RADIUS.control },
-  names: { flex: 1 },
 });

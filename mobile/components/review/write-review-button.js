@@ -5,13 +5,12 @@ import { useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
 
-/** Opens the composer for a place that is open and that the user does not own. */
+/** Opens the composer, for a new review or for the user's posted or unsent one. */
 export const WriteReviewButton = ({ place }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const requireAccount = useRequireAccount();
   const [unsentItem] = useOutboxItems(place.id);
-  if (place.viewer?.isOwner || place.status !== 'active') return null;
 
   const newLabel = unsentItem ? t('review.continue') : t('review.write');
   return (

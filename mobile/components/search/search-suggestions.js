@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
-import { Card } from '../ui/card';
-import { Divider } from '../ui/divider';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
+import { RowCard } from '../ui/row-card';
 
 /** What to do when the results do not have it: ask the guide, or add the place. */
 export const SearchSuggestions = () => {
@@ -15,21 +14,20 @@ export const SearchSuggestions = () => {
   const requireAccount = useRequireAccount();
   const { t } = useTranslation();
   return (
-    <Card isFlush style={styles.card}>
+    <RowCard style={styles.card}>
       <ListRow
         leading={<Icon name="sparkles" size={22} color="primary" />}
         title={t('search.askGuide.title')}
         subtitle={t('search.askGuide.subtitle')}
         onPress={() => navigation.navigate('Guide')}
       />
-      <Divider />
       <ListRow
         leading={<Icon name="add-circle" size={22} color="primary" />}
         title={t('search.addPlace.title')}
         subtitle={t('search.addPlace.subtitle')}
         onPress={() => requireAccount(() => navigation.navigate('AddPlace'))}
       />
-    </Card>
+    </RowCard>
   );
 };
 

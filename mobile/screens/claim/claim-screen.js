@@ -1,6 +1,6 @@
 import { ClaimForm } from '../../components/claim/claim-form';
-import { PlaceLabel } from '../../components/listing/place-label';
 import { PlaceLoader } from '../../components/listing/place-loader';
+import { PlaceLabel } from '../../components/place/place-label';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
 import { StateView } from '../../components/ui/state-view';

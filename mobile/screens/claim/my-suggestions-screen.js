@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import { AccountGate } from '../../components/account/account-gate';
 import { SubmissionStatus } from '../../components/claim/submission-status';
 import { SuggestionHeading } from '../../components/listing/suggestion-heading';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { Icon } from '../../components/ui/icon';
 import { Notice } from '../../components/ui/notice';
-import { PagedList } from '../../components/ui/paged-list';
-import { QueryView } from '../../components/ui/query-view';
+import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
-import { StateView } from '../../components/ui/state-view';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useMySuggestions } from '../../hooks/use-listings';
 import { useTranslation } from '../../hooks/use-translation';
@@ -40,24 +39,19 @@ export const MySuggestionsScreen = ({ navigation }) => {
       title={t('claim.suggestions.title')}
       footer={query.data?.length > 0 && <Button variant="tint" {...addPlace} />}
     >
-      <QueryView query={query}>
-        {(suggestions) =>
-          suggestions.length === 0 ? (
-            <StateView
-              icon="location-outline"
-              title={t('claim.suggestions.emptyTitle')}
-              message={t('claim.add.message')}
-              action={addPlace}
-            />
-          ) : (
-            <PagedList
-              query={query}
-              renderItem={renderSuggestion}
-              ListHeaderComponent={<Notice message={t('claim.suggestions.hint')} style={styles.card} />}
-            />
-          )
-        }
-      </QueryView>
+      <AccountGate>
+        <QueryList
+          query={query}
+          renderItem={renderSuggestion}
+          ListHeaderComponent={<Notice message={t('claim.suggestions.hint')} style={styles.card} />}
+          empty={{
+            icon: 'location-outline',
+            title: t('claim.suggestions.emptyTitle'),
+            message: t('claim.add.message'),
+            action: addPlace,
+          }}
+        />
+      </AccountGate>
     </Screen>
   );
 };

@@ -2,24 +2,23 @@ import { ClipCard } from '../../components/help/clip-card';
 import { ClipTitleSheet } from '../../components/help/clip-title-sheet';
 import { RemoveClipSheet } from '../../components/help/remove-clip-sheet';
 import { Button } from '../../components/ui/button';
-import { Card } from '../../components/ui/card';
-import { Divider } from '../../components/ui/divider';
 import { ListRow } from '../../components/ui/list-row';
 import { QueryView } from '../../components/ui/query-view';
+import { RowCard } from '../../components/ui/row-card';
 import { Screen } from '../../components/ui/screen';
 import { SkeletonRows } from '../../components/ui/skeleton-rows';
 import { StateView } from '../../components/ui/state-view';
 import { Text } from '../../components/ui/text';
 import { useClipEditor } from '../../hooks/use-clip-editor';
 import { useClips } from '../../hooks/use-clips';
-import { useUser } from '../../hooks/use-session';
+import { useIsModerator } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 
 /** The help clips. A moderator also adds, retitles and removes them here. */
 export const HelpScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const query = useClips();
-  const isModerator = useUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
   const { titledClip, setTitledClip, removedClip, setRemovedClip, addClip } = useClipEditor();
 
   const renderClips = (clips) => {
@@ -50,19 +49,18 @@ export const HelpScreen = ({ navigation }) => {
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
         {renderClips}
       </QueryView>
-      <Card isFlush>
+      <RowCard>
         <ListRow
           icon="people-outline"
           title={t('account.rules.title')}
           onPress={() => navigation.navigate('Rules')}
         />
-        <Divider />
         <ListRow
           icon="information-circle-outline"
           title={t('profile.about.title')}
           onPress={() => navigation.navigate('About')}
         />
-      </Card>
+      </RowCard>
       {titledClip && <ClipTitleSheet clip={titledClip} onClose={() => setTitledClip(null)} />}
       {removedClip && <RemoveClipSheet clip={removedClip} onClose={() => setRemovedClip(null)} />}
     </Screen>

@@ -7,10 +7,8 @@ import { ReportCard } from '../../components/moderation/report-card';
 import { SuggestionCard } from '../../components/moderation/suggestion-card';
 import { SuspensionCard } from '../../components/moderation/suspension-card';
 import { CountBadge } from '../../components/ui/count-badge';
-import { PagedList } from '../../components/ui/paged-list';
-import { QueryView } from '../../components/ui/query-view';
+import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
-import { StateView } from '../../components/ui/state-view';
 import { MODERATION_LISTS } from '../../constants/moderation';
 import { useModerationList, useQueueCounts } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
@@ -35,20 +33,19 @@ export const ModerationListScreen = ({ route }) => {
   const { icon, isQueue } = MODERATION_LISTS[list];
   const Item = ITEM_COMPONENTS[list];
 
-  const renderItems = (items) =>
-    items.length === 0 ? (
-      <StateView
-        icon={isQueue ? 'checkmark-done' : icon}
-        title={t(isQueue ? 'moderation.allDone' : 'moderation.nothingHere')}
-        message={t(`moderation.list.${list}.empty`)}
-      />
-    ) : (
-      // The key stops FlashList from handing one item's mutation state to the next.
-      <PagedList query={query} renderItem={({ item }) => <Item key={item.id} item={item} />} />
-    );
+  // The key stops FlashList from handing one item's mutation state to the next.
+  const renderItem = ({ item }) => <Item key={item.id} item={item} />;
   return (
     <Screen title={t(`moderation.list.${list}.title`)} trailing={<CountBadge count={count} />}>
-      <QueryView query={query}>{renderItems}</QueryView>
+      <QueryList
+        query={query}
+        renderItem={renderItem}
+        empty={{
+          icon: isQueue ? 'checkmark-done' : icon,
+          title: t(isQueue ? 'moderation.allDone' : 'moderation.nothingHere'),
+          message: t(`moderation.list.${list}.empty`),
+        }}
+      />
     </Screen>
   );
 };

@@ -10,14 +10,14 @@ import { Screen } from '../../components/ui/screen';
 import { MODERATION_LISTS } from '../../constants/moderation';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useQueueCounts } from '../../hooks/use-moderation';
-import { useUser } from '../../hooks/use-session';
+import { useIsModerator } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 
 export const ModerationScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const query = useQueueCounts();
   const { refetch } = query;
-  const isModerator = useUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
   useFocusEffect(
     useCallback(() => {
       if (isModerator) refetch();

@@ -8,12 +8,12 @@ import { PinField } from '../../components/listing/pin-field';
 import { PlaceLoader } from '../../components/listing/place-loader';
 import { FormField } from '../../components/ui/form-field';
 import INPUT_LIMITS from '../../constants/input-limits.json';
-import { useUser } from '../../hooks/use-session';
+import { useIsModerator } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 
 export const EditListingScreen = ({ route }) => {
   const { t } = useTranslation();
-  const isModerator = useUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
 
   const renderFields = ({ form, mutation }) => (
     <>

@@ -38,7 +38,7 @@ const createWall = (polygons, heightDegrees, [bottomColor, topColor], shadowColo
 };
 
 /** Larger polygons come first, so that an enclave shows even where a platform drops the hole around it. */
-export const createAreaPolygons = (areas, getFillColor, strokeColor, strokeWidth = BORDER_WIDTH) =>
+const createAreaPolygons = (areas, getFillColor, strokeColor, strokeWidth = BORDER_WIDTH) =>
   areas
     .flatMap((area) =>
       area.polygons.map((rings) => createPolygon(rings, getFillColor(area), strokeColor, strokeWidth)),

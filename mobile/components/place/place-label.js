@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceCover } from './place-cover';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { getLocality, getName, joinDetails } from '../../utils/names';
-import { PlaceCover } from '../place/place-cover';
+import { describePlace, getName } from '../../utils/names';
 import { Text } from '../ui/text';
 
 /** Names the place that a form or a card is about. */
@@ -19,7 +19,7 @@ export const PlaceLabel = ({ place, coverSize = 56, trailing }) => {
       <View style={styles.texts}>
         <Text variant="bodyStrong">{getName(place, language)}</Text>
         <Text variant="detail" color="textSecondary">
-          {joinDetails(t(`common.category.${place.category}`), getLocality(place, language))}
+          {describePlace(place, t, language)}
         </Text>
       </View>
       {trailing}
