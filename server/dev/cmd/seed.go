@@ -9,21 +9,14 @@ import (
 
 // seedDatabase fills an empty database.
 func seedDatabase(ctx context.Context, server *app.App, dev devSettings) error {
-	// Directory
 	if err := seedDirectory(ctx, server.DB, dev); err != nil {
 		return err
 	}
-
-	// Demo accounts
 	if err := sampledata.SeedAccounts(ctx, server.Services.SignIn); err != nil {
 		return err
 	}
-
-	// Demo reviews and questions
 	if err := sampledata.SeedPosts(ctx, server.Services); err != nil {
 		return err
 	}
-
-	// Demo claims and reports
 	return sampledata.SeedModeration(ctx, server.Services)
 }

@@ -36,15 +36,16 @@ type SignIn struct {
 
 // ComputeFingerprint returns the keyed hash that identifies address after its account is deleted.
 func (s *SignIn) ComputeFingerprint(address string) string {
-	return s.computeHash("address:" + address)
+	return ComputeKeyedHash(s.FingerprintSecret, "address:"+address)
 }
 
 func (s *SignIn) computeCodeHash(address, code string) string {
-	return s.computeHash("code:" + code + ":" + address)
+	return ComputeKeyedHash(s.FingerprintSecret, "code:"+code+":"+address)
 }
 
-func (s *SignIn) computeHash(text string) string {
-	hash := hmac.New(sha256.New, s.FingerprintSecret)
+// ComputeKeyedHash returns the HMAC-SHA256 of text under secret, in hexadecimal.
+func ComputeKeyedHash(secret []byte, text string) string {
+	hash := hmac.New(sha256.New, secret)
 	hash.Write([]byte(text))
 	return hex.EncodeToString(hash.Sum(nil))
 }

@@ -12,11 +12,11 @@ func (h *Handler) ListOwnReviews(ctx context.Context, request ListOwnReviewsRequ
 	if err != nil {
 		return nil, err
 	}
-	present, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return ListOwnReviews200JSONResponse(present.presentReviewPage(reviews)), nil
+	return ListOwnReviews200JSONResponse(p.presentReviewPage(reviews)), nil
 }
 
 // ListOwnQuestions implements GET /me/questions.
@@ -25,11 +25,11 @@ func (h *Handler) ListOwnQuestions(ctx context.Context, request ListOwnQuestions
 	if err != nil {
 		return nil, err
 	}
-	present, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return ListOwnQuestions200JSONResponse(present.presentQuestionPage(questions)), nil
+	return ListOwnQuestions200JSONResponse(p.presentQuestionPage(questions)), nil
 }
 
 // ListOwnAnswers implements GET /me/answers.

@@ -10,19 +10,19 @@ import (
 
 // ListAreas implements GET /areas.
 func (h *Handler) ListAreas(ctx context.Context, request ListAreasRequestObject) (ListAreasResponseObject, error) {
-	present, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	areas := present.areas.List(area.ListFilter{
+	areas := p.areas.List(area.ListFilter{
 		Level:  model.AreaLevel(request.Params.Level),
 		Region: getOrZero(request.Params.Region),
 		Text:   getOrZero(request.Params.Q),
 		Limit:  getOrDefault(request.Params.Limit, page.DefaultLimit),
 	})
 	return ListAreas200JSONResponse{Areas: presentAll(areas, func(listed *model.Area) Area {
-		view := present.presentArea(listed)
-		view.PlaceCount = new(present.areas.GetPlaceCount(listed.ID))
+		view := p.presentArea(listed)
+		view.PlaceCount = new(p.areas.GetPlaceCount(listed.ID))
 		return view
 	})}, nil
 }

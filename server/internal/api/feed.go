@@ -13,12 +13,12 @@ func (h *Handler) ListFeed(ctx context.Context, request ListFeedRequestObject) (
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
 	return ListFeed200JSONResponse{
-		Items: presentAll(items.Items, presenter.presentFeedItem), NextCursor: omitZero(items.NextCursor),
+		Items: presentAll(items.Items, p.presentFeedItem), NextCursor: omitZero(items.NextCursor),
 	}, nil
 }
 

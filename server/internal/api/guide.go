@@ -20,11 +20,11 @@ func (h *Handler) AskGuide(ctx context.Context, request AskGuideRequestObject) (
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return AskGuide200JSONResponse{GuideMessage: presenter.presentGuideMessage(message), RemainingCount: remainingCount}, nil
+	return AskGuide200JSONResponse{GuideMessage: p.presentGuideMessage(message), RemainingCount: remainingCount}, nil
 }
 
 // GetGuideHistory implements GET /guide.
@@ -40,12 +40,12 @@ func (h *Handler) GetGuideHistory(
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
 	return GetGuideHistory200JSONResponse{
-		Messages: presentAll(messages, presenter.presentGuideMessage), RemainingCount: remainingCount,
+		Messages: presentAll(messages, p.presentGuideMessage), RemainingCount: remainingCount,
 	}, nil
 }
 

@@ -41,16 +41,12 @@ type Handler struct {
 	Limiter      ratelimit.Shared
 	HealthChecks map[string]HealthCheck
 
-	// Directory
 	PlacePages  *placepage.Service
 	SavedPlaces *saved.Service
 	Areas       *area.Service
 	Search      *search.Service
+	Zones       *zone.Service
 
-	// Map
-	Zones *zone.Service
-
-	// Accounts
 	Sessions        *account.Sessions
 	SignIn          *account.SignIn
 	Profiles        *account.Profiles
@@ -59,22 +55,18 @@ type Handler struct {
 	AccountDeletion *accountdeletion.Service
 	Notifications   *notification.Service
 
-	// Media and reviews
 	Media   *media.Service
 	Reviews *review.Service
 
-	// Feed and questions
 	Feed          *feed.Service
 	FeedPublisher *feed.Publisher
 	FeedHub       *feed.Hub
 	Questions     *question.Service
 
-	// Guide, translation and clips
 	Guide        *guide.Service
 	Clips        *clip.Service
 	Translations *translation.Service
 
-	// Claims and moderation
 	ActionLog  *decision.Log
 	Claims     *claim.Service
 	Replies    *reply.Service

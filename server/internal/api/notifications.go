@@ -12,12 +12,12 @@ func (h *Handler) ListNotifications(ctx context.Context, request ListNotificatio
 	if err != nil {
 		return nil, err
 	}
-	present, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
 	return ListNotifications200JSONResponse{
-		Items:      presentAll(found.Items, present.presentNotification),
+		Items:      presentAll(found.Items, p.presentNotification),
 		NextCursor: omitZero(found.NextCursor),
 	}, nil
 }

@@ -13,11 +13,11 @@ func (h *Handler) GetPlace(ctx context.Context, request GetPlaceRequestObject) (
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return GetPlace200JSONResponse(presenter.presentPlaceDetail(loaded)), nil
+	return GetPlace200JSONResponse(p.presentPlaceDetail(loaded)), nil
 }
 
 func (p presenter) presentPlaceDetail(loaded *placepage.Page) PlaceDetail {

@@ -16,11 +16,11 @@ func (h *Handler) CreateQuestion(ctx context.Context, request CreateQuestionRequ
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return CreateQuestion201JSONResponse(presenter.presentQuestion(created)), nil
+	return CreateQuestion201JSONResponse(p.presentQuestion(created)), nil
 }
 
 // GetQuestionThread implements GET /questions/{id}.
@@ -33,12 +33,12 @@ func (h *Handler) GetQuestionThread(ctx context.Context, request GetQuestionThre
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
 	return GetQuestionThread200JSONResponse{
-		Question:   presenter.presentQuestion(found),
+		Question:   p.presentQuestion(found),
 		Items:      presentAll(answers.Items, presentAnswer),
 		NextCursor: omitZero(answers.NextCursor),
 	}, nil
@@ -58,11 +58,11 @@ func (h *Handler) ListPlaceQuestions(ctx context.Context, request ListPlaceQuest
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return ListPlaceQuestions200JSONResponse(presenter.presentQuestionPage(questions)), nil
+	return ListPlaceQuestions200JSONResponse(p.presentQuestionPage(questions)), nil
 }
 
 // CreateAnswer implements POST /answers.

@@ -15,11 +15,11 @@ func (h *Handler) CreateReview(ctx context.Context, request CreateReviewRequestO
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return CreateReview201JSONResponse(presenter.presentReview(created)), nil
+	return CreateReview201JSONResponse(p.presentReview(created)), nil
 }
 
 // UpdateReview implements PUT /reviews/{id}.
@@ -30,19 +30,16 @@ func (h *Handler) UpdateReview(ctx context.Context, request UpdateReviewRequestO
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return UpdateReview200JSONResponse(presenter.presentReview(updated)), nil
+	return UpdateReview200JSONResponse(p.presentReview(updated)), nil
 }
 
 // DeleteReview implements DELETE /reviews/{id}.
 func (h *Handler) DeleteReview(ctx context.Context, request DeleteReviewRequestObject) (DeleteReviewResponseObject, error) {
-	if err := h.Reviews.Delete(ctx, getViewer(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return DeleteReview204Response{}, nil
+	return DeleteReview204Response{}, h.Reviews.Delete(ctx, getViewer(ctx), request.ID)
 }
 
 // ListPlaceReviews implements GET /places/{id}/reviews.
@@ -54,9 +51,9 @@ func (h *Handler) ListPlaceReviews(ctx context.Context, request ListPlaceReviews
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return ListPlaceReviews200JSONResponse(presenter.presentReviewPage(reviews)), nil
+	return ListPlaceReviews200JSONResponse(p.presentReviewPage(reviews)), nil
 }

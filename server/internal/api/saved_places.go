@@ -12,11 +12,11 @@ func (h *Handler) ListSavedPlaces(ctx context.Context, _ ListSavedPlacesRequestO
 	if err != nil {
 		return nil, err
 	}
-	presenter, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return ListSavedPlaces200JSONResponse{SavedPlaces: presentAll(saves, presenter.presentSavedPlace)}, nil
+	return ListSavedPlaces200JSONResponse{SavedPlaces: presentAll(saves, p.presentSavedPlace)}, nil
 }
 
 // SavePlace implements PUT /me/saved/{id}.

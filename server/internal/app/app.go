@@ -110,40 +110,30 @@ func (a *App) newServices(settings config.Config, dependencies Dependencies) *ap
 		},
 	}
 
-	// Directory
 	services.Areas = &area.Service{DB: db}
 	services.Search = search.NewService(db, services.Areas, now)
-
-	// Map
 	services.Zones = &zone.Service{DB: db}
 
-	// Accounts
 	a.addAccountServices(services, settings)
 
-	// Media and reviews
 	services.Media = media.NewService(db, objectstore.New(settings.S3), now)
 	services.HealthChecks["objectStore"] = services.Media.Store.Ping
 	a.Worker.Repeat(media.CleanupJobType, media.CleanupInterval, services.Media.RemoveUnattached)
 	services.Reviews = &review.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
 
-	// Feed and questions
 	services.Feed = &feed.Service{DB: db}
 	services.FeedHub = feed.StartHub(a.Redis, feed.MaxClientCount)
 	services.Questions = &question.Service{DB: db, Now: now, Publisher: services.FeedPublisher}
 
-	// Place pages and saved places
 	services.PlacePages = &placepage.Service{DB: db, Reviews: services.Reviews, Questions: services.Questions}
 	services.SavedPlaces = &saved.Service{DB: db, Now: now}
 
-	// Translation
 	services.Translations = &translation.Service{
 		DB: db, Now: now, Limiter: services.Limiter, Questions: services.Questions, Translator: dependencies.Translator,
 	}
 
-	// Claims and moderation
 	addModerationServices(services)
 
-	// Guide and clips
 	services.Guide = &guide.Service{
 		DB: db, Now: now, Logger: dependencies.Logger, Areas: services.Areas, Search: services.Search,
 		Model: dependencies.GuideModel, Secret: []byte(settings.FingerprintSecret),

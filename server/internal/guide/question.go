@@ -15,10 +15,10 @@ type question struct {
 	words       []string
 	descriptors []string
 	// need is a category word that the question implies, such as "pharmacy" for "headache".
-	need      string
-	isNearMe  bool
-	isOpenNow bool
-	wantsBest bool
+	need            string
+	isNearMe        bool
+	isOpenNow       bool
+	isBestRequested bool
 }
 
 // phraseEffects maps each phrase of words.go, normalized, to what it does to a question.
@@ -43,7 +43,7 @@ func buildPhraseEffects() map[string]func(*question, string) {
 	add(descriptorPhrases, func(q *question, phrase string) { q.descriptors = append(q.descriptors, phrase) })
 	add(nearMePhrases, func(q *question, _ string) { q.isNearMe = true })
 	add(openNowPhrases, func(q *question, _ string) { q.isOpenNow = true })
-	add(bestPhrases, func(q *question, _ string) { q.wantsBest = true })
+	add(bestPhrases, func(q *question, _ string) { q.isBestRequested = true })
 	for need, list := range needPhrases {
 		add(list, func(q *question, _ string) { q.need = need })
 	}

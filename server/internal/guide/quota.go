@@ -2,11 +2,9 @@ package guide
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
-	"encoding/hex"
 	"time"
 
+	"sefer/internal/account"
 	"sefer/internal/apperror"
 	"sefer/internal/hours"
 	"sefer/internal/model"
@@ -44,9 +42,7 @@ type counter struct {
 // listCounters counts a visitor by client address too, because a device id is free to replace.
 func (s *Service) listCounters(asker Asker) []counter {
 	newCounter := func(name string, limit int) counter {
-		hash := hmac.New(sha256.New, s.Secret)
-		hash.Write([]byte(name))
-		return counter{subject: hex.EncodeToString(hash.Sum(nil)), limit: limit}
+		return counter{subject: account.ComputeKeyedHash(s.Secret, name), limit: limit}
 	}
 	if asker.User != nil {
 		return []counter{newCounter("account:"+asker.User.EmailFingerprint, MemberDailyLimit)}

@@ -143,7 +143,7 @@ func newSearchRequest(asked question, parsed query.Query, origin *orb.Point) sea
 	case origin != nil:
 		request.Sort = search.SortDistance
 	// The default order is the only one that puts the places of a topic before the rest of their category.
-	case len(parsed.Topics) == 0 && (asked.wantsBest || parsed.IsListing()):
+	case len(parsed.Topics) == 0 && (asked.isBestRequested || parsed.IsListing()):
 		request.Sort = search.SortRating
 	}
 	return request
