@@ -9,7 +9,7 @@ info:
 
     `x-access: poster` requires an account that has accepted the community rules and is not
     suspended. `x-access: moderator` requires the moderator role. `x-max-body-bytes` replaces the
-    default body limit of 64 KiB.
+    default body limit of 64 KiB. `x-streaming` lifts the request timeout.
 security:
   - session: []
 
@@ -254,6 +254,7 @@ paths:
   /media:
     post:
       operationId: uploadPhoto
+      x-streaming: true
       summary: Upload a JPEG of at most 5 MB and 2,048 pixels on its long edge.
       x-access: poster
       x-max-body-bytes: 5308416
@@ -268,6 +269,7 @@ paths:
   /media/{key}:
     get:
       operationId: getMedia
+      x-streaming: true
       summary: A photo, a poster or a clip. Supports range requests.
       security: [{}, { session: [] }]
       parameters:
@@ -330,6 +332,7 @@ paths:
   /feed/live:
     get:
       operationId: subscribeToFeed
+      x-streaming: true
       summary: A WebSocket that pushes one FeedEvent a message.
       security: []
       responses:
@@ -419,6 +422,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: addClip
+      x-streaming: true
       summary: Add an MP4 of at most 10 MB.
       x-access: moderator
       x-max-body-bytes: 10551296

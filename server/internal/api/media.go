@@ -6,6 +6,7 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
+	"regexp"
 	"strconv"
 
 	"sefer/internal/clip"
@@ -18,6 +19,9 @@ const (
 	publicCacheControl  = "public, max-age=86400, immutable"
 	privateCacheControl = "private, no-store"
 )
+
+// singleRangePattern matches the ranges that object stores support. Any other gets the whole file, as HTTP allows.
+var singleRangePattern = regexp.MustCompile(`^bytes=(\d{1,18}-\d{0,18}|-\d{1,18})$`)
 
 // UploadPhoto implements POST /media.
 func (h *Handler) UploadPhoto(ctx context.Context, request UploadPhotoRequestObject) (UploadPhotoResponseObject, error) {
@@ -32,16 +36,29 @@ func (h *Handler) UploadPhoto(ctx context.Context, request UploadPhotoRequestObj
 	return UploadPhoto201JSONResponse{Key: key}, nil
 }
 
-func findFilePart(form *multipart.Reader) (*multipart.Part, error) {
+func findFilePart(form *multipart.Reader) (io.Reader, error) {
 	for {
 		part, err := form.NextPart()
 		if err != nil {
 			return nil, errors.Join(media.ErrFileRequired, err)
 		}
 		if part.FormName() == "file" {
-			return part, nil
+			return uploadReader{part}, nil
 		}
 	}
+}
+
+// uploadReader reports a truncated or undecodable upload as the client's error.
+type uploadReader struct {
+	part *multipart.Part
+}
+
+func (r uploadReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.part.Read(buffer)
+	if err != nil && !errors.Is(err, io.EOF) {
+		err = errors.Join(errMalformedRequest, err)
+	}
+	return byteCount, err
 }
 
 // GetMedia implements GET /media/{key}.
@@ -54,7 +71,7 @@ func (h *Handler) GetMedia(ctx context.Context, request GetMediaRequestObject) (
 	if err != nil {
 		return nil, err
 	}
-	object, err := h.Media.Store.Get(ctx, file.ObjectKey, getGinContext(ctx).GetHeader("Range"))
+	object, err := h.Media.Store.Get(ctx, file.ObjectKey, singleRangePattern.FindString(getGinContext(ctx).GetHeader("Range")))
 	if errors.Is(err, objectstore.ErrRangeNotSatisfiable) {
 		return GetMedia416Response{}, nil
 	}

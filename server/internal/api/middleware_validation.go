@@ -2,6 +2,7 @@ package api
 
 import (
 	"encoding/json"
+	"errors"
 	"io"
 	"net/http"
 	"strings"
@@ -10,7 +11,21 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 )
+
+func init() {
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateID))
+}
+
+// validateID refuses the nil UUID too, which GORM reads as the absence of a key.
+func validateID(text string) error {
+	id, err := uuid.Parse(text)
+	if err == nil && id == uuid.Nil {
+		return errors.New("id is the nil UUID")
+	}
+	return err
+}
 
 // validateRequest checks the parameters and the JSON body against openapi.yaml.
 func validateRequest(c *gin.Context) {

@@ -35,6 +35,8 @@ type operation struct {
 	parameters   openapi3.Parameters
 	bodySchema   *openapi3.Schema
 	maxBodyBytes int64
+	// isStreaming marks a file transfer or a WebSocket, which REQUEST_TIMEOUT does not limit.
+	isStreaming bool
 }
 
 // operationIndex maps a method and a Gin route pattern, such as "GET /places/:id", to its operation.
@@ -61,6 +63,7 @@ func newOperation(item *openapi3.PathItem, declared *openapi3.Operation) *operat
 		access:       getAccess(declared),
 		parameters:   slices.Concat(item.Parameters, declared.Parameters),
 		maxBodyBytes: defaultMaxBodyBytes,
+		isStreaming:  declared.Extensions["x-streaming"] == true,
 	}
 	if limit, ok := declared.Extensions["x-max-body-bytes"].(float64); ok {
 		result.maxBodyBytes = int64(limit)

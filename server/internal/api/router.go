@@ -37,7 +37,8 @@ func NewRouter(handler *Handler, settings config.Config) (http.Handler, error) {
 	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.ErrNotFound) })
 
 	routes := engine.Group("",
-		operations.identify, handler.newRateLimitMiddleware(settings.RateLimits), handler.authorize, validateRequest, addETag)
+		operations.identify, newTimeoutMiddleware(settings.RequestTimeout),
+		handler.newRateLimitMiddleware(settings.RateLimits), handler.authorize, validateRequest, addETag)
 	strictHandler := NewStrictHandlerWithOptions(handler, []StrictMiddlewareFunc{detachContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondToMalformedRequest,
 		HandlerErrorFunc:         respondWithError,

@@ -24,18 +24,19 @@ type Database struct {
 // Config is the configuration of the server and the worker.
 type Config struct {
 	Database
-	RedisURL             string   `env:"REDIS_URL,notEmpty"`
-	JWTSecret            string   `env:"JWT_SECRET,notEmpty"`
-	FingerprintSecret    string   `env:"FINGERPRINT_SECRET,notEmpty"`
-	ListenHost           string   `env:"LISTEN_HOST" envDefault:"127.0.0.1"`
-	Port                 int      `env:"PORT" envDefault:"8080"`
-	MetricsAddress       string   `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
-	WorkerMetricsAddress string   `env:"WORKER_METRICS_ADDRESS" envDefault:"127.0.0.1:9465"`
-	TrustedProxies       []string `env:"TRUSTED_PROXIES"`
-	CORSOrigins          []string `env:"CORS_ORIGINS"`
-	SMTP                 SMTP     `envPrefix:"SMTP_"`
-	S3                   S3       `envPrefix:"S3_"`
-	LLM                  LLM      `envPrefix:"LLM_"`
+	RedisURL             string        `env:"REDIS_URL,notEmpty"`
+	JWTSecret            string        `env:"JWT_SECRET,notEmpty"`
+	FingerprintSecret    string        `env:"FINGERPRINT_SECRET,notEmpty"`
+	ListenHost           string        `env:"LISTEN_HOST" envDefault:"127.0.0.1"`
+	Port                 int           `env:"PORT" envDefault:"8080"`
+	MetricsAddress       string        `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
+	WorkerMetricsAddress string        `env:"WORKER_METRICS_ADDRESS" envDefault:"127.0.0.1:9465"`
+	RequestTimeout       time.Duration `env:"REQUEST_TIMEOUT" envDefault:"30s"`
+	TrustedProxies       []string      `env:"TRUSTED_PROXIES"`
+	CORSOrigins          []string      `env:"CORS_ORIGINS"`
+	SMTP                 SMTP          `envPrefix:"SMTP_"`
+	S3                   S3            `envPrefix:"S3_"`
+	LLM                  LLM           `envPrefix:"LLM_"`
 	RateLimits           RateLimits
 }
 

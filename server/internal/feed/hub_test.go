@@ -99,13 +99,27 @@ func TestHubDeliversEventOfAnotherInstanceTo2000Clients(t *testing.T) {
 	}
 }
 
+// restartRedis returns the error that ends a socket that was open before the restart.
+func (f *hubFixture) restartRedis() error {
+	socket := f.openSocket()
+	require.Equal(f.t, f.publishQuestion(), readEvent(f.t, socket))
+	f.redis.Close()
+	require.Eventually(f.t, func() bool { return f.redis.PubSubNumSub(redisChannel)[redisChannel] == 0 }, testTimeout, time.Millisecond)
+	require.NoError(f.t, f.redis.Restart())
+	_, _, err := socket.ReadMessage()
+	return err
+}
+
+func TestHubDisconnectsClientsAfterRedisRestart(t *testing.T) {
+	actual := startHubFixture(t, MaxClientCount).restartRedis()
+
+	assert.True(t, websocket.IsCloseError(actual, websocket.CloseGoingAway), "error: %v", actual)
+}
+
 func TestHubResubscribesAfterRedisRestart(t *testing.T) {
 	fixture := startHubFixture(t, MaxClientCount)
+	require.Error(t, fixture.restartRedis())
 	socket := fixture.openSocket()
-	fixture.redis.Close()
-	require.Eventually(t, func() bool { return fixture.redis.PubSubNumSub(redisChannel)[redisChannel] == 0 }, testTimeout, time.Millisecond)
-	require.NoError(t, fixture.redis.Restart())
-	fixture.waitForSubscription()
 
 	expected := fixture.publishQuestion()
 

@@ -1,6 +1,8 @@
 package apptest
 
 import (
+	"time"
+
 	"sefer/internal/locale"
 	"sefer/internal/model"
 	"sefer/internal/search"
@@ -54,13 +56,18 @@ func (s *Server) Insert(rows any) {
 	require.NoError(s.t, s.DB.Create(rows).Error)
 }
 
-// CreateUser stores an account with a complete profile.
-func (s *Server) CreateUser(role model.Role) *model.User {
+// NewUser returns an account with a complete profile.
+func NewUser(role model.Role, now time.Time) *model.User {
 	id := uuid.New()
-	user := &model.User{
+	return &model.User{
 		ID: id, Email: new(id.String() + "@sefer.test"), EmailFingerprint: id.String(), DisplayName: "Test " + string(role),
-		Locale: locale.English, Role: role, RulesAcceptedAt: new(s.Now()), CreatedAt: s.Now(),
+		Locale: locale.English, Role: role, RulesAcceptedAt: &now, CreatedAt: now,
 	}
+}
+
+// CreateUser stores a NewUser.
+func (s *Server) CreateUser(role model.Role) *model.User {
+	user := NewUser(role, s.Now())
 	s.Insert(user)
 	return user
 }

@@ -32,7 +32,12 @@ func (s *Server) RequestEmail(client *Client, address string) fakes.Email {
 // RequestCode returns a new sign-in code of address. It needs StartWorker.
 func (s *Server) RequestCode(address string) string {
 	s.t.Helper()
-	return signInCodePattern.FindString(s.RequestEmail(s.NewVisitor(), address).Subject)
+	return FindSignInCode(s.RequestEmail(s.NewVisitor(), address))
+}
+
+// FindSignInCode returns the code in email.
+func FindSignInCode(email fakes.Email) string {
+	return signInCodePattern.FindString(email.Subject)
 }
 
 // VerifyCode calls POST /auth/verify as a visitor.
