@@ -42,6 +42,7 @@ export default {
     allowBackup: false,
     // WRITE_EXTERNAL_STORAGE stays, because the camera needs it on Android 9 and older.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],

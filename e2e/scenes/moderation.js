@@ -46,7 +46,20 @@ const createMenuScene = (account, action) => ({
   locate: ({ page, t }) => getText(page, t(action ? `moderation.${action}.title` : 'moderation.menu.block')),
 });
 
+const reportScene = createMenuScene('new', 'report');
+
 module.exports = [
+  {
+    ...reportScene,
+    name: 'content-menu-discard',
+    open: async ({ page, t }) => {
+      await reportScene.open({ page, t });
+      await getText(page, t('moderation.report.reason.other')).click();
+      await page.getByLabel(t('moderation.report.note')).fill('123');
+      await getButton(page, t('common.close')).click();
+    },
+    locate: ({ page, t }) => getText(page, t('common.discard.title')),
+  },
   {
     name: 'moderation',
     ...home,
@@ -100,7 +113,7 @@ module.exports = [
     locate: ({ page, t }) => getText(page, t(`moderation.manage.${action}Message`)),
   })),
   createMenuScene('moderator'),
-  createMenuScene('new', 'report'),
+  reportScene,
   createMenuScene('new', 'block'),
   createMenuScene('moderator', 'hide'),
   createMenuScene('moderator', 'suspend'),
