@@ -49,7 +49,7 @@ describe('the bundled fonts', () => {
   it('are exactly the families that the text variants use', () => {
     const expected = [...listFamilies(false), ...listFamilies(true)].sort();
 
-    const actual = Object.keys(FONT_ASSETS).filter((family) => family !== 'ionicons');
+    const actual = Object.keys(FONT_ASSETS).filter((family) => family !== 'sefer-ionicons');
 
     expect(actual.sort()).toEqual(expected);
   });

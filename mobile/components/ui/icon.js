@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import Svg, { Path } from 'react-native-svg';
 
+import { Ionicons } from '../../constants/ionicons';
 import { useTheme } from '../../hooks/use-theme';
 
 // Ionicons has no fuel pump and no monument. These are drawn on a 24-point grid.
