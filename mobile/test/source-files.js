@@ -15,4 +15,4 @@ export const listServerMessages = () =>
   readSourceFiles('server/internal', '.go')
     .flatMap((source) => [...source.matchAll(/(\bAm: +)?"((?:[^"\\\n]|\\.)*)"/g)])
     .filter(([, fieldName, text]) => fieldName || text.includes('።'))
-    .map(([, , text]) => text.replace(/%(\[\d\])?[a-z]|\\n/g, ' '));
+    .map(([, , text]) => text.replace(/%(\[\d\])?(\.\d)?[a-z]|\\n/g, ' '));
