@@ -7,10 +7,13 @@ import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useMorePlaceQuestions } from '../../hooks/use-questions';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
+import { memoByValue } from '../../utils/memo-by-value';
 import { getErrorMessage } from '../../services/api-error';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { StateView } from '../ui/state-view';
+
+const MemoizedQuestionRow = memoByValue(QuestionRow);
 
 /**
  * The Q&A tab of a place.
@@ -47,7 +50,7 @@ export const PlaceQuestions = ({ place }) => {
     <View style={styles.tab}>
       <Button {...askAction} style={styles.inset} />
       {questions.map((question) => (
-        <QuestionRow key={question.id} question={question} />
+        <MemoizedQuestionRow key={question.id} question={question} />
       ))}
       {more.isError && <Notice tone="error" message={getErrorMessage(more.error, t)} style={styles.inset} />}
       {hasMore && (

@@ -5,10 +5,13 @@ import { RatingSummary } from './rating-summary';
 import { ReviewCard } from './review-card';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
+import { memoByValue } from '../../utils/memo-by-value';
 import { canReviewPlace } from '../../utils/review-content';
 import { Button } from '../ui/button';
 import { StateView } from '../ui/state-view';
 import { Text } from '../ui/text';
+
+const MemoizedReviewCard = memoByValue(ReviewCard);
 
 /**
  * The Reviews tab of a place: the rating, the user's own review, and the newest of the others.
@@ -38,7 +41,7 @@ export const PlaceReviews = ({ place }) => {
           <Text variant="subheading" role="heading">
             {t('review.own')}
           </Text>
-          <ReviewCard review={{ ...ownReview, place: undefined }} />
+          <MemoizedReviewCard review={{ ...ownReview, place: undefined }} />
         </>
       )}
       {ownReview && otherReviews.length > 0 && (
@@ -47,7 +50,7 @@ export const PlaceReviews = ({ place }) => {
         </Text>
       )}
       {otherReviews.map((review) => (
-        <ReviewCard key={review.id} review={review} />
+        <MemoizedReviewCard key={review.id} review={review} />
       ))}
       {Boolean(place.reviews.nextCursor) && (
         <Button

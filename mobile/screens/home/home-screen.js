@@ -15,8 +15,13 @@ import { useFeed, useNewPosts } from '../../hooks/use-feed';
 import { useToast } from '../../hooks/use-toast';
 import { useTranslation } from '../../hooks/use-translation';
 import { getPost } from '../../services/feed-service';
+import { memoByValue } from '../../utils/memo-by-value';
 
-const ITEM_COMPONENTS = { question: QuestionRow, photoReview: PhotoReviewCard, textReview: TextReviewRow };
+const ITEM_COMPONENTS = {
+  question: memoByValue(QuestionRow),
+  photoReview: memoByValue(PhotoReviewCard),
+  textReview: memoByValue(TextReviewRow),
+};
 
 const getItemId = (item) => getPost(item).id;
 

@@ -9,6 +9,9 @@ import { Screen } from '../../components/ui/screen';
 import { StateView } from '../../components/ui/state-view';
 import { useThread } from '../../hooks/use-questions';
 import { useTranslation } from '../../hooks/use-translation';
+import { memoByValue } from '../../utils/memo-by-value';
+
+const MemoizedAnswerCard = memoByValue(AnswerCard);
 
 export const QuestionScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export const QuestionScreen = ({ route }) => {
             ref={listRef}
             query={thread}
             data={answers}
-            renderItem={({ item }) => <AnswerCard question={question} answer={item} />}
+            renderItem={({ item }) => <MemoizedAnswerCard question={question} answer={item} />}
             ListHeaderComponent={<ThreadHeader question={question} />}
             ListEmptyComponent={
               <StateView

@@ -17,6 +17,7 @@ func newServeCommand() *cobra.Command {
 		Short: "Serve the HTTP API on LISTEN_HOST and PORT",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
+			app.LimitMemory()
 			return runWithApp(func(server *app.App, settings config.Config) error {
 				listener, err := net.Listen("tcp", net.JoinHostPort(settings.ListenHost, strconv.Itoa(settings.Port)))
 				if err != nil {

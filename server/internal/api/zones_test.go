@@ -137,6 +137,16 @@ func TestListZoneMarkersClustersPlacesWithinSpacing(t *testing.T) {
 	assert.Empty(t, actual[0].Places)
 }
 
+func TestListZoneMarkersIncludesAPlaceAddedAfterTheFirstRequest(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	require.Empty(t, getMarkers(server, addisMarkersPath))
+
+	server.CreatePlace()
+
+	assert.Len(t, getMarkers(server, addisMarkersPath), 1)
+}
+
 func TestListZoneMarkersListsPlacesThatShareAPosition(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

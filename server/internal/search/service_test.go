@@ -4,6 +4,7 @@ import (
 	"crypto/rand"
 	"errors"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 
@@ -11,6 +12,7 @@ import (
 	"sefer/internal/database/databasetest"
 	"sefer/internal/search"
 
+	"github.com/paulmach/orb"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -85,4 +87,27 @@ func TestSearchInCLocaleFindsEthiopic(t *testing.T) {
 		assert.Len(t, actual, 5, text)
 		assert.Equal(t, expected, actual, text)
 	}
+}
+
+func TestDistancePagesAreOrderedAcrossTrialRadii(t *testing.T) {
+	t.Parallel()
+	db := databasetest.New(t)
+	hotels, service := createHotels(t, db, 28), newService(db)
+	var expected, actual []float64
+	for _, hotel := range hotels {
+		expected = append(expected, hotel.Lat)
+	}
+	slices.Sort(expected)
+	request := newRequest("hotel", 0)
+	request.Sort, request.Position, request.Page.Limit = search.SortDistance, &orb.Point{37.4, 12.6}, 3
+
+	for hasMore := true; hasMore; hasMore = request.Page.Cursor != "" {
+		result := mustSearch(t, service, request)
+		for _, place := range result.Places {
+			actual = append(actual, place.Lat)
+		}
+		request.Page.Cursor = result.NextCursor
+	}
+
+	assert.Equal(t, expected, actual)
 }
