@@ -65,7 +65,7 @@ func TestGuideAnswersAmharicQuestionInAmharic(t *testing.T) {
 	server := apptest.NewServer(t)
 	server.CreatePlace()
 
-	assert.Equal(t, "በቦሌ ውስጥ ሳምፕል መሶብ ለመጀመር ይሆንዎታል።", askGuide(server.NewVisitor(), "በቦሌ ጥሩ ምግብ ቤት የት አለ?").Answer)
+	assert.Equal(t, "በቦሌ ካሉት አንዱ አማራጭ ሳምፕል መሶብ ነው።", askGuide(server.NewVisitor(), "በቦሌ ጥሩ ምግብ ቤት የት አለ?").Answer)
 }
 
 func TestGuideFindsWordThatOnlyReviewContains(t *testing.T) {
@@ -76,6 +76,24 @@ func TestGuideFindsWordThatOnlyReviewContains(t *testing.T) {
 	server.NewMember().CreateReview(reviewed, apptest.WithReviewText("They keep chessboards on every table."))
 
 	assert.Equal(t, []string{"Sample Corner"}, listCitedNames(askGuide(server.NewVisitor(), "a cafe with chessboards")))
+}
+
+func TestGuideAnswersTripPlanWithLandmarks(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	createGuidePlace(server, "Sample Fort", model.CategoryLandmark, apptest.MoveToGondar)
+	createGuidePlace(server, "Sample North", model.CategoryPharmacy, apptest.MoveToGondar)
+
+	assert.Equal(t, []string{"Sample Fort"}, listCitedNames(askGuide(server.NewVisitor(), "Plan two days in Gondar")))
+}
+
+func TestGuidePutsCuratedLandmarkFirst(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	server.NewMember().CreateReview(createGuidePlace(server, "Sample Statue", model.CategoryLandmark))
+	createGuidePlace(server, "Sample Fort", model.CategoryLandmark, func(p *model.Place) { p.Source = model.SourceCurated })
+
+	assert.Equal(t, []string{"Sample Fort", "Sample Statue"}, listCitedNames(askGuide(server.NewVisitor(), "What to see in Bole")))
 }
 
 func TestGuidePutsBestRatedFirst(t *testing.T) {

@@ -99,6 +99,9 @@ func (s *Service) findPlaces(ctx context.Context, asked question, findings Findi
 		}
 	}
 
+	if findings.Origin == nil && len(nameWords) == 0 && len(parsed.Topics) == 0 && !asked.wantsBest {
+		promoteCurated(findings.Places)
+	}
 	mentioned, others, err := s.splitByMention(ctx, findings.Places, findings.Keywords)
 	if err != nil {
 		return Findings{}, err
@@ -115,6 +118,17 @@ func (s *Service) findPlaces(ctx context.Context, asked question, findings Findi
 	}
 	findings.Places = findings.Places[:min(len(findings.Places), recordCount)]
 	return findings, nil
+}
+
+// promoteCurated moves the places of the landmark list to the front, since few landmarks have reviews to rank them by.
+func promoteCurated(places []*model.Place) {
+	getRank := func(place *model.Place) int {
+		if place.Source == model.SourceCurated {
+			return 0
+		}
+		return 1
+	}
+	slices.SortStableFunc(places, func(a, b *model.Place) int { return cmp.Compare(getRank(a), getRank(b)) })
 }
 
 // countStars returns the stars above or below neutral, so that many good reviews outweigh one.

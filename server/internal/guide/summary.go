@@ -12,22 +12,22 @@ import (
 const summaryPlaceCount = 4
 
 // NoResultsText is the answer to a question that no place matches.
-var NoResultsText = locale.Text{En: "I couldn't find matching places", Am: "የሚዛመዱ ቦታዎችን ማግኘት አልቻልኩም"}
+var NoResultsText = locale.Text{En: "I couldn't find matching places", Am: "ከጥያቄዎ ጋር የሚስማማ ቦታ አላገኘሁም"}
 
 var (
 	lacksPositionText = locale.Text{
 		En: "I don't know where you are, so turn on location or name an area for closer results.",
-		Am: "ያሉበትን ስለማላውቅ፣ ቅርብ ቦታዎችን ለማግኘት የመገኛ ፈቃድ ይስጡ ወይም ሰፈሩን ይጥቀሱ።",
+		Am: "የት እንዳሉ አላውቅም። በአቅራቢያዎ ያሉትን እንዳሳይዎ ያሉበት ቦታ እንዲታወቅ ይፍቀዱ ወይም የሰፈሩን ስም ይጥቀሱ።",
 	}
 	lacksHoursText = locale.Text{
 		En: "These places list no hours, so I can't tell whether they are open now.",
-		Am: "እነዚህ ቦታዎች የሥራ ሰዓታቸውን ስላላስመዘገቡ አሁን ክፍት መሆናቸውን ማወቅ አልቻልኩም።",
+		Am: "የእነዚህ ቦታዎች የሥራ ሰዓት ስላልተመዘገበ አሁን ክፍት መሆን አለመሆናቸውን ማወቅ አልቻልኩም።",
 	}
-	nearestFormat   = locale.Text{En: "The nearest match is %s.", Am: "በጣም ቅርቡ %s ነው።"}
-	firstFormat     = locale.Text{En: "You could start with %s.", Am: "%s ለመጀመር ይሆንዎታል።"}
-	firstAreaFormat = locale.Text{En: "In %s, you could start with %s.", Am: "በ%s ውስጥ %s ለመጀመር ይሆንዎታል።"}
-	oneReviewFormat = locale.Text{En: "Its one review gives it %d out of 5.", Am: "በአንድ አስተያየት ከ5 %d አግኝቷል።"}
-	ratingFormat    = locale.Text{En: "Its %d reviews average %s out of 5.", Am: "በ%d አስተያየቶች በአማካይ ከ5 %s አግኝቷል።"}
+	nearestFormat   = locale.Text{En: "The nearest match is %s.", Am: "ከሁሉም የሚቀርበው %s ነው።"}
+	firstFormat     = locale.Text{En: "You could start with %s.", Am: "አንዱ አማራጭ %s ነው።"}
+	firstAreaFormat = locale.Text{En: "In %s, you could start with %s.", Am: "በ%s ካሉት አንዱ አማራጭ %s ነው።"}
+	oneReviewFormat = locale.Text{En: "Its one review gives it %d out of 5.", Am: "በተሰጠው አንድ አስተያየት ከአምስት %d ኮከብ አግኝቷል።"}
+	ratingFormat    = locale.Text{En: "Its %d reviews average %s out of 5.", Am: "በተሰጡት %d አስተያየቶች በአማካይ ከአምስት %s ኮከብ አግኝቷል።"}
 	secondFormat    = locale.Text{En: "%s is another option.", Am: "ሌላው አማራጭ %s ነው።"}
 )
 

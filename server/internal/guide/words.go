@@ -29,8 +29,8 @@ const descriptorPhrases = "quiet, clean, friendly, romantic, cozy, cosy, afforda
 
 // needPhrases state a need. Each key is the search word that meets it, unless the question names a category itself.
 var needPhrases = map[string]string{
-	"landmark": "see, visit, to do, explore, tour, history, historic, historical, historical sites, sites, " +
-		"ማየት, የሚታይ, የሚታዩ, ልይ, መጎብኘት, ልጎብኝ, የሚጎበኝ, የሚጎበኙ, ጉብኝት, ታሪካዊ",
+	"landmark": "see, visit, to do, things, explore, tour, plan, planning, itinerary, history, historic, historical, historical sites, sites, " +
+		"ማየት, የሚታይ, የሚታዩ, ልይ, መጎብኘት, ልጎብኝ, የሚጎበኝ, የሚጎበኙ, ጉብኝት, የጉዞ ዕቅድ, ታሪካዊ",
 	"restaurant": "hungry, meal, ርቦኛል, ራበኝ, ልብላ, መብላት, እበላለሁ, የምበላበት",
 	"hotel":      "room, rooms, bed, ልደር, ማደር, ማደሪያ, ልረፍ, ማረፍ, አድራለሁ",
 	"pharmacy":   "headache, painkiller, painkillers, prescription, pills, ራስ ምታት, ኪኒን",

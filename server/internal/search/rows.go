@@ -70,7 +70,7 @@ func (s *Service) findRows(ctx context.Context, selected selection, request rowR
 	}
 	text := fmt.Sprintf(`
 		SELECT value::float8, hash, id, name_en, name_am, category, region_id, zone_id, city_id, sub_city_id,
-			lat, lng, avg_rating, review_count, owner_cover_key, review_cover_key, hours
+			lat, lng, avg_rating, review_count, owner_cover_key, review_cover_key, hours, source
 		FROM (
 			SELECT * FROM (SELECT %s AS value, uuid_hash_extended(place_id, %s) AS hash, place_id AS id FROM %s) AS keyed
 			WHERE %s ORDER BY value, hash, id LIMIT %d
@@ -102,6 +102,7 @@ func listRowTargets(target *row) []any {
 		&target.key.Value, &target.key.Hash, (*[16]byte)(&place.ID), &place.NameEn, &place.NameAm, (*string)(&place.Category),
 		&place.RegionID, &place.ZoneID, &place.CityID, &place.SubCityID, &place.Lat, &place.Lng,
 		&place.AvgRating, &place.ReviewCount, &place.OwnerCoverKey, &place.ReviewCoverKey, &target.hours,
+		(*string)(&place.Source),
 	}
 }
 

@@ -20,7 +20,8 @@ var categoryPhrases = map[model.Category]string{
 	model.CategoryMarket: "market, marketplace, shop, shopping, gebeya, gabaa, suk, ገበያ, ማርኬት, ሱቅ",
 	model.CategoryFuel: "fuel, fuel station, gas, gas station, petrol, petrol station, filling station, diesel, benzene, " +
 		"madeya, nedaj, ማደያ, ነዳጅ, ነዳጅ ማደያ, ቤንዚን, ናፍጣ",
-	model.CategoryLandmark: "landmark, attraction, tourist attraction, sight, sightseeing, መስህብ, የቱሪስት መስህብ, ታሪካዊ ቦታ, ቅርስ",
+	model.CategoryLandmark: "landmark, attraction, tourist attraction, sight, sightseeing, things to, to see, to visit, " +
+		"የሚጎበኙ, መስህብ, የቱሪስት መስህብ, ታሪካዊ ቦታ, ቅርስ",
 }
 
 // topicPhrases name a part of a category. The first phrase of a row is the topic's id.
@@ -55,7 +56,7 @@ const locativePhrases = "in, near, around, at, ውስጥ, አካባቢ, አጠ�
 
 // fillerPhrases say nothing about which place is meant.
 const fillerPhrases = "a, an, the, and, or, of, for, to, with, on, is, are, there, any, some, i, me, my, we, you, can, do, " +
-	"where, what, which, find, get, buy, show, want, need, looking, recommend, please, place, good, best, nice, great, " +
+	"where, what, which, find, get, buy, show, want, need, looking, recommend, please, place, places, see, good, best, nice, great, " +
 	"top, cheap, nearby, nearest, closest, open, now, today, town, city, sub city, area, region, zone, house, bet, " +
 	"branch, plc, sc, እና, ና, ወይም, የት, የትኛው, ምን, አለ, አሉ, ነው, ናቸው, ይገኛል, አገኛለሁ, እፈልጋለሁ, ማግኘት, እችላለሁ, እባክዎ, ጥሩ, ምርጥ, " +
-	"ርካሽ, ቅርብ, በአቅራቢያ, ያለ, ያሉ, ክፍት, አሁን, ቦታ, ከተማ, ክፍለ ከተማ, ክልል, ዞን, ቤት, ቅርንጫፍ, ቅ/ፍ, ኤንድ, እንዳ, ሀውስ"
+	"ርካሽ, ቅርብ, በአቅራቢያ, ያለ, ያሉ, ክፍት, አሁን, ቦታ, ቦታዎች, ከተማ, ክፍለ ከተማ, ክልል, ዞን, ቤት, ቅርንጫፍ, ቅ/ፍ, ኤንድ, እንዳ, ሀውስ"

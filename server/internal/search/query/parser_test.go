@@ -28,6 +28,15 @@ func newParser() query.Parser {
 	}
 }
 
+func TestParseReadsSightseeingAsListingOfLandmarks(t *testing.T) {
+	for _, text := range []string{"things to see in jimma", "things to do in jimma", "places to visit in jimma", "በጅማ የሚጎበኙ ቦታዎች"} {
+		actual := newParser().Parse(text, query.Options{})
+
+		assert.Equal(t, model.CategoryLandmark, actual.Category, text)
+		assert.True(t, actual.IsListing(), text)
+	}
+}
+
 func TestParseReadsArea(t *testing.T) {
 	parser := newParser()
 	for name, test := range map[string]struct{ text, expected string }{
