@@ -137,7 +137,7 @@ for (const [language, review] of Object.entries(REVIEWS)) {
         '-i',
         posterFrame,
         '-vf',
-        'crop=iw*0.8:iw*0.54:iw*0.1:ih*0.34',
+        'crop=iw*0.8:iw*0.46:iw*0.1:ih*0.34',
         '-q:v',
         '6',
         path.join(OUTPUT_DIRECTORY, 'add-photo.jpg'),

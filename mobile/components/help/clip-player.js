@@ -29,7 +29,7 @@ export const ClipPlayer = ({ clip }) => {
           />
         ) : (
           <Touchable aria-label={t('help.play')} style={styles.fill} onPress={() => setState('video')}>
-            <ClipPoster clip={clip} style={styles.fill} />
+            <ClipPoster clip={clip} contentFit="contain" style={styles.fill} />
           </Touchable>
         )}
       </View>

@@ -7,12 +7,18 @@ import { Pattern } from '../ui/pattern';
 import { Photo } from '../ui/photo';
 
 /** A clip's still picture, or the woven pattern, under a play symbol. `style` gives the size. */
-export const ClipPoster = ({ clip, style }) => {
+export const ClipPoster = ({ clip, contentFit = 'cover', style }) => {
   const { colors } = useTheme();
   return (
     <View style={[styles.poster, style]}>
       <Pattern />
-      {clip.posterKey && <Photo mediaKey={clip.posterKey} style={StyleSheet.absoluteFill} />}
+      {clip.posterKey && (
+        <Photo
+          mediaKey={clip.posterKey}
+          contentFit={contentFit}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.transparent }]}
+        />
+      )}
       <View style={[styles.symbol, { backgroundColor: colors.scrim }]}>
         <Icon name="play" size={30} color="onCover" style={styles.icon} />
       </View>
