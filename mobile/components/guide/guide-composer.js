@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { GUIDE_SUGGESTIONS } from '../../constants/guide-suggestions';
 import INPUT_LIMITS from '../../constants/input-limits.json';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
@@ -12,9 +13,8 @@ import { IconButton } from '../ui/icon-button';
 import { Input } from '../ui/input';
 
 const LIMITS = INPUT_LIMITS.GuideQuestion;
-const SUGGESTIONS = ['injera', 'pharmacy', 'gondar', 'hotel'];
 
-export const GuideComposer = ({ isBusy, onAsk }) => {
+export const GuideComposer = ({ isBusy, hasSuggestions, onAsk }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [text = '', setText] = useDraft('guide');
@@ -30,9 +30,9 @@ export const GuideComposer = ({ isBusy, onAsk }) => {
 
   return (
     <>
-      {text === '' && !isOffline && (
+      {hasSuggestions && text === '' && !isOffline && (
         <HorizontalScroll style={styles.suggestions}>
-          {SUGGESTIONS.map((name) => t(`guide.suggestions.${name}`)).map((question) => (
+          {GUIDE_SUGGESTIONS.map(({ name }) => t(`guide.suggestions.${name}`)).map((question) => (
             <Chip key={question} label={question} disabled={!canAsk} onPress={() => onAsk(question)} />
           ))}
         </HorizontalScroll>

@@ -2,14 +2,12 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GuideExchange } from './guide-exchange';
+import { GuideWelcome } from './guide-welcome';
 import { PendingExchange } from './pending-exchange';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { useTranslation } from '../../hooks/use-translation';
-import { StateView } from '../ui/state-view';
 
 /** The messages so far. It scrolls to the start of the newest, so that an answer is read from its first line. */
 export const GuideConversation = ({ messages, ask }) => {
-  const { t } = useTranslation();
   const scrollRef = useRef(null);
   const hasPending = ask.isPending || ask.isError;
   const scrollToStart = ({ nativeEvent }) =>
@@ -17,9 +15,7 @@ export const GuideConversation = ({ messages, ask }) => {
 
   return (
     <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {messages.length === 0 && !hasPending && (
-        <StateView icon="sparkles" title={t('guide.welcome.title')} message={t('guide.welcome.message')} />
-      )}
+      {messages.length === 0 && !hasPending && <GuideWelcome onAsk={ask.mutate} />}
       {messages.map((message, index) => (
         <View
           key={message.id}

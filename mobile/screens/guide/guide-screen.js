@@ -17,8 +17,12 @@ export const GuideScreen = () => {
   const history = query.data;
 
   const renderFooter = () =>
-    history.remainingCount > 0 ? <GuideComposer isBusy={ask.isPending} onAsk={ask.mutate} /> : <GuideLimit />;
-  const remaining = history && (
+    history.remainingCount > 0 ? (
+      <GuideComposer isBusy={ask.isPending} hasSuggestions={history.messages.length > 0} onAsk={ask.mutate} />
+    ) : (
+      <GuideLimit />
+    );
+  const remaining = history?.remainingCount > 0 && (
     <Text variant="detail" color="textSecondary" align="right" style={styles.remaining}>
       {t('guide.remaining', { count: history.remainingCount })}
     </Text>
