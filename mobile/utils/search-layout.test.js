@@ -30,6 +30,10 @@ describe('arrangeSearchRows', () => {
     expect(rows.slice(-2).map((row) => row.type)).toEqual(['suggestions', 'firstReview']);
   });
 
+  it('has no band in a list ordered by distance', () => {
+    expect(findBand(arrangeUnreviewed(100, { sort: 'distance' }).rows)).toBeUndefined();
+  });
+
   it('has no band for a name with one match', () => {
     expect(findBand(arrangeUnreviewed(1).rows)).toBeUndefined();
   });

@@ -60,8 +60,8 @@ export const FilterBar = ({ search: { filters, params, setFilter } }) => {
           isSelected={Boolean(filters.openNow)}
           onPress={() => setFilter('openNow', filters.openNow ? undefined : true)}
         />
-        {renderChip('region', getAreaName(filters.region))}
         {renderChip('sort', params.sort && t(`search.sort.${params.sort}`))}
+        {renderChip('region', getAreaName(filters.region))}
       </HorizontalScroll>
       {OpenSheet && (
         <OpenSheet

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ReadingChips } from './reading-chips';
+import { SORT_ICONS } from '../../constants/sort-icons';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { usePosition } from '../../hooks/use-position';
 import { useTranslation } from '../../hooks/use-translation';
@@ -18,11 +19,11 @@ export const ResultsHeader = ({ page, search }) => {
   const position = usePosition();
   const { sort } = search.params;
   const hasNearbyRow = sort !== 'distance' && page.totalCount >= MIN_COUNT_FOR_NEARBY;
-  const rotationNote = (
+  const orderNote = (
     <View style={styles.note}>
-      <Icon name="shuffle" size={16} color="textSecondary" />
+      <Icon name={SORT_ICONS[sort ?? 'rotation']} size={16} color="textSecondary" />
       <Text variant="detail" color="textSecondary" style={styles.noteText}>
-        {t('search.rotationNote')}
+        {sort ? t(`search.sort.${sort}`) : t('search.rotationNote')}
       </Text>
     </View>
   );
@@ -42,7 +43,7 @@ export const ResultsHeader = ({ page, search }) => {
       {page.totalCount > 0 && (
         <SectionHeader
           title={t('common.placeCount', { count: page.totalCount })}
-          trailing={!sort && page.totalCount > 1 && rotationNote}
+          trailing={page.totalCount > 1 && orderNote}
         />
       )}
     </>

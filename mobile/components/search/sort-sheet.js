@@ -1,10 +1,9 @@
+import { SORT_ICONS } from '../../constants/sort-icons';
 import { useLocationRequest } from '../../hooks/use-location-request';
 import { usePosition } from '../../hooks/use-position';
 import { useTranslation } from '../../hooks/use-translation';
 import { OptionRow } from '../ui/option-row';
 import { Sheet } from '../ui/sheet';
-
-const SORT_ICONS = { rotation: 'shuffle', rating: 'star-outline', distance: 'navigate-outline' };
 
 export const SortSheet = ({ filters, onSelect, onClose }) => {
   const { t } = useTranslation();
