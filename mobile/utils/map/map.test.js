@@ -137,6 +137,17 @@ describe('searchAreas', () => {
     expect(actual).toEqual([expected]);
   });
 
+  it('lists the match with the most places first', () => {
+    const zones = [
+      { id: 'north', nameEn: 'North Gondar', nameAm: '', placeCounts: { hotel: 1 }, subCities: [] },
+      { id: 'central', nameEn: 'Central Gondar', nameAm: '', placeCounts: { hotel: 9 }, subCities: [] },
+    ];
+
+    const [{ areas: actual }] = searchAreas({ zones }, 'gondar', 'en');
+
+    expect(actual.map(({ id }) => id)).toEqual(['central', 'north']);
+  });
+
   it('puts a disputed zone under no region', () => {
     expect(searchAreas(atlas, 'tselemti', 'en')).toEqual([{ regionName: undefined, areas: [tselemti] }]);
   });

@@ -1,4 +1,4 @@
-import { getRegionName } from './atlas';
+import { getRegionName, sortByPlaceCount } from './atlas';
 
 /** Each series of the first letter sounds like the series of the second. A series has seven vowel orders. */
 const HOMOPHONE_SERIES = ['ሐሀ', 'ኀሀ', 'ሠሰ', 'ዐአ', 'ፀጸ'];
@@ -24,12 +24,16 @@ const foldName = (name) =>
     .replace(/e/g, 'a')
     .replace(/([a-z])\1/g, '$1');
 
-/** Returns the zones and sub-cities whose name or region contains `query` in either language, grouped by region. */
+/**
+ * Returns the zones and sub-cities whose name or region contains `query` in either language, grouped by region.
+ * A query puts the areas with the most places first, so "Gondar" leads with the zone that holds the city.
+ */
 export const searchAreas = (atlas, query, language) => {
   const foldedQuery = foldName(query);
   const isMatch = ({ nameEn, nameAm, region = '', regionAm = '' }) =>
     [nameEn, nameAm, region, regionAm].some((name) => foldName(name).includes(foldedQuery));
-  const matches = atlas.zones.flatMap((zone) => [zone, ...zone.subCities]).filter(isMatch);
+  const areas = atlas.zones.flatMap((zone) => [zone, ...zone.subCities]);
+  const matches = foldedQuery ? sortByPlaceCount(areas.filter(isMatch)) : areas;
   const regionNames = [...new Set(matches.map((area) => getRegionName(area, language)))];
   return regionNames.map((regionName) => ({
     regionName,
