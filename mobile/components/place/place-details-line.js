@@ -30,7 +30,11 @@ export const PlaceDetailsLine = ({ place, origin }) => {
         {status ? `${details} ·` : details}
       </Text>
       {status && (
-        <Text variant="detailStrong" color={status.isOpen ? 'primaryText' : 'errorText'}>
+        <Text
+          variant="detailStrong"
+          color={status.isOpen ? 'primaryText' : 'errorText'}
+          style={styles.status}
+        >
           {t(status.isOpen ? 'place.open' : 'place.closed')}
         </Text>
       )}
@@ -41,4 +45,5 @@ export const PlaceDetailsLine = ({ place, origin }) => {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   details: { flexShrink: 1 },
+  status: { flexShrink: 0 },
 });

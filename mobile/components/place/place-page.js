@@ -39,6 +39,8 @@ export const PlacePage = ({ place }) => {
   const [isPastCover, setIsPastCover] = useState(false);
   const TabContent = TABS[tab];
   const canReview = canReviewPlace(place);
+  // With no reviews to read, the map is the most useful content, so it comes before the tabs.
+  const isUnreviewed = place.reviewCount === 0;
   const generatedLanguage = getGeneratedLanguage(place);
 
   return (
@@ -64,6 +66,7 @@ export const PlacePage = ({ place }) => {
         )}
         <PlaceActions place={place} />
         <PlaceFacts place={place} />
+        {isUnreviewed && <PlaceMap place={place} />}
         <OutboxStatus placeId={place.id} />
         <View>
           <UnderlineTabs
@@ -73,7 +76,7 @@ export const PlacePage = ({ place }) => {
           />
           <TabContent place={place} />
         </View>
-        <PlaceMap place={place} />
+        {!isUnreviewed && <PlaceMap place={place} />}
         <NearbyPlaces title={t('place.nearby')} places={place.nearby} origin={place} />
         {generatedLanguage && (
           <Text variant="caption" color="textSecondary" style={styles.inset}>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { PlaceDetailsLine } from '../../components/place/place-details-line';
 import { PlaceRow } from '../../components/place/place-row';
 import { OutboxStatus } from '../../components/review/outbox-status';
 import { CacheBadge } from '../../components/saved/cache-badge';
@@ -12,7 +13,15 @@ import { useRequireAccount, useUser } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 
 const renderSave = ({ item: { place } }) => (
-  <PlaceRow place={place} details={<CacheBadge placeId={place.id} />} />
+  <PlaceRow
+    place={place}
+    details={
+      <>
+        <PlaceDetailsLine place={place} />
+        <CacheBadge placeId={place.id} />
+      </>
+    }
+  />
 );
 
 export const SavedScreen = ({ navigation }) => {
