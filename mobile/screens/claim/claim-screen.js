@@ -33,6 +33,11 @@ export const ClaimScreen = ({ navigation, route }) => {
       label: t('owner.title'),
       onPress: () => navigation.replace('OwnerDashboard', { placeId }),
     };
+    const reportPlace = {
+      variant: 'outline',
+      label: t('place.suggestEdit'),
+      onPress: () => navigation.replace('ReportPlace', { placeId }),
+    };
     const close = { label: t('claim.done'), onPress: () => navigation.goBack() };
     return (
       <Screen
@@ -45,6 +50,7 @@ export const ClaimScreen = ({ navigation, route }) => {
           {...OUTCOMES[outcome]}
           title={t(`claim.outcome.${outcome}.title`)}
           message={t(`claim.outcome.${outcome}.message`)}
+          action={outcome === 'taken' && reportPlace}
         />
       </Screen>
     );
