@@ -99,7 +99,7 @@ func (s *Service) findPlaces(ctx context.Context, asked question, findings Findi
 		}
 	}
 
-	if findings.Origin == nil && len(nameWords) == 0 && len(parsed.Topics) == 0 && !asked.wantsBest {
+	if findings.Origin == nil && len(nameWords) == 0 && len(parsed.Topics) == 0 && !asked.isBestRequested {
 		promoteCurated(findings.Places)
 	}
 	mentioned, others, err := s.splitByMention(ctx, findings.Places, findings.Keywords)
