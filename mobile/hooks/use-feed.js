@@ -5,8 +5,9 @@ import { useIsOffline } from './use-connection';
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useRuntime } from './use-runtime';
 import { useUser } from './use-session';
-import { fetchFeed, getPost } from '../services/feed-service';
+import { fetchFeed } from '../services/feed-service';
 import { startFeedSocket } from '../services/feed-socket';
+import { getPost } from '../utils/feed-item';
 
 const FEED_KEY = ['feed'];
 

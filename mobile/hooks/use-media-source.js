@@ -1,6 +1,6 @@
 import { useIsOffline } from './use-connection';
 import { useAppStore, useRuntime } from './use-runtime';
-import { getMediaUrl } from '../services/media-url';
+import { getMediaUrl } from '../utils/media-url';
 
 const findThumbnailUri = (snapshots, mediaKey) =>
   Object.values(snapshots).find(({ thumbnailUris }) => mediaKey in thumbnailUris)?.thumbnailUris[mediaKey];

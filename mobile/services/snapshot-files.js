@@ -1,4 +1,4 @@
-import { getMediaUrl } from './media-url';
+import { getMediaUrl } from '../utils/media-url';
 
 const FORMAT_VERSION = 1;
 

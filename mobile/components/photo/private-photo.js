@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
-import { getMediaUrl } from '../../services/media-url';
+import { getMediaUrl } from '../../utils/media-url';
 import { Photo } from '../ui/photo';
 
 /** A photo that only its uploader and moderators can read. It is never cached on disk. */

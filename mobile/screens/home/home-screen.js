@@ -14,7 +14,7 @@ import { StateView } from '../../components/ui/state-view';
 import { useFeed, useNewPosts } from '../../hooks/use-feed';
 import { useToast } from '../../hooks/use-toast';
 import { useTranslation } from '../../hooks/use-translation';
-import { getPost } from '../../services/feed-service';
+import { getPost } from '../../utils/feed-item';
 import { memoByValue } from '../../utils/memo-by-value';
 
 const ITEM_COMPONENTS = {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPlace, buildQuestion, buildUser } from '../../test/factories';
+import { buildPlace, buildQuestion, buildReview, buildUser } from '../../test/factories';
 import { Refusal } from '../../test/fake-server';
 import { renderApp } from '../../test/render-app';
 
@@ -50,6 +50,19 @@ describe('ProfileScreen', () => {
     await openProfile({ user: buildUser({ isSuspended: true }) });
 
     expect(screen.getByText('Your account is suspended')).toBeOnTheScreen();
+  });
+
+  it("shows the moderator's reason on a hidden review", async () => {
+    const review = buildReview({
+      status: 'hidden',
+      statusReason: 'moderator',
+      moderatorReason: 'Ads are not accepted.',
+    });
+    await openProfile({ handlers: { 'GET /me/reviews': { items: [review] } } });
+
+    await pressButton(/My activity/);
+
+    expect(await screen.findByText('Ads are not accepted.')).toBeOnTheScreen();
   });
 
   it('switches to Amharic offline', async () => {

@@ -57,11 +57,11 @@ func findDataDirectory(ctx context.Context, dev devSettings) (string, error) {
 	if dev.DataSource == sampleDataSource {
 		return "", nil
 	}
-	if exists(dev.DataDirectory) {
+	if hasPath(dev.DataDirectory) {
 		return dev.DataDirectory, nil
 	}
 	cacheDirectory := filepath.Join(dev.StateDirectory, "downloads")
-	if !slices.ContainsFunc(source.FileNames, func(fileName string) bool { return !exists(filepath.Join(cacheDirectory, fileName)) }) {
+	if !slices.ContainsFunc(source.FileNames, func(fileName string) bool { return !hasPath(filepath.Join(cacheDirectory, fileName)) }) {
 		return cacheDirectory, nil
 	}
 	urls, err := env.ParseAs[source.URLs]()
@@ -76,7 +76,7 @@ func findDataDirectory(ctx context.Context, dev devSettings) (string, error) {
 	return cacheDirectory, nil
 }
 
-func exists(path string) bool {
+func hasPath(path string) bool {
 	_, err := os.Stat(path)
 	return err == nil
 }

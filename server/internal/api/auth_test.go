@@ -19,9 +19,9 @@ import (
 
 const signInAddress = "visitor@sefer.test"
 
-func newSignInServer(t *testing.T, options ...apptest.Option) *apptest.Server {
+func newSignInServer(t *testing.T) *apptest.Server {
 	t.Helper()
-	server := apptest.NewServer(t, options...)
+	server := apptest.NewServer(t)
 	server.StartWorker()
 	return server
 }

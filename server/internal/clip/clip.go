@@ -59,13 +59,13 @@ func (s *Service) Add(
 	if err := s.Store.Put(ctx, getObjectKey(added.MediaKey), videoContentType, content); err != nil {
 		return nil, err
 	}
-	return added, s.change(ctx, moderator, model.ActionClipAdded, added, func(tx *gorm.DB) *gorm.DB { return tx.Create(added) })
+	return added, s.applyChange(ctx, moderator, model.ActionClipAdded, added, func(tx *gorm.DB) *gorm.DB { return tx.Create(added) })
 }
 
 // Retitle replaces both titles of the clip with id.
 func (s *Service) Retitle(ctx context.Context, moderator *model.User, id string, title locale.Text) (*model.Clip, error) {
 	changed := &model.Clip{}
-	return changed, s.change(ctx, moderator, model.ActionClipRetitled, changed, func(tx *gorm.DB) *gorm.DB {
+	return changed, s.applyChange(ctx, moderator, model.ActionClipRetitled, changed, func(tx *gorm.DB) *gorm.DB {
 		return tx.Model(changed).Clauses(clause.Returning{}).Where("id = ?", id).
 			Updates(model.Clip{TitleEn: title.En, TitleAm: title.Am})
 	})
@@ -74,7 +74,7 @@ func (s *Service) Retitle(ctx context.Context, moderator *model.User, id string,
 // Remove deletes the clip with id and its video.
 func (s *Service) Remove(ctx context.Context, moderator *model.User, id string) error {
 	removed := &model.Clip{}
-	err := s.change(ctx, moderator, model.ActionClipRemoved, removed, func(tx *gorm.DB) *gorm.DB {
+	err := s.applyChange(ctx, moderator, model.ActionClipRemoved, removed, func(tx *gorm.DB) *gorm.DB {
 		return tx.Clauses(clause.Returning{}).Delete(removed, "id = ?", id)
 	})
 	if err != nil {
@@ -85,8 +85,8 @@ func (s *Service) Remove(ctx context.Context, moderator *model.User, id string) 
 	return nil
 }
 
-// change runs write, which must affect one row and leave it in target, and records the action with it.
-func (s *Service) change(
+// applyChange runs write, which must affect one row and leave it in target, and records the action with it.
+func (s *Service) applyChange(
 	ctx context.Context, moderator *model.User, kind model.ActionKind, target *model.Clip, write func(*gorm.DB) *gorm.DB,
 ) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

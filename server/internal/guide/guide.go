@@ -82,7 +82,7 @@ func (s *Service) composeAnswer(ctx context.Context, request Request, findings F
 	if len(findings.Places) == 0 {
 		return NoResultsText.In(request.Language), nil
 	}
-	answer, cited := summarize(findings, request.Language)
+	answer, cited := summarizeFindings(findings, request.Language)
 	if s.Model != nil {
 		if modelAnswer, modelCited, err := s.askModel(ctx, request, findings); err == nil {
 			answer, cited = modelAnswer, modelCited

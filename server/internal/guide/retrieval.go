@@ -110,7 +110,7 @@ func (s *Service) findPlaces(ctx context.Context, asked question, findings Findi
 		slices.SortStableFunc(mentioned, func(a, b *model.Place) int { return cmp.Compare(countStars(b), countStars(a)) })
 	}
 	switch isLocated := parsed.Area != nil || findings.Origin != nil; {
-	case isReviewSearch && !(isLocated && parsed.Category != ""):
+	case isReviewSearch && (!isLocated || parsed.Category == ""):
 		// The unknown word can be a town, as in "Atlantis hotels".
 		findings.Places = mentioned
 	case isReviewSearch || len(nameWords) == 0:

@@ -35,8 +35,8 @@ func getPlaceName(place *model.Place, language locale.Language) string {
 	return locale.Text{En: place.NameEn, Am: place.NameAm}.In(language)
 }
 
-// summarize words an answer from findings alone, and returns the places that it cites.
-func summarize(findings Findings, language locale.Language) (string, []*model.Place) {
+// summarizeFindings words an answer from findings alone, and returns the places that it cites.
+func summarizeFindings(findings Findings, language locale.Language) (string, []*model.Place) {
 	first := findings.Places[0]
 	var sentences []string
 	add := func(format locale.Text, values ...any) {

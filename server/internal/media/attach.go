@@ -10,17 +10,17 @@ import (
 // AttachToReview makes keys the photos of a review, in that order, and detaches its other photos.
 // Each key must be attached to it already, or be an unattached upload of uploaderID.
 func AttachToReview(tx *gorm.DB, uploaderID, reviewID uuid.UUID, keys []string) error {
-	return attach(tx, uploaderID, "review_id", reviewID, keys)
+	return attachPhotos(tx, uploaderID, "review_id", reviewID, keys)
 }
 
 // AttachToPlace is AttachToReview for the owner's photos of a place.
 func AttachToPlace(tx *gorm.DB, uploaderID, placeID uuid.UUID, keys []string) error {
-	return attach(tx, uploaderID, "place_id", placeID, keys)
+	return attachPhotos(tx, uploaderID, "place_id", placeID, keys)
 }
 
 // AttachToClaim is AttachToReview for the document of a claim.
 func AttachToClaim(tx *gorm.DB, uploaderID, claimID uuid.UUID, key string) error {
-	return attach(tx, uploaderID, "claim_id", claimID, []string{key})
+	return attachPhotos(tx, uploaderID, "claim_id", claimID, []string{key})
 }
 
 // OrderPhotos is a GORM scope that sorts photos as they were attached.
@@ -28,7 +28,7 @@ func OrderPhotos(query *gorm.DB) *gorm.DB {
 	return query.Order("sort_index")
 }
 
-func attach(tx *gorm.DB, uploaderID uuid.UUID, column string, targetID uuid.UUID, keys []string) error {
+func attachPhotos(tx *gorm.DB, uploaderID uuid.UUID, column string, targetID uuid.UUID, keys []string) error {
 	for index, key := range keys {
 		result := tx.Model(&model.Media{}).
 			Where("key = ? AND NOT is_expired", key).

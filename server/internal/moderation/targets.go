@@ -25,8 +25,8 @@ type content struct {
 
 // contentStore changes the items of one TargetType.
 type contentStore interface {
-	// lock serializes the reports and decisions on the item with id until tx ends.
-	lock(tx *gorm.DB, id uuid.UUID) error
+	// lockItem serializes the reports and decisions on the item with id until tx ends.
+	lockItem(tx *gorm.DB, id uuid.UUID) error
 	// setStatus hides the item for reason, or restores it.
 	setStatus(tx *gorm.DB, id uuid.UUID, status model.ContentStatus, reason model.StatusReason) error
 }
@@ -42,7 +42,7 @@ var contentStores = map[model.TargetType]contentStore{
 
 func lockContent(tx *gorm.DB, target Target) (content, error) {
 	var locked content
-	if err := contentStores[target.Type].lock(tx, target.ID); err != nil {
+	if err := contentStores[target.Type].lockItem(tx, target.ID); err != nil {
 		return locked, err
 	}
 	err := tx.Table("reportable_content").Scopes(selectTarget(target)).Take(&locked).Error
@@ -58,7 +58,7 @@ func selectTarget(target Target) func(*gorm.DB) *gorm.DB {
 // tableStore serves a table that has the columns id and status.
 type tableStore struct{ table string }
 
-func (s tableStore) lock(tx *gorm.DB, id uuid.UUID) error {
+func (s tableStore) lockItem(tx *gorm.DB, id uuid.UUID) error {
 	var row struct{ ID uuid.UUID }
 	return tx.Table(s.table).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&row, "id = ?", id).Error
 }
@@ -69,7 +69,7 @@ func (s tableStore) setStatus(tx *gorm.DB, id uuid.UUID, status model.ContentSta
 
 type reviewStore struct{}
 
-func (reviewStore) lock(tx *gorm.DB, id uuid.UUID) error {
+func (reviewStore) lockItem(tx *gorm.DB, id uuid.UUID) error {
 	_, err := place.LockWithRow(tx, &model.Review{}, id)
 	return err
 }
