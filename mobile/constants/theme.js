@@ -4,7 +4,7 @@ const SHARED_COLORS = {
   onSelection: '#1F2937',
   // Text and controls on photos, patterns and other fixed dark grounds.
   onCover: '#FFFFFF',
-  coverControl: 'rgba(0, 0, 0, 0.38)',
+  coverControl: 'rgba(0, 0, 0, 0.5)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   black: '#000000',
   transparent: 'transparent',
