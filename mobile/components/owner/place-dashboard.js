@@ -6,6 +6,7 @@ import { OwnerReviewCard } from './owner-review-card';
 import { ReplySheet } from './reply-sheet';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useOwnerReviews } from '../../hooks/use-owner';
+import { usePlaceActions } from '../../hooks/use-place-actions';
 import { useTranslation } from '../../hooks/use-translation';
 import { RatingSummary } from '../review/rating-summary';
 import { PagedList } from '../ui/paged-list';
@@ -20,6 +21,7 @@ export const PlaceDashboard = ({ place, unansweredCount }) => {
   const [tab, setTab] = useState('unanswered');
   const [answeredReview, setAnsweredReview] = useState(null);
   const query = useOwnerReviews(place.id, tab === 'answered');
+  const { sharePlace } = usePlaceActions(place);
   const hasReviews = place.reviewCount > 0;
   const emptyState = hasReviews ? tab : 'noReviews';
 
@@ -43,6 +45,7 @@ export const PlaceDashboard = ({ place, unansweredCount }) => {
           icon="chatbubbles-outline"
           title={t(`owner.empty.${emptyState}.title`)}
           message={t(`owner.empty.${emptyState}.message`)}
+          action={!hasReviews && { icon: 'share-outline', label: t('place.share'), onPress: sharePlace }}
         />
       )}
     </QueryView>
