@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { defineConfig } = require('@playwright/test');
@@ -20,7 +21,7 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   projects: [
     { name: 'tests', testDir: 'tests' },
