@@ -66,8 +66,8 @@ export const PlacePage = ({ place }) => {
         )}
         <PlaceActions place={place} />
         <PlaceFacts place={place} />
-        {isUnreviewed && <PlaceMap place={place} />}
         <OutboxStatus placeId={place.id} />
+        {isUnreviewed && <PlaceMap place={place} />}
         <View>
           <UnderlineTabs
             options={Object.keys(TABS).map((value) => ({ value, label: t(`place.tabs.${value}`) }))}

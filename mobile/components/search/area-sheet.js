@@ -33,9 +33,9 @@ export const AreaSheet = ({ name, filters, onSelect, onClose }) => {
     level,
   ).filter((area) => matchesNames(text, [area.nameEn, area.nameAm]));
 
-  const describeArea = ({ regionEn, regionAm, placeCount }) =>
+  const describeArea = ({ nameEn, regionEn, regionAm, placeCount }) =>
     joinDetails(
-      name === 'city' && getName({ nameEn: regionEn, nameAm: regionAm }, language),
+      name === 'city' && regionEn !== nameEn && getName({ nameEn: regionEn, nameAm: regionAm }, language),
       placeCount && t('common.placeCount', { count: placeCount }),
     );
 
