@@ -18,22 +18,25 @@ const isAppWarning = (message) =>
   ['warning', 'error'].includes(message.type()) &&
   !/^(Failed to load resource|WebSocket connection)/.test(message.text());
 
+const VARIANTS = ['en', 'am'].flatMap((language) =>
+  ['light', 'dark'].flatMap((colorScheme) =>
+    VIEWPORTS.map((viewport) => ({ language, colorScheme, viewport })),
+  ),
+);
+
+// Each variant opens the app anew, as a phone of that size and theme would.
 for (const scene of SCENES) {
-  for (const language of ['en', 'am']) {
-    test(`${scene.name} ${language}`, async ({ page }) => {
+  for (const { language, colorScheme, viewport } of VARIANTS) {
+    const name = `${scene.name}.${language}.${colorScheme}.${viewport.width}`;
+    test(name, async ({ page }) => {
       const warnings = [];
       page.on('pageerror', (error) => warnings.push(error.message));
       page.on('console', (message) => isAppWarning(message) && warnings.push(message.text()));
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
       await openScene(page, scene, language);
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of ['light', 'dark']) {
-          await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(SETTLE_DELAY_MS);
-          const fileName = `${scene.name}.${language}.${colorScheme}.${viewport.width}.png`;
-          await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
-        }
-      }
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
       expect(warnings).toEqual([]);
     });
   }

@@ -51,6 +51,7 @@ export const HomeHeader = () => {
         title={t('feed.title')}
         action={{
           label: t('feed.ask'),
+          requiresConnection: true,
           onPress: () => requireAccount(() => navigation.navigate('AskQuestion')),
         }}
       />

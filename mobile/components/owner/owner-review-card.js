@@ -59,6 +59,7 @@ export const OwnerReviewCard = ({ review, onReply }) => {
           size="small"
           icon="arrow-undo-outline"
           label={t('owner.reply.write')}
+          requiresConnection
           onPress={onReply}
         />
       )}

@@ -55,17 +55,6 @@ func (q *Query) ListWords(role Role) []Word {
 	return words
 }
 
-// ListUnknownWords returns the words that were not understood and that no place name contains in any spelling.
-func (q *Query) ListUnknownWords() []string {
-	var unknown []string
-	for _, word := range q.ListWords(RoleName) {
-		if !word.HasMatch(term.Variant) {
-			unknown = append(unknown, word.Text)
-		}
-	}
-	return unknown
-}
-
 // IsListing reports whether every word was understood, so the query means all places of its category and area.
 func (q *Query) IsListing() bool {
 	return len(q.ListWords(RoleName)) == 0
