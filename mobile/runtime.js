@@ -4,7 +4,7 @@ import { createApiClient } from './services/api-client';
 import { startConnectionMonitor } from './services/connection-monitor';
 import { startOutbox } from './services/outbox';
 import { createQueryClient, startQuerySync } from './services/query-client';
-import { startSavedSync } from './services/saved-sync';
+import { loadSnapshots, startSavedSync } from './services/saved-sync';
 import { createConnectionStore } from './stores/connection-store';
 import { createDraftStore } from './stores/draft-store';
 import { createLocationStore, startLocationRefresh } from './stores/location-store';
@@ -66,10 +66,10 @@ export const createRuntime = (adapters) => {
   };
 };
 
-/** Loads the persisted stores. A store that cannot be read starts empty. */
-export const restoreRuntime = async ({ stores }) => {
+/** Loads the persisted stores and the saved places' snapshots. A store that cannot be read starts empty. */
+export const restoreRuntime = async ({ adapters, stores }) => {
   await Promise.all(Object.values(stores).map((store) => store.persist?.rehydrate()));
-  await stores.session.getState().restoreToken();
+  await Promise.all([stores.session.getState().restoreToken(), loadSnapshots({ adapters, stores })]);
 };
 
 /** Starts the background tasks and returns the function that stops them. */

@@ -106,13 +106,15 @@ test('scrolling to the end loads the next page', async ({ page }) => {
   }).toPass();
 });
 
-test('opening a place takes one request for data', async ({ page }) => {
+test('a place shows after one request', async ({ page }) => {
+  // The preview has no base map, so its mini map draws the zones. The page must not wait for them.
+  await page.route(matchApi(/^\/zones$/), () => {});
   await openApp(page, { path: '/search' });
   await searchFor(page, 'Sample Injera House');
   const actual = [];
   page.on('request', (request) => {
     const url = new URL(request.url());
-    if (matchApi(/^\/(?!media)/)(url) && request.method() === 'GET') actual.push(url.pathname);
+    if (matchApi(/^\/(?!media|zones)/)(url) && request.method() === 'GET') actual.push(url.pathname);
   });
 
   await page.getByTestId('place-row').first().click();

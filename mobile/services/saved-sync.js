@@ -9,6 +9,18 @@ import { selectSavedList } from '../stores/saved-store';
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
 const FINAL_REFUSAL_STATUSES = [404, 422];
 
+/** Reads the current account's snapshots from the device into the store. */
+export const loadSnapshots = async ({ adapters, stores }) => {
+  const { accountId } = stores.session.getState();
+  const { saves } = selectSavedList(stores.saved.getState(), accountId);
+  const snapshots = await Promise.all(
+    saves.map(({ place }) => openSnapshotFiles(adapters, accountId, place.id).readSnapshot()),
+  );
+  const entries = snapshots.filter(Boolean).map((snapshot) => [snapshot.place.id, snapshot]);
+  if (stores.session.getState().accountId === accountId)
+    stores.saved.getState().setSnapshots(Object.fromEntries(entries));
+};
+
 /** Returns the steps of one sync. Each stops as soon as `isCurrent` returns false. */
 const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, isCurrent) => {
   const getSaved = () => stores.saved.getState();
@@ -21,14 +33,6 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
     const snapshot = await openFiles(placeId).readSnapshot();
     if (isCurrent()) getSaved().setSnapshot(placeId, snapshot);
     return snapshot;
-  };
-
-  const loadSnapshots = async () => {
-    const snapshots = await Promise.all(
-      getList().saves.map(({ place }) => openFiles(place.id).readSnapshot()),
-    );
-    const entries = snapshots.filter(Boolean).map((snapshot) => [snapshot.place.id, snapshot]);
-    if (isCurrent()) getSaved().setSnapshots(Object.fromEntries(entries));
   };
 
   const sendChanges = async () => {
@@ -89,13 +93,14 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
     }
   };
 
-  return { loadSnapshots, sendChanges, fetchList, listSavedIds, refreshSnapshot, deleteUnusedFiles };
+  return { sendChanges, fetchList, listSavedIds, refreshSnapshot, deleteUnusedFiles };
 };
 
 /** Sends unsent saves, fetches the server's list and refreshes the snapshots, one sync at a time. */
 export const startSavedSync = (runtime) => {
   const { adapters, queryClient, stores } = runtime;
-  let loadedAccountId = null;
+  // restoreRuntime has loaded this account's snapshots.
+  let loadedAccountId = stores.session.getState().accountId;
   let lastSync = Promise.resolve();
   let isQueued = false;
   let isStopped = false;
@@ -109,7 +114,7 @@ export const startSavedSync = (runtime) => {
     if (isStopped || !accountId) return;
     const isCurrent = () => !isStopped && stores.session.getState().accountId === accountId;
     const steps = createSteps(runtime, accountId, isCurrent);
-    if (loadedAccountId !== accountId) await steps.loadSnapshots();
+    if (loadedAccountId !== accountId) await loadSnapshots(runtime);
     loadedAccountId = accountId;
     await steps.sendChanges();
     await steps.fetchList().catch(reportFault);

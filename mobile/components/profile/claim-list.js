@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useMyClaims } from '../../hooks/use-claims';
 import { useTranslation } from '../../hooks/use-translation';
 import { ClaimRow } from '../claim/claim-row';
@@ -5,6 +7,7 @@ import { Divider } from '../ui/divider';
 import { QueryList } from '../ui/query-list';
 
 export const ClaimList = () => {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const query = useMyClaims();
   return (
@@ -16,6 +19,10 @@ export const ClaimList = () => {
         icon: 'storefront-outline',
         title: t('profile.claims.emptyTitle'),
         message: t('profile.claims.emptyMessage'),
+        action: {
+          label: t('saved.findPlaces'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
+        },
       }}
     />
   );
