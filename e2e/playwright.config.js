@@ -22,6 +22,7 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   workers: Math.max(2, availableParallelism() - 1),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   projects: [
     { name: 'tests', testDir: 'tests' },
