@@ -5,6 +5,7 @@ import { startConnectionMonitor } from './services/connection-monitor';
 import { startOutbox } from './services/outbox';
 import { createQueryClient, startQuerySync } from './services/query-client';
 import { loadSnapshots, startSavedSync } from './services/saved-sync';
+import { startZonePrefetch } from './services/zone-prefetch';
 import { createConnectionStore } from './stores/connection-store';
 import { createDraftStore } from './stores/draft-store';
 import { createLocationStore, startLocationRefresh } from './stores/location-store';
@@ -35,6 +36,7 @@ const BACKGROUND_TASKS = [
 
   startOutbox,
   startPhotoRecovery,
+  startZonePrefetch,
 ];
 
 /**

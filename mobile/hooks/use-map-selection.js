@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { getArea, getZone } from '../utils/map/atlas';
+import { findAreaAt, getArea, getZone } from '../utils/map/atlas';
 import { getAreaCamera, getClusterCamera, getLayout, getStreetZoom } from '../utils/map/layout';
 
 /**
@@ -9,16 +9,29 @@ import { getAreaCamera, getClusterCamera, getLayout, getStreetZoom } from '../ut
  * @param {import('../utils/map/layout').Stage} stage
  */
 export const useMapSelection = (atlas, stage) => {
+  const [areaId, setAreaId] = useState();
   // Each action makes a new focus, so that repeating it flies the camera again.
   const [focus, setFocus] = useState({});
   const [isExpanded, setIsExpanded] = useState(true);
   const [idle, setIdle] = useState(null);
 
-  const area = getArea(atlas, focus.area?.id);
+  const area = getArea(atlas, areaId);
   const areaCamera = getAreaCamera(stage, area);
   // The focus holds the area as it was when selected, so that new counts do not move the camera.
   const camera = useMemo(() => focus.clusterCamera ?? getAreaCamera(stage, focus.area), [focus, stage]);
   const currentCamera = idle?.target === camera ? idle.camera : camera;
+
+  /** Among streets, a gesture selects the area under the camera, so that its pins load without a tap. */
+  const followCamera = (idleCamera) => {
+    const isFlightEnd = idle?.target !== camera;
+    setIdle({ target: camera, camera: idleCamera });
+    if (isFlightEnd || idleCamera.zoom < getStreetZoom(areaCamera)) return;
+    const subCity = area?.zoneId && findAreaAt(atlas.subCities, idleCamera);
+    const centerArea = subCity || findAreaAt(atlas.zones, idleCamera);
+    if (!centerArea || centerArea === area) return;
+    setAreaId(centerArea.id);
+    setIsExpanded(false);
+  };
 
   return {
     area,
@@ -30,14 +43,15 @@ export const useMapSelection = (atlas, stage) => {
     isExpanded,
     layout: getLayout(stage, { area, isExpanded }),
     setIsExpanded,
-    setCurrentCamera: (idleCamera) => setIdle({ target: camera, camera: idleCamera }),
+    followCamera,
     /** Without `nextArea`, returns to the whole country. */
     selectArea: (nextArea) => {
+      setAreaId(nextArea?.id);
       setFocus({ area: nextArea });
       setIsExpanded(true);
     },
     zoomToCluster: ({ bounds }) => {
-      setFocus({ area, clusterCamera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });
+      setFocus({ clusterCamera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });
       setIsExpanded(false);
     },
   };

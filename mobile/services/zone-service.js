@@ -4,7 +4,7 @@
 const STORED_ZONES_PATH = 'map/zones-1.json';
 
 /** @returns {Promise<Schemas['ZoneList']>} The platform's HTTP cache revalidates it by its ETag. */
-export const fetchZones = (client, signal) => client.get('/zones', { signal });
+export const fetchZones = (client, config) => client.get('/zones', config);
 
 /** @returns {Promise<Schemas['MapMarkerList']>} */
 export const fetchMarkers = (client, { zoneId, ...params }, signal) =>
@@ -12,6 +12,8 @@ export const fetchMarkers = (client, { zoneId, ...params }, signal) =>
 
 /** @returns {Promise<Schemas['ZoneList'] | null>} */
 export const readStoredZones = async (fileStore) => JSON.parse(await fileStore.readText(STORED_ZONES_PATH));
+
+export const hasStoredZones = async (fileStore) => Boolean(await fileStore.getUri(STORED_ZONES_PATH));
 
 export const storeZones = (fileStore, zoneList) =>
   fileStore.writeText(STORED_ZONES_PATH, JSON.stringify(zoneList));

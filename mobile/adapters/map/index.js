@@ -10,6 +10,7 @@ import { NativeMapView } from './native-map-view';
  * @property {number} lng
  * @property {string} [label] For screen readers.
  * @property {import('react').ReactElement} view
+ * @property {{ top: number, height: number }} [anchor] Puts the position `top` points down a view of `height`.
  * @property {() => void} [onPress]
  *
  * @typedef {object} MapViewProps

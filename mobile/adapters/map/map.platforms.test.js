@@ -136,6 +136,13 @@ describe('the native map', () => {
     expect(getNativeMarkers()[0].props.tracksViewChanges).toBe(false);
   });
 
+  it("converts a marker's anchor to a fraction for Google and an offset for Apple", async () => {
+    await renderReadyMap({ markers: [{ ...createMarker('pin'), anchor: { top: 20, height: 80 } }] });
+
+    const expected = { anchor: { x: 0.5, y: 0.25 }, centerOffset: { x: 0, y: 20 } };
+    expect(getNativeMarkers()[0].props).toMatchObject(expected);
+  });
+
   it('mounts a changed layer again with those above it, and leaves those below', async () => {
     const [bottom, top] = [createLayer('#000001'), createLayer('#000003')];
     await renderReadyMap({ layers: [bottom, createLayer('#000002'), top] });

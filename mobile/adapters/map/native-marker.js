@@ -3,9 +3,13 @@ import { Marker } from 'react-native-maps';
 
 import { toCoordinate } from './native-camera';
 
-// Apple Maps centers a marker's view by default.
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const DRAWING_TIME_MS = 500;
+
+/** Google Maps takes a fraction of the view's size, and Apple Maps an offset of its center in points. */
+const toAnchorProps = (anchor) => ({
+  anchor: { x: 0.5, y: anchor ? anchor.top / anchor.height : 0.5 },
+  centerOffset: { x: 0, y: anchor ? anchor.height / 2 - anchor.top : 0 },
+});
 
 /** Android copies the view into a bitmap on every frame that it tracks, so it tracks only until the view is drawn. */
 export const NativeMarker = ({ marker }) => {
@@ -18,7 +22,7 @@ export const NativeMarker = ({ marker }) => {
   return (
     <Marker
       coordinate={toCoordinate(marker)}
-      anchor={CENTER_ANCHOR}
+      {...toAnchorProps(marker.anchor)}
       tracksViewChanges={!isDrawn}
       accessibilityLabel={marker.label}
       stopPropagation

@@ -1,10 +1,11 @@
 import { CategoryPin } from './category-pin';
 import { ClusterBubble } from './cluster-bubble';
+import { LABELLED_PIN_ANCHOR, LabelledPin } from './labelled-pin';
 import { MapLabel } from './map-label';
 import { formatNumber } from '../../utils/format-number';
 import { countPlaces, sortByPlaceCount } from '../../utils/map/atlas';
 import { getDegreesPerPoint } from '../../utils/map/camera';
-import { dropOverlappingLabels } from '../../utils/map/labels';
+import { dropOverlappingLabels, selectLabelledPins } from '../../utils/map/labels';
 import { getName, joinDetails } from '../../utils/names';
 
 // Each function returns MapMarkers. `style` is { t, language, isDark }, on which a marker's view depends.
@@ -39,22 +40,37 @@ export const createSubCityMarkers = ({ subCities, camera, category, onSelect }, 
   return dropOverlappingLabels(labels, camera, style.language);
 };
 
-export const createPlaceMarkers = ({ markers, category, onPress }, { t, language }) =>
-  markers.map((marker) => {
-    const { id, lat, lng, placeCount, places } = marker;
-    const place = placeCount === 1 ? places[0] : undefined;
-    return {
-      key: [id, placeCount, place?.category ?? category].join(),
-      lat,
-      lng,
-      label: place
-        ? joinDetails(getName(place, language), t(`common.category.${place.category}`))
-        : t('common.placeCount', { count: placeCount }),
-      view: place ? (
-        <CategoryPin category={place.category} />
-      ) : (
-        <ClusterBubble count={placeCount} category={category} />
-      ),
-      onPress: () => onPress(marker),
-    };
-  });
+const createCluster = ({ id, placeCount }, category, { t }) => ({
+  key: [id, placeCount, category].join(),
+  label: t('common.placeCount', { count: placeCount }),
+  view: <ClusterBubble count={placeCount} category={category} />,
+});
+
+const createPin = (place, { t, language }) => ({
+  key: [place.id, place.category].join(),
+  name: getName(place, language),
+  category: place.category,
+  label: joinDetails(getName(place, language), t(`common.category.${place.category}`)),
+  view: <CategoryPin category={place.category} />,
+});
+
+const addLabel = (pin, { isDark }) => ({
+  ...pin,
+  key: [pin.key, pin.name, isDark].join(),
+  anchor: LABELLED_PIN_ANCHOR,
+  view: <LabelledPin category={pin.category} name={pin.name} />,
+});
+
+/** With `hasLabels`, each pin that has room shows its place's name. */
+export const createPlaceMarkers = ({ markers, camera, category, hasLabels, onPress }, style) => {
+  const pins = markers.map((marker) => ({
+    ...(marker.placeCount === 1
+      ? createPin(marker.places[0], style)
+      : createCluster(marker, category, style)),
+    lat: marker.lat,
+    lng: marker.lng,
+    onPress: () => onPress(marker),
+  }));
+  const labelledPins = hasLabels ? selectLabelledPins(pins, camera, style.language) : [];
+  return pins.map((pin) => (labelledPins.includes(pin) ? addLabel(pin, style) : pin));
+};

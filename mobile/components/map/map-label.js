@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { addOpacity } from '../../utils/color';
+import { LABEL_HEIGHT, MAX_LABEL_WIDTH } from '../../utils/map/labels';
 import { Text } from '../ui/text';
 
 /** A name on the map. `isCompact` fits several side by side. */
@@ -26,6 +27,6 @@ export const MapLabel = ({ text, isCompact = false }) => {
 
 const styles = StyleSheet.create({
   label: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADIUS.pill },
-  compact: { paddingHorizontal: 5, paddingVertical: 0 },
-  compactText: { fontSize: 10, lineHeight: 15 },
+  compact: { maxWidth: MAX_LABEL_WIDTH, paddingHorizontal: 5, paddingVertical: 0 },
+  compactText: { fontSize: 11, lineHeight: LABEL_HEIGHT },
 });

@@ -48,7 +48,13 @@ export const ZoneMap = ({ atlas, category, selection, height }) => {
     ...createColumnMarkers({ columns, camera, category, onSelect: selectArea }, style),
     ...createSubCityMarkers({ subCities, camera, category, onSelect: selectArea }, style),
     ...createPlaceMarkers(
-      { markers: markersQuery.data?.markers ?? [], category, onPress: openMarker },
+      {
+        markers: markersQuery.data?.markers ?? [],
+        camera,
+        category,
+        hasLabels: isStreetLevel,
+        onPress: openMarker,
+      },
       style,
     ),
   ];
@@ -62,7 +68,7 @@ export const ZoneMap = ({ atlas, category, selection, height }) => {
         layers={layers}
         markers={markers}
         onPress={selectAt}
-        onCameraIdle={selection.setCurrentCamera}
+        onCameraIdle={selection.followCamera}
       />
       <MapNotes isSchematic={atlas.isSchematic} markersQuery={markersQuery} bottom={layout.padding.bottom} />
       <Sheet

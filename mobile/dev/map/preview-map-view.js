@@ -81,13 +81,14 @@ export const PreviewMapView = ({
   const renderMarker = (marker) => {
     const { x, y } = project(marker);
     if (x < 0 || x > width || y < 0 || y > height) return null;
+    const offset = marker.anchor ? marker.anchor.height / 2 - marker.anchor.top : 0;
     return (
       <Pressable
         key={marker.key}
         testID="map-marker"
         role={marker.onPress && 'button'}
         aria-label={marker.label}
-        style={[styles.marker, { left: x, top: y }]}
+        style={[styles.marker, { left: x, top: y + offset }]}
         onPress={marker.onPress}
       >
         {marker.view}

@@ -62,6 +62,17 @@ const tapMarkerInGondar = async () => {
   await sendNativeEvent(getNativeMarkers()[0], 'onPress');
 };
 
+/** Reports the end of a flight or a gesture at `center`. */
+const stopCameraAt = (center, zoom) => {
+  cameraSpies.getCamera.mockResolvedValue({ center, zoom, pitch: 30 });
+  return sendNativeEvent(getNativeMap(), 'onRegionChangeComplete', { region: center });
+};
+
+const zoomByGesture = async (center, zoom) => {
+  await stopCameraAt(getLastCamera().center, getLastCamera().zoom);
+  await stopCameraAt(center, zoom);
+};
+
 const getFillColors = () => getNativePolygons().map(({ props }) => props.fillColor);
 
 const getLastCamera = () => cameraSpies.animateCamera.mock.lastCall[0];
@@ -155,6 +166,32 @@ describe('the map of Ethiopia', () => {
 
     const actual = new Set(getFillColors().map((color) => color.slice(7)));
     expect(actual).toEqual(new Set(['00', '1a']));
+  });
+
+  it('names a pin among streets', async () => {
+    await openMap(createSetup({ markers: [buildMarker([buildPlace()])] }));
+    await tapMap(GONDAR);
+
+    await zoomByGesture(GONDAR, 16);
+
+    expect(await screen.findByText('Sample Mesob')).toBeOnTheScreen();
+  });
+
+  it('loads the pins of a town that the user zooms into without a tap', async () => {
+    const { server } = await openMap();
+
+    await zoomByGesture(GONDAR, 14);
+
+    await waitFor(() => expect(server.getRequests(GONDAR_MARKERS)).toHaveLength(1));
+  });
+
+  it('does not move the camera when a gesture selects a zone', async () => {
+    await openMap();
+    const expected = getLastCamera();
+
+    await zoomByGesture(GONDAR, 14);
+
+    expect(getLastCamera()).toBe(expected);
   });
 
   it('offers a retry when the pins fail', async () => {

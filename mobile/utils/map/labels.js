@@ -1,19 +1,63 @@
 import { getDegreesPerPoint, toRadians } from './camera';
 
-// Estimates for a compact MapLabel, in points.
-const LABEL_HEIGHT = 15;
+// Sizes of a compact MapLabel, in points. Its width is an estimate.
+export const LABEL_HEIGHT = 16;
+export const MAX_LABEL_WIDTH = 136;
 const LABEL_PADDING = 8;
-const CHARACTER_WIDTH = { en: 5.6, am: 7.4 };
+const CHARACTER_WIDTH = { en: 6, am: 8 };
+const PIN_RADIUS = 16;
+
+const getLabelWidth = (text, language) =>
+  Math.min(text.length * CHARACTER_WIDTH[language] + LABEL_PADDING, MAX_LABEL_WIDTH);
+
+/** Returns the box, in points on the screen, that extends by the given distances from a position. */
+const createBox = ({ lat, lng }, camera, { halfWidth, above, below }) => {
+  const degreesPerPoint = getDegreesPerPoint(camera.zoom);
+  const x = lng / degreesPerPoint;
+  const y = (-lat / degreesPerPoint) * Math.cos(toRadians(camera.pitch));
+  return { left: x - halfWidth, right: x + halfWidth, top: y - above, bottom: y + below };
+};
+
+const doBoxesOverlap = (first, second) =>
+  first.left < second.right &&
+  second.left < first.right &&
+  first.top < second.bottom &&
+  second.top < first.bottom;
 
 /** Returns the `labels` ({ lat, lng, text }) that overlap no earlier one under `camera`. */
 export const dropOverlappingLabels = (labels, camera, language) => {
-  const degreesPerPoint = getDegreesPerPoint(camera.zoom);
-  const getWidth = ({ text }) => text.length * CHARACTER_WIDTH[language] + LABEL_PADDING;
-  const doOverlap = (first, second) =>
-    Math.abs(first.lng - second.lng) / degreesPerPoint < (getWidth(first) + getWidth(second)) / 2 &&
-    (Math.abs(first.lat - second.lat) / degreesPerPoint) * Math.cos(toRadians(camera.pitch)) < LABEL_HEIGHT;
+  const getBox = (label) =>
+    createBox(label, camera, {
+      halfWidth: getLabelWidth(label.text, language) / 2,
+      above: LABEL_HEIGHT / 2,
+      below: LABEL_HEIGHT / 2,
+    });
   return labels.reduce(
-    (kept, label) => (kept.some((other) => doOverlap(label, other)) ? kept : [...kept, label]),
+    (kept, label) =>
+      kept.some((other) => doBoxesOverlap(getBox(label), getBox(other))) ? kept : [...kept, label],
     [],
   );
+};
+
+/**
+ * Returns the `pins` ({ lat, lng, name }) that have room for their name below them under `camera`.
+ * A pin without `name` is a cluster, which only takes room. Earlier pins have priority.
+ */
+export const selectLabelledPins = (pins, camera, language) => {
+  const pinExtent = { halfWidth: PIN_RADIUS, above: PIN_RADIUS, below: PIN_RADIUS };
+  const boxes = pins.map((pin) => createBox(pin, camera, pinExtent));
+  const labelledPins = [];
+  pins.forEach((pin, index) => {
+    if (!pin.name) return;
+    // The box includes the pin, since a native marker takes the taps on its whole rectangle.
+    const box = createBox(pin, camera, {
+      halfWidth: Math.max(getLabelWidth(pin.name, language) / 2, PIN_RADIUS),
+      above: PIN_RADIUS,
+      below: PIN_RADIUS + LABEL_HEIGHT,
+    });
+    if (boxes.some((other, otherIndex) => otherIndex !== index && doBoxesOverlap(box, other))) return;
+    boxes[index] = box;
+    labelledPins.push(pin);
+  });
+  return labelledPins;
 };

@@ -4,7 +4,7 @@ import { createAtlas, findAreaAt, getAdjacentArea, getArea } from './atlas';
 import { fitCamera, getMarkerViewport } from './camera';
 import { createColumns, findColumnZone } from './columns';
 import { getBounds, getSignedArea, mergePolygons } from './geometry';
-import { dropOverlappingLabels } from './labels';
+import { dropOverlappingLabels, selectLabelledPins } from './labels';
 import { createRaisedArea, createShadedZones } from './layers';
 import { getClusterCamera } from './layout';
 import { formatPosition, parsePosition } from './position-text';
@@ -122,6 +122,24 @@ describe('dropOverlappingLabels', () => {
     const actual = dropOverlappingLabels(labels, { zoom: 10, pitch: 30 }, 'en');
 
     expect(actual).toEqual([labels[0], labels[2]]);
+  });
+});
+
+describe('selectLabelledPins', () => {
+  // One point is about 0.00001° at this zoom.
+  const CAMERA = { zoom: 17.1, pitch: 0 };
+  const buildPin = (x, name) => ({ lat: 9, lng: 38 + x / 100_000, name });
+
+  it('labels the first of two pins whose names would overlap', () => {
+    const pins = [buildPin(0, 'Sample Injera House'), buildPin(100, 'Sample Garden Hotel')];
+
+    expect(selectLabelledPins(pins, CAMERA, 'en')).toEqual([pins[0]]);
+  });
+
+  it('does not label a pin whose name would cover a cluster', () => {
+    const pins = [buildPin(0, 'Sample Injera House'), buildPin(50)];
+
+    expect(selectLabelledPins(pins, CAMERA, 'en')).toEqual([]);
   });
 });
 
