@@ -83,13 +83,13 @@ test("says that the sample's shapes are schematic", async ({ page }) => {
 });
 
 test('opens the map after a restart without a connection', async ({ page }) => {
-  await expect(getHeading(page, 'Explore zone by zone')).toBeVisible();
+  await expect(getHeading(page, 'Explore by zone')).toBeVisible();
   await disconnect(page);
 
   await page.reload();
 
   await expect(getText(page, /You're offline/)).toBeVisible();
-  await expect(getHeading(page, 'Explore zone by zone')).toBeVisible();
+  await expect(getHeading(page, 'Explore by zone')).toBeVisible();
 });
 
 test('goes from the globe to a city through the ranked list', async ({ page }) => {

@@ -14,5 +14,8 @@ export const CATEGORIES = {
   landmark: { icon: 'obelisk', color: '#A16207', lightColor: '#FACC15' },
 };
 
+/** @type {Category[]} The categories whose places mostly have a manager and no owner. */
+export const INSTITUTION_CATEGORY_IDS = ['hospital', 'school', 'landmark'];
+
 /** @type {Category[]} */
 export const CATEGORY_IDS = Object.keys(CATEGORIES);

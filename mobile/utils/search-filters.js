@@ -16,6 +16,9 @@ const ADDIS_ABABA_CITY_ID = 'addis-ababa';
 export const hasFilters = (filters) => Object.values(filters).some(Boolean);
 
 /** @param {Filters} filters */
+export const hasAreaFilter = ({ region, zone, city, subCity }) => Boolean(region ?? zone ?? city ?? subCity);
+
+/** @param {Filters} filters */
 export const canChooseSubCity = ({ city, subCity }) => city?.id === ADDIS_ABABA_CITY_ID || Boolean(subCity);
 
 /** Returns `filters` with one changed, and without the areas that contradict the change. */

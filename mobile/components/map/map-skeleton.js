@@ -15,17 +15,20 @@ export const MapSkeleton = ({ stage }) => {
   const { colors } = useTheme();
   const mapColors = useMapColors();
   return (
-    <Skeleton style={[styles.fill, { paddingTop: stage.topInset }]}>
-      <Svg width="100%" viewBox="-160 -130 320 260" style={styles.fill}>
-        <Path d={COUNTRY_PATH} fill={mapColors.shades[1]} transform="translate(0 8) scale(1 0.87)" />
-        <Path d={COUNTRY_PATH} fill={mapColors.shades[0]} transform="scale(1 0.87)" />
-      </Svg>
-      <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
-        <SkeletonBlock width="55%" height={22} />
-        <SkeletonBlock width="40%" />
-        <SkeletonBlock height={68} radius={RADIUS.card} />
-      </View>
-    </Skeleton>
+    <View style={[styles.fill, { backgroundColor: mapColors.ground }]}>
+      {' '}
+      <Skeleton style={[styles.fill, { paddingTop: stage.topInset }]}>
+        <Svg width="100%" viewBox="-160 -130 320 260" style={styles.fill}>
+          <Path d={COUNTRY_PATH} fill={mapColors.shades[1]} transform="translate(0 8) scale(1 0.87)" />
+          <Path d={COUNTRY_PATH} fill={mapColors.shades[0]} transform="scale(1 0.87)" />
+        </Svg>
+        <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
+          <SkeletonBlock width="55%" height={22} />
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock height={68} radius={RADIUS.card} />
+        </View>
+      </Skeleton>
+    </View>
   );
 };
 

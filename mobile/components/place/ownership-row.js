@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { FactRow } from './fact-row';
+import { INSTITUTION_CATEGORY_IDS } from '../../constants/categories';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { Text } from '../ui/text';
@@ -29,14 +30,15 @@ export const OwnershipRow = ({ place }) => {
       </FactRow>
     );
   }
+  const isInstitution = INSTITUTION_CATEGORY_IDS.includes(place.category);
   return (
     <FactRow
-      icon="storefront-outline"
+      icon={isInstitution ? 'business-outline' : 'storefront-outline'}
       onPress={() => requireAccount(() => navigation.navigate('Claim', params))}
     >
-      {`${t('place.claimQuestion')} `}
+      {`${isInstitution ? t('place.claimInstitutionQuestion') : t('place.claimQuestion')} `}
       <Text variant="detailStrong" color="primaryText">
-        {t('place.claim')}
+        {isInstitution ? t('place.claimInstitution') : t('place.claim')}
       </Text>
     </FactRow>
   );

@@ -5,11 +5,17 @@ import { FactRow } from './fact-row';
 import { OpeningHours } from './opening-hours';
 import { OwnershipRow } from './ownership-row';
 import { usePlaceActions } from '../../hooks/use-place-actions';
+import { usePosition } from '../../hooks/use-position';
 import { useIsModerator, useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
+import { formatDistance, getDistanceMeters } from '../../utils/distance';
+import { joinDetails } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { getAddress } from '../../utils/place-links';
 import { Text } from '../ui/text';
+
+/** Beyond this, the user is planning a visit and a straight-line distance says little. */
+const MAX_DISTANCE_METERS = 50_000;
 
 /** Hours, address, phones and ownership. Unknown hours invite a correction. */
 export const PlaceFacts = ({ place }) => {
@@ -18,6 +24,8 @@ export const PlaceFacts = ({ place }) => {
   const { t, language } = useTranslation();
   const { callPhone, openInMaps } = usePlaceActions(place);
   const isModerator = useIsModerator();
+  const position = usePosition();
+  const distanceMeters = position ? getDistanceMeters(position, place) : Infinity;
   const editRoute = place.viewer.isOwner ? 'OwnerDashboard' : 'ReportPlace';
 
   const renderHours = () => {
@@ -39,7 +47,11 @@ export const PlaceFacts = ({ place }) => {
     <View>
       {place.status === 'active' && renderHours()}
       <FactRow icon="location-outline" trailingIcon="map-outline" onPress={openInMaps}>
-        {getAddress(place, language)}
+        {joinDetails(
+          getAddress(place, language),
+          distanceMeters <= MAX_DISTANCE_METERS &&
+            t('place.distance', { distance: formatDistance(distanceMeters, t) }),
+        )}
       </FactRow>
       {place.phones.map((phone) => (
         <FactRow key={phone} icon="call-outline" onPress={() => callPhone(phone)}>

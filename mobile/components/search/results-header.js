@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LocationPrompt } from './location-prompt';
 import { ReadingChips } from './reading-chips';
 import { SORT_ICONS } from '../../constants/sort-icons';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { usePosition } from '../../hooks/use-position';
 import { useTranslation } from '../../hooks/use-translation';
+import { hasAreaFilter } from '../../utils/search-filters';
 import { NearbyPlaces } from '../place/nearby-places';
 import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
@@ -19,6 +21,7 @@ export const ResultsHeader = ({ page, search }) => {
   const position = usePosition();
   const { sort } = search.params;
   const hasNearbyRow = sort !== 'distance' && page.totalCount >= MIN_COUNT_FOR_NEARBY;
+  const isCountrywide = !hasAreaFilter(search.filters) && !page.reading.area;
   const orderNote = (
     <View style={styles.note}>
       <Icon name={SORT_ICONS[sort ?? 'rotation']} size={16} color="textSecondary" />
@@ -32,6 +35,7 @@ export const ResultsHeader = ({ page, search }) => {
     <>
       <ReadingChips reading={page.reading} onRemove={search.removeReading} />
       {search.filters.openNow && <Notice message={t('search.openNowNote')} style={styles.notice} />}
+      {!position && <LocationPrompt search={search} canOffer={hasNearbyRow && isCountrywide} />}
       {hasNearbyRow && (
         <NearbyPlaces
           title={t('search.nearby')}

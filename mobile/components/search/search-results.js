@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FirstReviewBand } from './first-review-band';
 import { NoMatches } from './no-matches';
@@ -20,6 +21,7 @@ export const SearchResults = ({ search, onOpenPlace }) => {
   const position = usePosition();
   const query = usePlaceSearch(search.params);
   const listRef = useRef(null);
+  useScrollToTop(listRef);
   const { data: page } = query;
   const rows = useMemo(() => page && arrangeSearchRows(page, search.filters), [page, search.filters]);
   const origin = search.params.sort === 'distance' ? position : undefined;
@@ -57,5 +59,20 @@ export const SearchResults = ({ search, onOpenPlace }) => {
     );
   };
 
-  return <QueryView query={query}>{renderPage}</QueryView>;
+  // The previous search's results stay, dimmed, until the new ones arrive.
+  const isOutdated = query.isPlaceholderData;
+  return (
+    <View
+      testID="search-results"
+      aria-busy={isOutdated}
+      style={[styles.results, isOutdated && styles.outdated]}
+    >
+      <QueryView query={query}>{renderPage}</QueryView>
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  outdated: { opacity: 0.5 },
+});

@@ -22,7 +22,7 @@ export const StateView = ({ icon, title, message, action, secondaryAction, tone 
         {title}
       </Text>
       {Boolean(message) && (
-        <Text variant="detail" color="textSecondary" align="center">
+        <Text variant="detail" color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       )}
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
   diamond: { position: 'absolute', transform: [{ rotate: '45deg' }] },
   outerDiamond: { width: 82, height: 82, borderWidth: 2, borderRadius: RADIUS.card + 6 },
   innerDiamond: { width: 66, height: 66, borderRadius: RADIUS.card },
+  message: { maxWidth: 300 },
   action: { marginTop: SPACING.md, minWidth: 180 },
 });

@@ -6,7 +6,7 @@ import { DiasporaView } from './diaspora-view';
 import { EthiopiaView } from './ethiopia-view';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { MIN_TOUCH_SIZE, SHADOW, SPACING } from '../../constants/theme';
-import { useMapColors } from '../../hooks/use-map-colors';
+import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 
 const VIEWS = { ethiopia: EthiopiaView, diaspora: DiasporaView };
@@ -17,7 +17,7 @@ const SWITCH_WIDTH = 230;
 const CORNER_WIDTH = MIN_TOUCH_SIZE + SPACING.md + SPACING.xs;
 
 export const MapScreen = () => {
-  const colors = useMapColors();
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
@@ -33,7 +33,7 @@ export const MapScreen = () => {
   return (
     <View
       testID="map-screen"
-      style={[styles.screen, { backgroundColor: colors.ground }]}
+      style={[styles.screen, { backgroundColor: colors.background }]}
       // A hidden screen can report an empty layout.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >

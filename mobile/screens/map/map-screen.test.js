@@ -49,7 +49,7 @@ const createSetup = ({ markers = [], isAvailable = true } = {}) => {
 
 const openMap = async (setup = createSetup()) => {
   const app = await openTab(setup);
-  await screen.findByText('Explore zone by zone');
+  await screen.findByText('Explore by zone');
   await sendNativeEvent(getNativeMap(), 'onMapReady');
   return app;
 };

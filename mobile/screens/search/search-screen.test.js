@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 
 import { buildPlace } from '../../test/factories';
 import { renderApp } from '../../test/render-app';
@@ -16,6 +18,9 @@ const buildPage = (results, nearby = []) => ({
   totalCount: results.length,
   reading: {},
 });
+
+const LONG_PAGE = buildPage(Array.from({ length: 5 }, () => buildPlace()));
+const POSITION = { lat: 8.99, lng: 38.79 };
 
 const renderSearch = ({ answerSearch = buildPage([buildPlace()]), params } = {}) =>
   renderApp({
@@ -79,12 +84,46 @@ describe('the Search screen', () => {
     expect(screen.getByText('Sample Mesob')).toBeOnTheScreen();
   });
 
+  it('marks the previous results as busy while the next ones load', async () => {
+    const answerSearch = ({ params }) => (params.q ? new Promise(() => {}) : buildPage([buildPlace()]));
+    await renderSearch({ answerSearch, params: { category: 'restaurant' } });
+    await screen.findByText('Sample Mesob');
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'mes');
+
+    await waitFor(() => expect(screen.getByTestId('search-results')).toBeBusy());
+  });
+
+  it('sorts by distance once the user accepts the offer of the nearest first', async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true, canAskAgain: true });
+    Location.getCurrentPositionAsync.mockResolvedValueOnce({
+      coords: { latitude: POSITION.lat, longitude: POSITION.lng },
+    });
+    const { server } = await renderSearch({ answerSearch: LONG_PAGE, params: { category: 'bank' } });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Show the nearest first' }));
+
+    await expectLastSearch(server, { sort: 'distance', ...POSITION });
+  });
+
+  it('leads to Settings when an order by distance lacks a permission that is denied for good', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    const { runtime } = await renderSearch({ params: { category: 'bank' } });
+    await act(async () => runtime.stores.location.setState({ canAskAgain: false }));
+    await chooseFilter('Order', 'Nearest');
+    openSettings.mockClear();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('shows the nearby row only once there is a position', async () => {
     const { runtime } = await renderSearch({ answerSearch: buildPage([], [buildPlace()]) });
     await screen.findByText('Add a missing place');
     expect(screen.queryByText('Near you')).toBeNull();
 
-    act(() => runtime.stores.location.setState({ position: { lat: 8.99, lng: 38.79 } }));
+    act(() => runtime.stores.location.setState({ position: POSITION }));
 
     expect(await screen.findByText('Near you')).toBeOnTheScreen();
   });
