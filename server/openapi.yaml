@@ -782,6 +782,8 @@ components:
         regionEn: { type: string }
         regionAm: { type: string }
         placeCount: { type: integer }
+        lat: { type: number, format: double, description: 'With `lng`, the center of a city in `GET /areas`.' }
+        lng: { type: number, format: double }
     AreaList:
       type: object
       required: [areas]

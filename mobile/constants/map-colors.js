@@ -33,6 +33,7 @@ export const DARK_MAP_COLORS = {
 /** The globe floats in the same night sky in both themes. */
 export const GLOBE_COLORS = {
   sky: '#04140E',
+  control: '#20332C',
   glow: '#10B981',
   oceanLit: '#17506B',
   oceanShaded: '#071E2B',

@@ -1,7 +1,13 @@
 import { useMemo, useState } from 'react';
 
 import { findAreaAt, getArea, getZone } from '../utils/map/atlas';
-import { getAreaCamera, getClusterCamera, getLayout, getStreetZoom } from '../utils/map/layout';
+import {
+  getAreaCamera,
+  getClusterCamera,
+  getLayout,
+  getStreetZoom,
+  getTownCamera,
+} from '../utils/map/layout';
 
 /**
  * Holds what the user selected on the map, and derives the cameras and the layout from it.
@@ -18,7 +24,7 @@ export const useMapSelection = (atlas, stage) => {
   const area = getArea(atlas, areaId);
   const areaCamera = getAreaCamera(stage, area);
   // The focus holds the area as it was when selected, so that new counts do not move the camera.
-  const camera = useMemo(() => focus.clusterCamera ?? getAreaCamera(stage, focus.area), [focus, stage]);
+  const camera = useMemo(() => focus.camera ?? getAreaCamera(stage, focus.area), [focus, stage]);
   const currentCamera = idle?.target === camera ? idle.camera : camera;
 
   /** Among streets, a gesture selects the area under the camera, so that its pins load without a tap. */
@@ -44,14 +50,14 @@ export const useMapSelection = (atlas, stage) => {
     layout: getLayout(stage, { area, isExpanded }),
     setIsExpanded,
     followCamera,
-    /** Without `nextArea`, returns to the whole country. */
-    selectArea: (nextArea) => {
+    /** Without `nextArea`, returns to the whole country. With `town`, flies to its streets. */
+    selectArea: (nextArea, town) => {
       setAreaId(nextArea?.id);
-      setFocus({ area: nextArea });
-      setIsExpanded(true);
+      setFocus(town ? { camera: getTownCamera(town) } : { area: nextArea });
+      setIsExpanded(!town);
     },
     zoomToCluster: ({ bounds }) => {
-      setFocus({ clusterCamera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });
+      setFocus({ camera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });
       setIsExpanded(false);
     },
   };

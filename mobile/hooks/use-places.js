@@ -37,11 +37,12 @@ export const usePlace = (placeId) => {
   return { ...query, data: isRemoved ? undefined : (query.data ?? snapshot?.place) };
 };
 
-export const useAreas = (params) => {
+export const useAreas = (params, { isEnabled = true } = {}) => {
   const client = useApiClient();
   return useQuery({
     queryKey: ['areas', params],
     queryFn: ({ signal }) => fetchAreas(client, { ...params, limit: AREA_LIST_LIMIT }, signal),
     placeholderData: keepPreviousData,
+    enabled: isEnabled,
   });
 };

@@ -1178,6 +1178,13 @@ export interface components {
             regionEn?: string;
             regionAm?: string;
             placeCount?: number;
+            /**
+             * Format: double
+             * @description With `lng`, the center of a city in `GET /areas`.
+             */
+            lat?: number;
+            /** Format: double */
+            lng?: number;
         };
         AreaList: {
             areas: components["schemas"]["Area"][];

@@ -7,6 +7,9 @@ import { describeSource, describeYear } from '../../utils/globe/describe';
 import { SheetHeading } from '../map/sheet-heading';
 import { Text } from '../ui/text';
 
+/** A figure of seven digits is set smaller, or it would wrap the title on a small phone. */
+const MIN_LONG_FIGURE = 1_000_000;
+
 /** One published `figure`, with its year and source. */
 export const FigureDetails = ({ title, subtitle, definition, figure }) => {
   const translation = useTranslation();
@@ -14,7 +17,7 @@ export const FigureDetails = ({ title, subtitle, definition, figure }) => {
     <>
       <SheetHeading title={title} subtitle={subtitle}>
         <View style={styles.figure}>
-          <Text variant="title" color="primaryText">
+          <Text variant={figure.population < MIN_LONG_FIGURE ? 'title' : 'subheading'} color="primaryText">
             {formatNumber(figure.population)}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BubbleSwatch } from './bubble-swatch';
-import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { GLOBE_COLORS } from '../../constants/map-colors';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
@@ -25,13 +26,20 @@ export const GlobeControls = ({ bottom, onZoom }) => {
         {renderKey(false, t('globe.legend.city'))}
         {renderKey(true, t('globe.extent.country'))}
       </View>
-      <IconButton
-        variant="cover"
-        icon="remove"
-        label={t('globe.zoomOut')}
-        onPress={() => onZoom(1 / ZOOM_FACTOR)}
-      />
-      <IconButton variant="cover" icon="add" label={t('globe.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
+      <View style={styles.zoom}>
+        <IconButton
+          icon="add"
+          color="onCover"
+          label={t('globe.zoomIn')}
+          onPress={() => onZoom(ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon="remove"
+          color="onCover"
+          label={t('globe.zoomOut')}
+          onPress={() => onZoom(1 / ZOOM_FACTOR)}
+        />
+      </View>
     </View>
   );
 };
@@ -42,10 +50,11 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SPACING.md,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
+  zoom: { borderRadius: RADIUS.pill, backgroundColor: GLOBE_COLORS.control },
   legend: { flex: 1, gap: 2, pointerEvents: 'none' },
   key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

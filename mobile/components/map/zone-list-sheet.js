@@ -8,9 +8,9 @@ import { Sheet } from '../ui/sheet';
 export const ZoneListSheet = ({ atlas, category, onSelect, onClose }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const selectArea = (area) => {
+  const selectArea = (area, town) => {
     onClose();
-    onSelect(area);
+    onSelect(area, town);
   };
   return (
     <Sheet

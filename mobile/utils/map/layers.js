@@ -13,7 +13,6 @@ const SHADOW_OPACITY = 0.1;
 const DIMMING = 0.45;
 const BORDER_WIDTH = 0.7;
 const RAISED_BORDER_WIDTH = 1.5;
-const STREET_FILL_OPACITY = 0.1;
 
 /** @returns {MapPolygon} */
 export const createPolygon = (rings, fillColor, strokeColor = fillColor, strokeWidth = 1) => ({
@@ -77,12 +76,12 @@ export const createRaisedArea = (area, heightDegrees, category, colors) => {
   ];
 };
 
-/** Draws borders only, and a faint tint on `selectedArea`, so that the base map's streets show. */
+/** Draws borders only, with a stronger one around `selectedArea`, so that the base map's streets show. */
 export const createStreetLevelBorders = (areas, selectedArea, colors) => [
   ...createAreaPolygons(areas, () => addOpacity(colors.ground, 0), colors.shades[3], 1),
   ...createAreaPolygons(
     selectedArea ? [selectedArea] : [],
-    () => addOpacity(colors.raised, STREET_FILL_OPACITY),
+    () => addOpacity(colors.ground, 0),
     colors.raised,
     3,
   ),

@@ -13,6 +13,7 @@ const AREA_MARGIN = 30;
 const CLUSTER_MARGIN = 56;
 const MAX_AREA_ZOOM = 13;
 const CLUSTER_ZOOM = 17;
+const TOWN_ZOOM = 14;
 const MIN_STREET_ZOOM = 10;
 const WALL_HEIGHT = 15;
 
@@ -62,6 +63,8 @@ export const getClusterCamera = (stage, area, bounds, currentZoom) => {
   const zoom = clamp(camera.zoom, currentZoom + 1, MAX_ZOOM);
   return { ...camera, zoom, pitch: getMaxPitch(zoom) };
 };
+
+export const getTownCamera = ({ lat, lng }) => ({ lat, lng, zoom: TOWN_ZOOM, pitch: getMaxPitch(TOWN_ZOOM) });
 
 /** From this zoom level the user is inside a town, and the fills give way to its streets. */
 export const getStreetZoom = (areaCamera) =>

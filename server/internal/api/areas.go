@@ -23,6 +23,9 @@ func (h *Handler) ListAreas(ctx context.Context, request ListAreasRequestObject)
 	return ListAreas200JSONResponse{Areas: presentAll(areas, func(listed *model.Area) Area {
 		view := p.presentArea(listed)
 		view.PlaceCount = new(p.areas.GetPlaceCount(listed.ID))
+		if listed.Level == model.LevelCity {
+			view.Lat, view.Lng = &listed.Lat, &listed.Lng
+		}
 		return view
 	})}, nil
 }

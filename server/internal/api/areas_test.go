@@ -31,6 +31,16 @@ func TestListAreasOrdersByPlaceCount(t *testing.T) {
 	assert.Equal(t, []int{2, 1}, actualCounts)
 }
 
+func TestListAreasReturnsCenterOfCity(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	server.CreatePlace(apptest.MoveToGondar)
+
+	actual := apptest.Decode[api.AreaList](server.NewVisitor().Get("/areas?level=city")).Areas[0]
+
+	assert.InDeltaSlice(t, []float64{12.6, 37.47}, []float64{*actual.Lat, *actual.Lng}, 0.05)
+}
+
 func TestListAreasFilters(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
