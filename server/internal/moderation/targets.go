@@ -3,6 +3,7 @@ package moderation
 import (
 	"sefer/internal/model"
 	"sefer/internal/place"
+	"sefer/internal/posthold"
 	"sefer/internal/review"
 
 	"github.com/google/uuid"
@@ -35,9 +36,9 @@ type contentStore interface {
 var contentStores = map[model.TargetType]contentStore{
 	model.TargetReview:      reviewStore{},
 	model.TargetOwnerReply:  replyStore{},
-	model.TargetQuestion:    tableStore{table: "questions"},
-	model.TargetAnswer:      tableStore{table: "answers"},
-	model.TargetGuideAnswer: tableStore{table: "guide_messages"},
+	model.TargetQuestion:    tableStore{model.TargetQuestion, "questions"},
+	model.TargetAnswer:      tableStore{model.TargetAnswer, "answers"},
+	model.TargetGuideAnswer: tableStore{model.TargetGuideAnswer, "guide_messages"},
 }
 
 func lockContent(tx *gorm.DB, target Target) (content, error) {
@@ -56,7 +57,10 @@ func selectTarget(target Target) func(*gorm.DB) *gorm.DB {
 }
 
 // tableStore serves a table that has the columns id and status.
-type tableStore struct{ table string }
+type tableStore struct {
+	targetType model.TargetType
+	table      string
+}
 
 func (s tableStore) lockItem(tx *gorm.DB, id uuid.UUID) error {
 	var row struct{ ID uuid.UUID }
@@ -64,7 +68,10 @@ func (s tableStore) lockItem(tx *gorm.DB, id uuid.UUID) error {
 }
 
 func (s tableStore) setStatus(tx *gorm.DB, id uuid.UUID, status model.ContentStatus, _ model.StatusReason) error {
-	return tx.Table(s.table).Where("id = ?", id).Update("status", status).Error
+	if err := tx.Table(s.table).Where("id = ?", id).Update("status", status).Error; err != nil {
+		return err
+	}
+	return posthold.Update(tx, s.targetType, id, status)
 }
 
 type reviewStore struct{}
@@ -89,5 +96,8 @@ func (reviewStore) setStatus(tx *gorm.DB, id uuid.UUID, status model.ContentStat
 type replyStore struct{ reviewStore }
 
 func (replyStore) setStatus(tx *gorm.DB, id uuid.UUID, status model.ContentStatus, _ model.StatusReason) error {
-	return tx.Model(&model.Review{ID: id}).Update("owner_reply_status", status).Error
+	if err := tx.Model(&model.Review{ID: id}).Update("owner_reply_status", status).Error; err != nil {
+		return err
+	}
+	return posthold.Update(tx, model.TargetOwnerReply, id, status)
 }

@@ -8,6 +8,7 @@ import (
 	"sefer/internal/model"
 	"sefer/internal/notification"
 	"sefer/internal/page"
+	"sefer/internal/posthold"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -60,6 +61,9 @@ func (s *Service) CreateAnswer(ctx context.Context, author *model.User, input Ne
 		}
 		question, err := findVisible(tx, author, input.QuestionID)
 		if err != nil {
+			return err
+		}
+		if err := posthold.CheckText(tx, author, input.Text); err != nil {
 			return err
 		}
 		isInserted, err := insertOnce(tx, answer, input.ID, author)

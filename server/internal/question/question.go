@@ -11,6 +11,7 @@ import (
 	"sefer/internal/model"
 	"sefer/internal/page"
 	"sefer/internal/place"
+	"sefer/internal/posthold"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -70,6 +71,9 @@ func (s *Service) Create(ctx context.Context, author *model.User, input NewQuest
 		if _, err := place.Find(db, *input.PlaceID); err != nil {
 			return nil, err
 		}
+	}
+	if err := posthold.CheckText(db, author, input.Text); err != nil {
+		return nil, err
 	}
 	question := &model.Question{
 		ID: input.ID, PlaceID: input.PlaceID, AuthorID: author.ID, Text: input.Text,

@@ -11,6 +11,7 @@ import (
 	"sefer/internal/notification"
 	"sefer/internal/page"
 	"sefer/internal/place"
+	"sefer/internal/posthold"
 	"sefer/internal/review"
 
 	"github.com/google/uuid"
@@ -71,6 +72,9 @@ func (s *Service) Set(ctx context.Context, owner *model.User, reviewID uuid.UUID
 		}
 		if answered.Status != model.StatusVisible {
 			return apperror.ErrNotFound
+		}
+		if err := posthold.CheckText(tx, owner, text); err != nil {
+			return err
 		}
 		now, isNew := s.Now(), answered.OwnerReply == nil
 		if err := tx.Model(answered).Updates(map[string]any{"owner_reply": text, "owner_replied_at": now}).Error; err != nil {
