@@ -4,9 +4,12 @@ package accountdeletion
 import (
 	"context"
 	"database/sql"
+	"log/slog"
 	"time"
 
 	"sefer/internal/account"
+	"sefer/internal/jobs"
+	"sefer/internal/media"
 	"sefer/internal/model"
 	"sefer/internal/reply"
 	"sefer/internal/review"
@@ -18,13 +21,25 @@ import (
 
 // Service deletes accounts.
 type Service struct {
-	DB  *gorm.DB
-	Now func() time.Time
+	DB     *gorm.DB
+	Now    func() time.Time
+	Logger *slog.Logger
+	Queue  *jobs.Queue
 }
 
-// Delete applies userReferences to userID and anonymizes its row, in one transaction.
-// The media cleanup job then removes the photos and claim documents that lost their row.
+// Delete erases the account of userID, and queues the removal of its claim documents and unattached photos.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletePosts bool) error {
+	if err := s.eraseAccount(ctx, userID, deletePosts); err != nil {
+		return err
+	}
+	if err := s.Queue.Enqueue(ctx, media.CleanupJobType, nil); err != nil {
+		s.Logger.WarnContext(ctx, "media of a deleted account remains until the scheduled cleanup", "error", err)
+	}
+	return nil
+}
+
+// eraseAccount applies userReferences to userID and anonymizes its row, in one transaction.
+func (s *Service) eraseAccount(ctx context.Context, userID uuid.UUID, deletePosts bool) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		placeIDs, err := lockPlaces(tx, userID)
 		if err != nil {
@@ -43,6 +58,9 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletePosts bool
 			return err
 		}
 		if err := deleteRows(tx, userID, deleteAlways); err != nil {
+			return err
+		}
+		if err := media.ExpireUnattached(tx, userID); err != nil {
 			return err
 		}
 		return tx.Model(user).Updates(map[string]any{

@@ -1,12 +1,14 @@
 package api_test
 
 import (
+	"errors"
 	"net/http"
 	"testing"
 	"time"
 
 	"sefer/internal/api"
 	"sefer/internal/app/apptest"
+	"sefer/internal/apperror"
 	"sefer/internal/media"
 	"sefer/internal/model"
 
@@ -98,19 +100,51 @@ func TestDeleteAccountRemovesOwnerReplies(t *testing.T) {
 	assert.Nil(t, actual.OwnerReply)
 }
 
-func TestDeleteAccountLeavesClaimDocumentToCleanupJob(t *testing.T) {
+func TestDeleteAccountQueuesRemovalOfClaimDocument(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
-	owner := server.NewOwner(server.CreatePlace())
-	var claim model.Claim
-	require.NoError(t, server.DB.Take(&claim).Error)
-	require.NoError(t, media.AttachToClaim(server.DB, owner.User.ID, claim.ID, owner.UploadPhoto()))
+	server.StartWorker()
+	claimant := server.NewMember()
+	key := *claimant.CreateClaim(server.CreatePlace()).DocKey
+	document, err := server.Services.Media.FindFile(t.Context(), claimant.User, key, media.SizeFull)
+	require.NoError(t, err)
 
-	owner.Delete("/me").RequireSuccess()
-	server.AdvanceClock(25 * time.Hour)
+	claimant.Delete("/me").RequireSuccess()
+
+	isDeleted := func() bool {
+		object, err := server.Services.Media.Store.Get(t.Context(), document.ObjectKey, "")
+		if err == nil {
+			assert.NoError(t, object.Body.Close())
+		}
+		return errors.Is(err, apperror.ErrNotFound)
+	}
+	assert.Eventually(t, isDeleted, 20*time.Second, 50*time.Millisecond)
+}
+
+func TestScheduledCleanupRemovesClaimDocumentOfAccountDeletedWithoutRedis(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	claimant := server.NewMember()
+	claimant.CreateClaim(server.CreatePlace())
+	server.Fakes.Redis.Close()
+	claimant.Delete("/me").RequireSuccess()
+
 	require.NoError(t, server.Services.Media.RemoveUnattached(t.Context()))
 
 	assert.Equal(t, map[string]int64{"media": 0}, countTableRows(t, server, "media"))
+}
+
+func TestDeleteAccountKeepsPhotoOfRemainingReview(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	member := server.NewMember()
+	key := member.UploadPhoto()
+	member.CreateReview(server.CreatePlace(), apptest.WithPhotos(key))
+	member.Delete("/me").RequireSuccess()
+
+	require.NoError(t, server.Services.Media.RemoveUnattached(t.Context()))
+
+	assert.Equal(t, http.StatusOK, server.NewVisitor().Get("/media/"+key).Status)
 }
 
 func TestDeleteAccountKeepsReviewWithoutAuthor(t *testing.T) {

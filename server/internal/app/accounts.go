@@ -15,12 +15,12 @@ import (
 
 // addAccountServices sets the account fields of services and registers their jobs.
 func (a *App) addAccountServices(services *api.Handler, settings config.Config) {
-	db, now := a.DB, services.Now
+	db, now, queue := a.DB, services.Now, jobs.NewQueue(a.Redis)
 	services.Sessions = &account.Sessions{DB: db, Secret: []byte(settings.JWTSecret), Now: now}
 	services.SignIn = &account.SignIn{
 		DB:                db,
 		Now:               now,
-		Queue:             jobs.NewQueue(a.Redis),
+		Queue:             queue,
 		Mailer:            mailer.Mailer{Settings: settings.SMTP},
 		Limiter:           services.Limiter,
 		Limits:            settings.RateLimits,
@@ -29,7 +29,7 @@ func (a *App) addAccountServices(services *api.Handler, settings config.Config) 
 	services.Profiles = &account.Profiles{DB: db, Now: now}
 	services.Blocks = &account.Blocks{DB: db, Now: now}
 	services.Activity = &activity.Service{DB: db}
-	services.AccountDeletion = &accountdeletion.Service{DB: db, Now: now}
+	services.AccountDeletion = &accountdeletion.Service{DB: db, Now: now, Logger: services.Logger, Queue: queue}
 	services.Notifications = &notification.Service{DB: db, Now: now}
 
 	jobs.Handle(a.Worker, account.SendCodeJob, services.SignIn.SendCode)

@@ -6,6 +6,7 @@ import (
 
 	"sefer/internal/model"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
@@ -20,7 +21,12 @@ const (
 	cleanupBatchSize   = 200
 )
 
-// RemoveUnattached deletes the photos that are attached to nothing and were uploaded over a day ago.
+// ExpireUnattached makes the next RemoveUnattached delete the unattached uploads of uploaderID, whatever their age.
+func ExpireUnattached(tx *gorm.DB, uploaderID uuid.UUID) error {
+	return tx.Model(&model.Media{}).Where("uploader_id = ?", uploaderID).Where(unattachedCondition).Update("is_expired", true).Error
+}
+
+// RemoveUnattached deletes the photos that are attached to nothing, and are expired or were uploaded over a day ago.
 // It marks them expired first, so that a photo whose objects are partly deleted cannot be attached.
 func (s *Service) RemoveUnattached(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
