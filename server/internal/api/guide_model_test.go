@@ -103,6 +103,20 @@ func TestGuideKeepsReviewTextOutOfInstructions(t *testing.T) {
 	assert.Equal(t, []string{reviewText}, prompt.Records[0].Excerpts)
 }
 
+func TestGuideSendsModelNoExcerptOfBlockedAuthor(t *testing.T) {
+	t.Parallel()
+	server, endpoint := startGuideServer(t, "30s", llmtest.RespondWithContent("{}"))
+	reviewed, asker, blocked := server.CreatePlace(), server.NewMember(), server.NewMember()
+	expected := server.NewMember().CreateReview(reviewed).Text
+	blocked.CreateReview(reviewed, apptest.WithReviewText("A review by an author whom the asker blocked."))
+	asker.Put(getBlockPath(blocked.User), nil).RequireSuccess()
+
+	askGuide(asker, "restaurant in Bole")
+
+	_, prompt := decodeChatMessages(t, endpoint)
+	assert.Equal(t, []string{expected}, prompt.Records[0].Excerpts)
+}
+
 func TestGuideSendsModelNoIdentityOrPosition(t *testing.T) {
 	t.Parallel()
 	server, endpoint := startGuideServer(t, "30s", llmtest.RespondWithContent("{}"))

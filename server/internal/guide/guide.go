@@ -58,7 +58,7 @@ func (s *Service) Ask(ctx context.Context, request Request) (*model.GuideMessage
 	if locale.DetectLanguage(request.Text) == locale.Amharic {
 		request.Language = locale.Amharic
 	}
-	findings, err := s.Retrieve(ctx, request.Text, request.Position)
+	findings, err := s.Retrieve(ctx, request.User, request.Text, request.Position)
 	if err != nil {
 		return nil, 0, err
 	}
@@ -95,7 +95,7 @@ func (s *Service) composeAnswer(ctx context.Context, request Request, findings F
 
 // askModel returns the model's text and those of its citations that are among findings.
 func (s *Service) askModel(ctx context.Context, request Request, findings Findings) (string, []*model.Place, error) {
-	records, err := s.buildRecords(ctx, findings, request.Language)
+	records, err := s.buildRecords(ctx, request, findings)
 	if err != nil {
 		return "", nil, err
 	}
@@ -120,12 +120,12 @@ func (s *Service) askModel(ctx context.Context, request Request, findings Findin
 }
 
 // buildRecords returns one Record for each of findings.Places, in the same order.
-func (s *Service) buildRecords(ctx context.Context, findings Findings, language locale.Language) ([]Record, error) {
+func (s *Service) buildRecords(ctx context.Context, request Request, findings Findings) ([]Record, error) {
 	areas, err := s.Areas.LoadCatalog(ctx)
 	if err != nil {
 		return nil, err
 	}
-	reviewTexts, err := s.loadReviewTexts(ctx, findings.Places)
+	reviewTexts, err := s.loadReviewTexts(ctx, request.User, findings.Places)
 	if err != nil {
 		return nil, err
 	}
@@ -133,9 +133,9 @@ func (s *Service) buildRecords(ctx context.Context, findings Findings, language 
 	for index, found := range findings.Places {
 		records[index] = Record{
 			ID:          found.ID.String(),
-			Name:        getPlaceName(found, language),
+			Name:        getPlaceName(found, request.Language),
 			Category:    string(found.Category),
-			Address:     place.FormatAddress(found, areas).In(language),
+			Address:     place.FormatAddress(found, areas).In(request.Language),
 			AvgRating:   found.AvgRating,
 			ReviewCount: found.ReviewCount,
 			Hours:       formatHours(found.Hours),

@@ -36,8 +36,8 @@ type Findings struct {
 	LacksHours bool
 }
 
-// Retrieve turns text into a directory search. position is nil if the user shared none.
-func (s *Service) Retrieve(ctx context.Context, text string, position *orb.Point) (Findings, error) {
+// Retrieve turns text into a directory search. viewer is nil for a visitor, and position if the user shared none.
+func (s *Service) Retrieve(ctx context.Context, viewer *model.User, text string, position *orb.Point) (Findings, error) {
 	asked := parseQuestion(text)
 	parsed, err := s.Search.Parse(ctx, strings.Join(asked.words, " "))
 	if err != nil {
@@ -53,7 +53,7 @@ func (s *Service) Retrieve(ctx context.Context, text string, position *orb.Point
 	} else if asked.isNearMe && parsed.Area == nil {
 		findings.Origin, findings.LacksPosition = position, position == nil
 	}
-	return s.findPlaces(ctx, asked, findings)
+	return s.findPlaces(ctx, viewer, asked, findings)
 }
 
 // locatePlace returns the position of the place that unknown names, or nil.
@@ -68,7 +68,7 @@ func (s *Service) locatePlace(ctx context.Context, unknown location) (*orb.Point
 	return &orb.Point{result.Places[0].Lng, result.Places[0].Lat}, nil
 }
 
-func (s *Service) findPlaces(ctx context.Context, asked question, findings Findings) (Findings, error) {
+func (s *Service) findPlaces(ctx context.Context, viewer *model.User, asked question, findings Findings) (Findings, error) {
 	parsed, err := s.parseWithNeed(ctx, &asked)
 	if err != nil {
 		return Findings{}, err
@@ -102,7 +102,7 @@ func (s *Service) findPlaces(ctx context.Context, asked question, findings Findi
 	if findings.Origin == nil && len(nameWords) == 0 && len(parsed.Topics) == 0 && !asked.isBestRequested {
 		promoteCurated(findings.Places)
 	}
-	mentioned, others, err := s.splitByMention(ctx, findings.Places, findings.Keywords)
+	mentioned, others, err := s.splitByMention(ctx, viewer, findings.Places, findings.Keywords)
 	if err != nil {
 		return Findings{}, err
 	}

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"sefer/internal/account"
 	"sefer/internal/model"
 	"sefer/internal/search/term"
 
@@ -18,8 +19,9 @@ const (
 	maxExcerptLength  = 200
 )
 
-// loadReviewTexts returns the texts of the newest visible reviews of each of places.
-func (s *Service) loadReviewTexts(ctx context.Context, places []*model.Place) (map[uuid.UUID][]string, error) {
+// loadReviewTexts returns the texts of the newest visible reviews of each of places, without those of
+// authors that viewer blocked.
+func (s *Service) loadReviewTexts(ctx context.Context, viewer *model.User, places []*model.Place) (map[uuid.UUID][]string, error) {
 	var ids []uuid.UUID
 	for _, place := range places {
 		if place.ReviewCount > 0 {
@@ -30,11 +32,11 @@ func (s *Service) loadReviewTexts(ctx context.Context, places []*model.Place) (m
 	if len(ids) == 0 {
 		return texts, nil
 	}
+	db := s.DB.WithContext(ctx)
+	recent := db.Model(&model.Review{}).Select("place_id", "text").Scopes(account.ExcludeBlockedAuthors(viewer)).
+		Where("place_id = places.id AND status = ?", model.StatusVisible).Order("created_at DESC").Limit(recentReviewCount)
 	var reviews []model.Review
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT place_id, text FROM places CROSS JOIN LATERAL (
-			SELECT place_id, text FROM reviews WHERE place_id = places.id AND status = ? ORDER BY created_at DESC LIMIT ?
-		) AS recent WHERE places.id IN ?`, model.StatusVisible, recentReviewCount, ids).Scan(&reviews).Error
+	err := db.Raw("SELECT place_id, text FROM places CROSS JOIN LATERAL (?) AS recent WHERE places.id IN ?", recent, ids).Scan(&reviews).Error
 	for _, review := range reviews {
 		texts[review.PlaceID] = append(texts[review.PlaceID], review.Text)
 	}
@@ -43,12 +45,12 @@ func (s *Service) loadReviewTexts(ctx context.Context, places []*model.Place) (m
 
 // splitByMention separates the places whose name or recent reviews contain one of keywords. It keeps their order.
 func (s *Service) splitByMention(
-	ctx context.Context, places []*model.Place, keywords []string,
+	ctx context.Context, viewer *model.User, places []*model.Place, keywords []string,
 ) (mentioned, others []*model.Place, err error) {
 	if len(keywords) == 0 {
 		return nil, places, nil
 	}
-	reviewTexts, err := s.loadReviewTexts(ctx, places)
+	reviewTexts, err := s.loadReviewTexts(ctx, viewer, places)
 	for _, place := range places {
 		texts := slices.Concat([]string{place.NameEn, place.NameAm}, reviewTexts[place.ID])
 		if slices.ContainsFunc(texts, func(text string) bool { return containsKeyword(text, keywords) }) {
