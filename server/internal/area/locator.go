@@ -61,18 +61,6 @@ func NewLocator(areas []model.Area, boundaries map[string]orb.MultiPolygon) *Loc
 	return locator
 }
 
-// ToMultiPolygon returns a polygon or a multipolygon as a multipolygon, and nil for any other geometry.
-func ToMultiPolygon(geometry orb.Geometry) orb.MultiPolygon {
-	switch shape := geometry.(type) {
-	case orb.Polygon:
-		return orb.MultiPolygon{shape}
-	case orb.MultiPolygon:
-		return shape
-	default:
-		return nil
-	}
-}
-
 // Assign sets the area ids of place from its position. If the position is outside Ethiopia,
 // it returns false and leaves place unchanged.
 func (l *Locator) Assign(place *model.Place) bool {

@@ -8,43 +8,49 @@ import (
 
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
-// outlineMarginDegrees exceeds both the error of a simplified outline and the Locator's tolerances.
-const outlineMarginDegrees = 0.2
+// nearbySettlementCount is the number of cities, and of neighbourhoods, among which LoadLocatorNear chooses.
+// A farther city would have to win by its radius, which is under 10 km.
+const nearbySettlementCount = 100
 
 // LoadLocator returns a Locator of the stored areas. It decodes every boundary, so a request uses LoadLocatorNear.
 func LoadLocator(ctx context.Context, db *gorm.DB) (*Locator, error) {
-	return loadLocator(db.WithContext(ctx))
+	db = db.WithContext(ctx)
+	return loadLocator(db, db)
 }
 
-// LoadLocatorNear returns a Locator that is valid only at position. It decodes only the boundaries around it.
+// LoadLocatorNear returns a Locator that is valid only at position. It reads only the areas around it.
 func LoadLocatorNear(ctx context.Context, db *gorm.DB, position orb.Point) (*Locator, error) {
-	var shapes []model.AreaShape
-	if err := db.WithContext(ctx).Select("area_id", "outline").Find(&shapes).Error; err != nil {
-		return nil, fmt.Errorf("load area outlines: %w", err)
+	db = db.WithContext(ctx)
+	point := gorm.Expr("point(?, ?)", position.Lon(), position.Lat())
+	isNearby := gorm.Expr("bounding_box <-> ? <= ?", point, float64(max(borderTolerance, subCityTolerance))/metresPerDegree)
+	queryNearestIDs := func(level model.AreaLevel) *gorm.DB {
+		return db.Model(&model.Area{}).Select("id").Where("level = ?", level).
+			Order(clause.OrderBy{Expression: gorm.Expr("point(lng, lat) <-> ?", point)}).Limit(nearbySettlementCount)
 	}
-	var nearbyIDs []string
-	for _, shape := range shapes {
-		if shape.Outline.Geometry().Bound().Pad(outlineMarginDegrees).Contains(position) {
-			nearbyIDs = append(nearbyIDs, shape.AreaID)
-		}
-	}
-	return loadLocator(db.WithContext(ctx), "area_id IN ?", nearbyIDs)
+	areaQuery := db.Where("id IN ((SELECT area_id FROM area_shapes WHERE ?) UNION ALL (?) UNION ALL (?))",
+		isNearby, queryNearestIDs(model.LevelCity), queryNearestIDs(model.LevelNeighbourhood))
+	return loadLocator(areaQuery, db.Where(isNearby))
 }
 
-func loadLocator(db *gorm.DB, shapeConditions ...any) (*Locator, error) {
+func loadLocator(areaQuery, shapeQuery *gorm.DB) (*Locator, error) {
 	var areas []model.Area
-	if err := db.Find(&areas).Error; err != nil {
+	if err := areaQuery.Find(&areas).Error; err != nil {
 		return nil, fmt.Errorf("load areas: %w", err)
 	}
-	var shapes []model.AreaShape
-	if err := db.Select("area_id", "boundary").Find(&shapes, shapeConditions...).Error; err != nil {
+	// The coordinates alone decode several times faster than a geojson.Geometry.
+	var shapes []struct {
+		AreaID      string
+		Coordinates orb.MultiPolygon `gorm:"serializer:json"`
+	}
+	if err := shapeQuery.Table("area_shapes").Select("area_id, list_polygons(boundary) AS coordinates").Find(&shapes).Error; err != nil {
 		return nil, fmt.Errorf("load area boundaries: %w", err)
 	}
 	boundaries := map[string]orb.MultiPolygon{}
 	for _, shape := range shapes {
-		boundaries[shape.AreaID] = ToMultiPolygon(shape.Boundary.Geometry())
+		boundaries[shape.AreaID] = shape.Coordinates
 	}
 	return NewLocator(areas, boundaries), nil
 }

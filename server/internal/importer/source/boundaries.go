@@ -7,7 +7,6 @@ import (
 	"os"
 	"regexp"
 
-	"sefer/internal/area"
 	"sefer/internal/model"
 
 	"github.com/paulmach/orb"
@@ -104,7 +103,7 @@ func decodeShape(encoded []byte) (orb.MultiPolygon, error) {
 	if err != nil {
 		return nil, fmt.Errorf("invalid geometry: %w", err)
 	}
-	shape := area.ToMultiPolygon(geometry.Geometry())
+	shape := toMultiPolygon(geometry.Geometry())
 	if len(shape) == 0 {
 		return nil, errors.New("geometry is not a Polygon or a MultiPolygon")
 	}
@@ -122,4 +121,16 @@ func decodeShape(encoded []byte) (orb.MultiPolygon, error) {
 		return nil, fmt.Errorf("bounding box %v is outside Ethiopia; expected WGS 84 longitude and latitude", bound)
 	}
 	return shape, nil
+}
+
+// toMultiPolygon returns a polygon or a multipolygon as a multipolygon, and nil for any other geometry.
+func toMultiPolygon(geometry orb.Geometry) orb.MultiPolygon {
+	switch shape := geometry.(type) {
+	case orb.Polygon:
+		return orb.MultiPolygon{shape}
+	case orb.MultiPolygon:
+		return shape
+	default:
+		return nil
+	}
 }
