@@ -8,7 +8,8 @@ linters:
     [bodyclose, errorlint, gocritic, misspell, nilerr, revive, unconvert, unparam, usestdlibvars, depguard]
   settings:
     misspell:
-      ignore-rules: [neighbourhood]
+      # The last two are misspellings that the importer corrects.
+      ignore-rules: [neighbourhood, acadamy, unkown]
     depguard:
       rules:
         production:

@@ -1,6 +1,7 @@
 package importer_test
 
 import (
+	"slices"
 	"testing"
 
 	"sefer/internal/model"
@@ -37,6 +38,15 @@ func TestBuildAddsKnownNeighbourhoodThatSourceLacks(t *testing.T) {
 func TestBuildAddsFormerNameToMappedCity(t *testing.T) {
 	actual := buildArea(t, newSettlementSources("place=city|name=Adama|population=456,900", orb.Point{39.27, 8.55}), "adama")
 	assert.Equal(t, []any{456_900, "Nazret"}, []any{actual.Population, actual.Aliases[0]})
+}
+
+func TestBuildKeepsTablePositionOfCityThatSourceMisplaces(t *testing.T) {
+	assert.Equal(t, 8.54, buildArea(t, newSettlementSources("place=city|name=Adama", orb.Point{39.27, 8.61}), "adama").Lat)
+}
+
+func TestBuildDropsSettlementWithPlaceholderName(t *testing.T) {
+	directory, _ := buildDirectory(t, newSettlementSources("place=village|name=Unkown Village", orb.Point{38.2, 9.4}))
+	assert.False(t, slices.ContainsFunc(directory.Areas, func(built model.Area) bool { return built.ID == "node-1" }))
 }
 
 func TestBuildKeepsDistantVillageApartFromCityOfSameName(t *testing.T) {

@@ -30,6 +30,26 @@ func TestBuildClassifiesByTag(t *testing.T) {
 	}
 }
 
+func TestBuildCorrectsTagThatNameContradicts(t *testing.T) {
+	for tags, expected := range map[string]model.Category{
+		"amenity=bank|name=Selam Hotel":                   model.CategoryHotel,
+		"amenity=place_of_worship|name=Selam Timhirt Bet": model.CategorySchool,
+		"amenity=school|name=ሰላም ሆስፒታል":                   model.CategoryHospital,
+	} {
+		t.Run(tags, func(t *testing.T) { assert.Equal(t, expected, buildPlace(t, newNodeSources(tags)).Category) })
+	}
+}
+
+func TestBuildKeepsTagThatNameAllows(t *testing.T) {
+	for tags, expected := range map[string]model.Category{
+		"amenity=restaurant|name=Selam Hotel":       model.CategoryRestaurant,
+		"amenity=bank|name=Selam Bank Ghion Hotel":  model.CategoryBank,
+		"amenity=school|name=Selam Hotel Institute": model.CategorySchool,
+	} {
+		t.Run(tags, func(t *testing.T) { assert.Equal(t, expected, buildPlace(t, newNodeSources(tags)).Category) })
+	}
+}
+
 func TestBuildRejectsOSMObjectWithReason(t *testing.T) {
 	for tags, expected := range map[string]importer.Rejection{
 		"tourism=guest_house|name=Sample Person":     importer.RejectedPrivateHome,
@@ -39,6 +59,7 @@ func TestBuildRejectsOSMObjectWithReason(t *testing.T) {
 		"tourism=attraction|name=Sample Person":      importer.RejectedNotLandmark,
 		"tourism=hotel|name=DB POS (Selam Hotel)":    importer.RejectedTerminal,
 		"amenity=hospital|name=Selam Health Center":  importer.RejectedNotHospital,
+		"amenity=university|name=President Office":   importer.RejectedCampusPart,
 		"tourism=hotel|name=Hotel":                   importer.RejectedGenericName,
 		"amenity=bank|name=ባንክ":                      importer.RejectedGenericName,
 		"amenity=cafe":                               importer.RejectedUnnamed,

@@ -17,13 +17,13 @@ var (
 	// businessWords show that a name with a residence word, such as "Home Cafe", is a business.
 	businessWords = placename.NewWordSet(`
 		restaurant kitchen cafe coffee burger pizza bakery food hotel guest pension pharmacy bank school academy market
-		supermarket museum church ምግብ ካፌ ሆቴል ባንክ ትምህርት ሙዚየም`)
+		supermarket museum church mosque ምግብ ካፌ ሆቴል ባንክ ትምህርት ሙዚየም መስጊድ`)
 	// landmarkWords must name an attraction, because mappers use that tag for homes and private notes.
 	landmarkWords = placename.NewWordSet(`
-		museum gallery palace castle fort monument memorial statue stele stelae obelisk tomb tombs ruins temple baths
+		museum gallery palace castle fort monument memorial statue stele steles stelae obelisk tomb tombs ruins temple baths
 		archaeological archeological inscription paintings church cathedral monastery gedam mosque shrine square stadium zoo
-		park garden gardens forest sanctuary reserve lake falls waterfall waterfalls cave caves springs crater volcano
-		mount mountain mountains gorge canyon island gate
+		park garden gardens forest sanctuary reserve lake falls waterfall waterfalls cave caves springs crater lava volcano
+		mount mountain mountains gorge canyon island gate rocks crocodile cannon
 		ሙዚየም ሙዝየም መንግስት ቤተመንግስት ሐውልት መታሰቢያ ክርስቲያን ክርስትያን ቤተክርስቲያን ካቴድራል ገዳም መስጊድ አደባባይ ኣደባባይ ስታዲየም
 		ፓርክ መናፈሻ ደን ሐይቅ ፏፏቴ ዋሻ ተራራ አምባ ደሴት`)
 	// workplaceWords mark an industrial park, or a park's office.
@@ -32,6 +32,10 @@ var (
 	clinicWords    = placename.NewWordSet("clinic unit ward department veterinary animal ክሊኒክ")
 	terminalWords  = placename.NewWordSet("atm pos ኤቲኤም")
 	bankWords      = placename.NewWordSet("bank cbe ባንክ")
+	schoolWords    = placename.NewWordSet("school academy college institute kindergarten campus ትምህርት ኮሌጅ")
+	// campusPartWords name a building or a room, which mappers tag like the school that it belongs to.
+	campusPartWords = placename.NewWordSet(`
+		auditorium block building classroom classrooms dormitory hall lab library office room rooms stadium`)
 
 	closedPattern = regexp.MustCompile(`(?i)\b(closed|abandoned|demolished|under ?constr[au]ction)\b`)
 )
@@ -71,6 +75,13 @@ func checkGuestHouse(name string, tags osm.Tags) Rejection {
 func checkBank(name string, tags osm.Tags) Rejection {
 	if terminalWords.OccursIn(name) {
 		return RejectedTerminal
+	}
+	return checkBusiness(name, tags)
+}
+
+func checkSchool(name string, tags osm.Tags) Rejection {
+	if campusPartWords.OccursIn(name) && !schoolWords.OccursIn(name) {
+		return RejectedCampusPart
 	}
 	return checkBusiness(name, tags)
 }

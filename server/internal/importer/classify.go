@@ -25,7 +25,7 @@ var tagRules = []tagRule{
 	{"amenity", []string{"hospital"}, model.CategoryHospital, checkHospital},
 	{"amenity", []string{"pharmacy"}, model.CategoryPharmacy, checkBusiness},
 	{"amenity", []string{"bank"}, model.CategoryBank, checkBank},
-	{"amenity", []string{"school", "kindergarten", "college", "university"}, model.CategorySchool, checkBusiness},
+	{"amenity", []string{"school", "kindergarten", "college", "university"}, model.CategorySchool, checkSchool},
 	{"amenity", []string{"marketplace"}, model.CategoryMarket, checkBusiness},
 	{"amenity", []string{"fuel"}, model.CategoryFuel, checkBusiness},
 	{"amenity", []string{"place_of_worship", "monastery"}, model.CategoryLandmark, checkBusiness},

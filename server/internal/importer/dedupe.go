@@ -12,25 +12,8 @@ import (
 	"github.com/paulmach/orb/geo"
 )
 
-// matchRadii are the distances in metres within which two spellings of a name are one place.
-// They are short where chains have branches close together.
-var matchRadii = map[model.Category]float64{
-	model.CategoryRestaurant: 120, model.CategoryCafe: 90, model.CategoryHotel: 300, model.CategoryHospital: 3000,
-	model.CategoryPharmacy: 200, model.CategoryBank: 120, model.CategorySchool: 300, model.CategoryMarket: 200,
-	model.CategoryFuel: 120, model.CategoryLandmark: 300,
-}
-
-const (
-	// curatedRadius is wide because the positions of the landmark table are approximate.
-	curatedRadius = 3000
-	// A name that only starts with the other matches within a share of the radius.
-	extensionRadiusShare = 1.0 / 3
-	maxExtensionRadius   = 150
-	// hospitalCompoundRadius is the distance within which two hospitals with overlapping names are one.
-	hospitalCompoundRadius = 250
-	// cellDegrees is the side of a cell of the spatial index. It exceeds every radius.
-	cellDegrees = 0.03
-)
+// cellDegrees is the side of a cell of the spatial index. It exceeds every radius of same_place.go.
+const cellDegrees = 0.03
 
 // sourceOrder decides which duplicate remains. OpenStreetMap has the best positions.
 var sourceOrder = []model.PlaceSource{model.SourceOSM, model.SourceRegistry, model.SourceCurated}
@@ -45,6 +28,9 @@ type keyedRecord struct {
 	keys []placename.Key
 }
 
+// samePlaceRule reports whether later, at distance metres, describes the same place as earlier.
+type samePlaceRule func(earlier, later keyedRecord, distance float64) bool
+
 // mergeDuplicates returns records without those that describe the same place as an earlier one,
 // which receives what they add. The result does not depend on the order of records.
 func mergeDuplicates(records []*record, report *Report) []*record {
@@ -53,20 +39,44 @@ func mergeDuplicates(records []*record, report *Report) []*record {
 			slices.Index(sourceOrder, a.source)-slices.Index(sourceOrder, b.source),
 			len(a.sourceID)-len(b.sourceID), strings.Compare(a.sourceID, b.sourceID))
 	})
+	var keyed []keyedRecord
+	for _, current := range records {
+		keyed = append(keyed, keyedRecord{current, listKeys(current)})
+	}
+	// Names pair first, so that a position never takes a hospital from the record that has its name.
+	keyed = mergeMatches(mergeMatches(keyed, isSameByName), isSameByPosition)
+	report.RejectionCounts[RejectedDuplicate] += len(records) - len(keyed)
+
 	var distinct []*record
+	for _, current := range keyed {
+		distinct = append(distinct, current.record)
+	}
+	return distinct
+}
+
+// mergeMatches merges each of records into the nearest earlier one that isSamePlace accepts, and returns the others.
+func mergeMatches(records []keyedRecord, isSamePlace samePlaceRule) []keyedRecord {
+	var distinct []keyedRecord
 	recordsByCell := map[cell][]keyedRecord{}
 	for _, current := range records {
-		keyed := keyedRecord{current, listKeys(current)}
-		home := cell{current.category, int(current.position.Lon() / cellDegrees), int(current.position.Lat() / cellDegrees)}
-		if original := findOriginal(recordsByCell, home, keyed); original != nil {
-			original.merge(current)
-			report.RejectionCounts[RejectedDuplicate]++
+		if original := findOriginal(recordsByCell, current, isSamePlace); original != nil {
+			original.merge(current.record)
 			continue
 		}
-		recordsByCell[home] = append(recordsByCell[home], keyed)
+		ownCell := getCell(current.record)
+		recordsByCell[ownCell] = append(recordsByCell[ownCell], current)
 		distinct = append(distinct, current)
 	}
 	return distinct
+}
+
+// getCell gives the hospitality categories one cell, because they can be duplicates of each other.
+func getCell(current *record) cell {
+	category := current.category
+	if isHospitality(category) {
+		category = model.CategoryHotel
+	}
+	return cell{category, int(current.position.Lon() / cellDegrees), int(current.position.Lat() / cellDegrees)}
 }
 
 // listKeys ignores a source's aliases, which can name a brand, an owner or a former tenant.
@@ -82,13 +92,14 @@ func listKeys(current *record) []placename.Key {
 	return keys
 }
 
-// findOriginal returns the nearest record in or around home that describes the same place as current.
-func findOriginal(recordsByCell map[cell][]keyedRecord, home cell, current keyedRecord) *record {
+// findOriginal returns the nearest record in or around the cell of current that isSamePlace accepts.
+func findOriginal(recordsByCell map[cell][]keyedRecord, current keyedRecord, isSamePlace samePlaceRule) *record {
 	var nearest *record
 	minDistance := math.Inf(1)
-	for column := home.column - 1; column <= home.column+1; column++ {
-		for row := home.row - 1; row <= home.row+1; row++ {
-			for _, candidate := range recordsByCell[cell{home.category, column, row}] {
+	center := getCell(current.record)
+	for column := center.column - 1; column <= center.column+1; column++ {
+		for row := center.row - 1; row <= center.row+1; row++ {
+			for _, candidate := range recordsByCell[cell{center.category, column, row}] {
 				distance := geo.Distance(candidate.position, current.position)
 				if distance < minDistance && isSamePlace(candidate, current, distance) {
 					nearest, minDistance = candidate.record, distance
@@ -97,59 +108,4 @@ func findOriginal(recordsByCell map[cell][]keyedRecord, home cell, current keyed
 		}
 	}
 	return nearest
-}
-
-func isSamePlace(earlier, later keyedRecord, distance float64) bool {
-	radius := matchRadii[later.category]
-	extensionRadius := min(radius*extensionRadiusShare, maxExtensionRadius)
-	if later.source == model.SourceCurated {
-		radius = curatedRadius
-	}
-	if distance > radius || earlier.source == model.SourceCurated {
-		return false
-	}
-	if earlier.source == model.SourceRegistry {
-		// Two registry rows are two licences: Amen and Amin can be neighbours.
-		return slices.Equal(placename.ListWords(earlier.names.En), placename.ListWords(later.names.En))
-	}
-	isInCompound := later.category == model.CategoryHospital && later.source != earlier.source && distance <= hospitalCompoundRadius
-	for _, key := range earlier.keys {
-		for _, laterKey := range later.keys {
-			isExtension := distance <= extensionRadius && (key.Extends(laterKey) || laterKey.Extends(key))
-			if isExtension || key.Matches(laterKey) || isInCompound && key.Overlaps(laterKey) {
-				return true
-			}
-		}
-	}
-	return false
-}
-
-// merge adds to r what duplicate knows and r does not.
-func (r *record) merge(duplicate *record) {
-	names, otherNames := r.names, duplicate.names
-	// The landmark table and the registry have the official names, and a bank's longer name has its branch.
-	if duplicate.source != r.source || r.category == model.CategoryBank && len(otherNames.En) > len(names.En) {
-		names, otherNames = otherNames, names
-	}
-	names.Add(&names.En, otherNames.En)
-	names.Add(&names.Am, otherNames.Am)
-	for _, alias := range otherNames.Aliases {
-		names.AddAlias(alias)
-	}
-	r.names = names
-	if len(r.street.List()) == 0 {
-		r.street = duplicate.street
-	}
-	if len(r.landmark.List()) == 0 {
-		r.landmark = duplicate.landmark
-	}
-	if r.hours == nil {
-		r.hours = duplicate.hours
-	}
-	for _, number := range duplicate.phones {
-		if !slices.Contains(r.phones, number) {
-			r.phones = append(r.phones, number)
-		}
-	}
-	r.duplicateIDs = append(r.duplicateIDs, duplicate.deriveID())
 }

@@ -48,6 +48,65 @@ func TestBuildKeepsSimilarRegistryNeighboursApart(t *testing.T) {
 	}}), 2)
 }
 
+func TestBuildMergesOneRegistryRowIntoMappedPlace(t *testing.T) {
+	assert.Len(t, buildPlaces(t, sources{
+		objects: []osmObject{{id: 1, tags: "amenity=pharmacy|name=Blue Pharmacy", position: bolePosition}},
+		registryRows: []string{
+			formatRegistryRow(1, "Blue Pharmacy", "Pharmacy", bolePosition),
+			formatRegistryRow(2, "Blue Sky Pharmacy", "Pharmacy", moveNorth(bolePosition, 20)),
+		},
+	}), 2)
+}
+
+func TestBuildMergesRegistryRowOfIdenticalNameBeyondMatchRadius(t *testing.T) {
+	assert.Len(t, buildPlaces(t, sources{
+		objects:      []osmObject{{id: 1, tags: "amenity=pharmacy|name=Selam Pharmacy", position: bolePosition}},
+		registryRows: []string{formatRegistryRow(1, "Selam Pharmacy", "Pharmacy", moveNorth(bolePosition, 400))},
+	}), 1)
+}
+
+func TestBuildKeepsMappedHospitalsOfOneTownApart(t *testing.T) {
+	assert.Len(t, buildPlaces(t, sources{objects: []osmObject{
+		{id: 1, tags: "amenity=hospital|name=Selam General Hospital", position: bolePosition},
+		{id: 2, tags: "amenity=hospital|name=Selam Referral Hospital", position: moveNorth(bolePosition, 1500)},
+	}}), 2)
+}
+
+func TestBuildKeepsPopularNameOfRegisteredHospitalAsAlias(t *testing.T) {
+	actual := buildPlace(t, sources{
+		objects:      []osmObject{{id: 1, tags: "amenity=hospital|name=Korea Hospital", position: bolePosition}},
+		registryRows: []string{formatRegistryRow(1, "MCM General Hospital", "Hospital", moveNorth(bolePosition, 40))},
+	})
+	assert.Equal(t, []any{"MCM General Hospital", model.StringList{"Korea Hospital"}}, []any{actual.NameEn, actual.Aliases})
+}
+
+func TestBuildPairsHospitalsByNameBeforePosition(t *testing.T) {
+	actual := buildPlaces(t, sources{
+		objects: []osmObject{{id: 1, tags: "amenity=hospital|name=Selam Hospital", position: bolePosition}},
+		registryRows: []string{
+			formatRegistryRow(1, "Tana General Hospital", "Hospital", moveNorth(bolePosition, 40)),
+			formatRegistryRow(2, "Selam General Hospital", "Hospital", moveNorth(bolePosition, 90)),
+		},
+	})
+	require.Len(t, actual, 2)
+	assert.Equal(t, []any{model.SourceOSM, "Selam General Hospital"}, []any{actual[0].Source, actual[0].NameEn})
+}
+
+func TestBuildListsHotelThatIsAlsoMappedAsRestaurantOnce(t *testing.T) {
+	actual := buildPlace(t, sources{objects: []osmObject{
+		{id: 1, tags: "amenity=restaurant|name=Selam Hotel", position: bolePosition},
+		{id: 2, tags: "tourism=hotel|name=Selam Hotel", position: moveNorth(bolePosition, 20)},
+	}})
+	assert.Equal(t, model.CategoryHotel, actual.Category)
+}
+
+func TestBuildKeepsCafeApartFromHotelOfSimilarName(t *testing.T) {
+	assert.Len(t, buildPlaces(t, sources{objects: []osmObject{
+		{id: 1, tags: "amenity=cafe|name=Selam Cafe", position: bolePosition},
+		{id: 2, tags: "tourism=hotel|name=Selam Hotel", position: moveNorth(bolePosition, 20)},
+	}}), 2)
+}
+
 func TestBuildDoesNotDependOnOrderOfRecords(t *testing.T) {
 	content := newBankPair("Sellam Bank", 20)
 	expected := buildPlaces(t, content)

@@ -56,13 +56,14 @@ func convertOSMObject(object source.OSMObject, rule *tagRule) (*record, Rejectio
 	if rejection = cmp.Or(rejection, checkOperating(fullName, tags), rule.check(fullName, tags)); rejection != accepted {
 		return nil, rejection
 	}
+	category := correctCategory(rule.category, cmp.Or(names.En, names.Am))
 	appendBranch(&names, tags.Find("branch"))
 	aliases := placename.Split(placename.IsGeneric, findValues(tags, aliasKeys...)...)
 	for _, alias := range aliases.List() {
 		names.AddAlias(alias)
 	}
 	return &record{
-		source: model.SourceOSM, sourceID: object.ID, category: rule.category, position: object.Position, names: names,
+		source: model.SourceOSM, sourceID: object.ID, category: category, position: object.Position, names: names,
 		street:   placename.Split(isUnusableAddress, findValues(tags, "addr:street:en", "addr:street:am", "addr:street")...),
 		landmark: placename.Split(isUnusableAddress, findValues(tags, "addr:description:am", "addr:description")...),
 		phones:   phone.ParseList(strings.Join(findValues(tags, phoneKeys...), ";")),

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"cmp"
 	"slices"
 
 	"sefer/internal/importer/source"
@@ -58,5 +59,6 @@ func convertFacility(facility source.Facility, countAtPosition int) (*record, Re
 	}
 	var rejection Rejection
 	converted.names, rejection = splitPlaceNames(facility.Name)
+	converted.registryName = cmp.Or(converted.names.En, converted.names.Am)
 	return converted, rejection
 }

@@ -15,6 +15,7 @@ type Rejection string
 // The rejection reasons.
 const (
 	accepted                Rejection = ""
+	RejectedCampusPart      Rejection = "part of a campus"
 	RejectedClosed          Rejection = "closed or unfinished"
 	RejectedDuplicate       Rejection = "duplicate, merged"
 	RejectedFacilityType    Rejection = "facility of another type"

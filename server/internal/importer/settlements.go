@@ -39,9 +39,14 @@ var settlementKinds = map[string]settlement{
 // sameSettlementRadii are the distances in metres within which a repeated name is one settlement.
 var sameSettlementRadii = map[model.AreaLevel]float64{model.LevelCity: 10_000, model.LevelNeighbourhood: 3_000}
 
+// maxTablePositionError is in metres. A source's position that is farther from a table's is taken to be
+// a gazetteer's, which is rounded to arc minutes or marks a district.
+const maxTablePositionError = 5_000
+
 var (
 	// settlementSuffixPattern matches qualifiers. O and S mark the Oromia and Somali halves of a border town.
 	settlementSuffixPattern = regexp.MustCompile(` (\(.*\)|Area|Neighborhood|Town|[OS]|አካባቢ)$`)
+	placeholderWords        = placename.NewWordSet("unknown unnamed")
 	digitGroupReplacer      = strings.NewReplacer(",", "", " ", "")
 )
 
@@ -91,7 +96,7 @@ func splitSettlementNames(values []string) placename.Names {
 	for name := range strings.SplitSeq(strings.Join(values, ";"), ";") {
 		cleaned = append(cleaned, settlementSuffixPattern.ReplaceAllString(placename.LowerInnerCapitals(placename.Clean(name)), ""))
 	}
-	return placename.Split(placename.IsGeneric, cleaned...)
+	return placename.Split(func(name string) bool { return placename.IsGeneric(name) || placeholderWords.OccursIn(name) }, cleaned...)
 }
 
 // isSpellingVariant accepts "Gonder" for "Gondar". It rejects the names in foreign languages that
@@ -137,7 +142,10 @@ func applyKnownSettlements(settlements []*settlement, fileName string, kind sett
 		merged := kind
 		merged.namedPosition = known
 		if index := slices.IndexFunc(settlements, isKnown); index >= 0 {
-			merged.position, merged.population = settlements[index].position, settlements[index].population
+			merged.population = settlements[index].population
+			if geo.Distance(settlements[index].position, known.position) <= maxTablePositionError {
+				merged.position = settlements[index].position
+			}
 			for _, alias := range settlements[index].names.List() {
 				merged.names.AddAlias(alias)
 			}

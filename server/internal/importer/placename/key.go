@@ -34,9 +34,10 @@ var (
 	soundReplacer    = strings.NewReplacer(
 		"ph", "f", "ch", "C", "sh", "S", "ts", "s", "th", "t", "dh", "d", "gn", "n", "q", "k", "c", "k", "x", "ks", "v", "b")
 	// optionalWords are often left out of a name.
-	optionalWords = NewWordSet("st saint kidus kidist qidus international int intl ቅዱስ ቅድስት ኢንተርናሽናል")
+	optionalWords = NewWordSet("st saint kidus kidist qidus international int intl government ቅዱስ ቅድስት ኢንተርናሽናል")
 	// exclusiveKinds keep "Bake Primary School" apart from "Bake Secondary School".
 	exclusiveKinds = []WordSet{
+		NewWordSet("kindergarten kg ሕፃናት"),
 		NewWordSet("primary elementary መጀመሪያ አንደኛ"),
 		NewWordSet("secondary high ሁለተኛ"),
 		NewWordSet("preparatory መሰናዶ"),
@@ -100,7 +101,7 @@ func soundAlike(text, otherText string) bool {
 	length := min(len(consonants), len(otherConsonants))
 	switch {
 	case length == 0:
-		return false
+		return text != "" && text == otherText
 	case text+"s" == otherText, text == otherText+"s":
 		return true
 	case consonants != otherConsonants:

@@ -34,6 +34,8 @@ func TestCleanRemovesNoiseAndFixesCase(t *testing.T) {
 func TestCorrectSpellingFixesGenericWords(t *testing.T) {
 	for name, expected := range map[string]string{
 		"Selo Derug Setore":       "Selo Drug Store",
+		"Mulu Durg Stor":          "Mulu Drug Store",
+		"Vision Acadamy":          "Vision Academy",
 		"Biya Drugstor":           "Biya Drug Store",
 		"Tadese Drug Shope":       "Tadese Drug Shop",
 		"Bitena Primery Hpspital": "Bitena Primary Hospital",
@@ -50,8 +52,14 @@ func TestCorrectSpellingKeepsSimilarProperWords(t *testing.T) {
 
 func TestTrimRemarkKeepsOnlyName(t *testing.T) {
 	for value, expected := range map[string]string{
-		"Nib Bank & ATM":                      "Nib Bank",
-		"Selam Hospital near the bus station": "Selam Hospital",
+		"Selam Pension (180-275 Birr)":             "Selam Pension",
+		"Selam Restaurant very good not expensive": "Selam Restaurant",
+		"Selam Hotel 0911223344 / ሰላም ሆቴል":         "Selam Hotel;ሰላም ሆቴል",
+		"tourist hotel with slow WiFi":             "",
+		"Cheap and good":                           "",
+		"Nice Drug Store":                          "Nice Drug Store",
+		"Nib Bank & ATM":                           "Nib Bank",
+		"Selam Hospital near the bus station":      "Selam Hospital",
 		"ልደታ ቤተ ክርስቲያን በ፲፱፻፲፯ ዓ.ም ተመሠረተ": "ልደታ ቤተ ክርስቲያን",
 	} {
 		assert.Equal(t, expected, placename.TrimRemark(value))
@@ -101,6 +109,8 @@ func TestKeyMatchesOnlySpellingsOfOneName(t *testing.T) {
 		{"Hotel Enkutatash", "እንቁጣጣሽ ሆቴል", true},
 		{"Alemtena Pharmacy", "Alem Tena Drug Store", true},
 		{"St. Paul Hospital", "St. Paul's Hospital", true},
+		{"Ayu Hotel", "AYU International Hotel", true},
+		{"Bake Primary School", "Bake Kindergarten", false},
 		{"Terera Hotel", "Tiru Hotel", false},
 		{"Kenema Pharmacy No. 1", "Kenema Pharmacy No. 2", false},
 		{"Bake Primary School", "Bake Secondary School", false},

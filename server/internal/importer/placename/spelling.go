@@ -19,7 +19,10 @@ var correctWords = NewWordSet("commodity communion elemental hospitaala hoospita
 var shortCorrections = map[string]string{
 	"beranch": "Branch", "brach": "Branch", "branche": "Branch", "shool": "School", "scool": "School", "schol": "School",
 	"farmacy": "Pharmacy", "hotell": "Hotel", "hottel": "Hotel", "chruch": "Church", "curch": "Church", "docter": "Doctor",
-	"etiopia": "Ethiopia", "vender": "Vendor", "caffe": "Cafe", "collage": "College",
+	"etiopia": "Ethiopia", "vender": "Vendor", "caffe": "Cafe", "collage": "College", "acadamy": "Academy",
+	"bnak": "Bank", "babk": "Bank", "bsnk": "Bank", "sequare": "Square", "stadum": "Stadium",
+	"cherch": "Church", "churh": "Church", "monastry": "Monastery", "mosqe": "Mosque", "mosqu": "Mosque", "mousque": "Mosque",
+	"durg": "Drug", "durge": "Drug", "durag": "Drug", "derug": "Drug", "stor": "Store", "setory": "Store", "unkown": "Unknown",
 }
 
 var (
@@ -31,7 +34,7 @@ var (
 
 // CorrectSpelling fixes typing errors in the generic words of a cleaned English name.
 func CorrectSpelling(name string) string {
-	return letterRunPattern.ReplaceAllStringFunc(drugStorePattern.ReplaceAllStringFunc(name, correctDrugStore), correctWord)
+	return drugStorePattern.ReplaceAllStringFunc(letterRunPattern.ReplaceAllStringFunc(name, correctWord), correctDrugStore)
 }
 
 func correctDrugStore(phrase string) string {

@@ -23,18 +23,9 @@ var (
 	// scriptRunPattern matches from a letter up to the next letter of the other script.
 	scriptRunPattern = regexp.MustCompile(`[^\pL]*(?:\p{Latin}[^\p{Ethiopic}]*|\p{Ethiopic}[^\p{Latin}]*)`)
 	listPattern      = regexp.MustCompile(`;|\s/\s`)
-	// remarkPattern matches a trailing remark, such as "& ATM", "near the bus station" or a church's year of foundation.
-	remarkPattern = regexp.MustCompile(`(?i) ((&|and|with) ATM|(near|next to) .*|\S+ ዓ\.ም\.? \S*ተመ[ሠሰ]ረተ)$`)
-	// notePattern matches a traveller's note in the name tag.
-	notePattern = regexp.MustCompile(`(?i)\d ?(birr?\b|\$)|\bwi-?fi\b|\bfor rent\b|! `)
 	// tigrinyaWords are generic words of Tigrinya, which Amharic readers do not use.
 	tigrinyaWords = NewWordSet("ባንኪ ንግዲ ጨንፈር መደቀሲ መዕረፊ ኣጋይሽ ትምህርቲ ብርኪ ነዳዲ መዐደሊ ዕዳጋ ጥዕና ምግቢ")
 )
-
-// TrimRemark returns value without a trailing remark that is no part of the name.
-func TrimRemark(value string) string {
-	return remarkPattern.ReplaceAllString(value, "")
-}
 
 // Split cleans values, most trusted first, and sorts them by script. A value may hold several names,
 // as in "ወዜ ሆቴል / Woze Hotel". The first name of each script is chosen and the others become aliases.

@@ -41,7 +41,8 @@ var fillerWords = NewWordSet("a and of the local small no number unknown unnamed
 
 // landmarkKindWords are generic on their own, but "Park Hotel" and "Coffee Museum" are names.
 var landmarkKindWords = NewWordSet(`
-	museum park monument waterfall waterfalls falls cave ruins view viewpoint point attraction palace ሙዚየም ፓርክ ሐውልት ፏፏቴ ዋሻ`)
+	museum park monument waterfall waterfalls falls cave ruins view viewpoint point attraction palace volcano square
+	ሙዚየም ፓርክ ሐውልት ፏፏቴ ዋሻ`)
 
 // businessKindWords say what kind of business or institution a name belongs to, and not which one.
 var businessKindWords = NewWordSet(`
@@ -49,10 +50,11 @@ var businessKindWords = NewWordSet(`
 	hotel motel pension guest guesthouse hostel lodge resort room rooms
 	hospital general primary referral specialized comprehensive teaching health center centre clinic
 	pharmacy drug drugstore rural vendor medanit medhanit medebir geter
-	bank branch atm school schools elementary secondary high preparatory kindergarten kg college university campus timhirt
+	bank branch atm school schools elementary secondary high preparatory pre kindergarten kg college university campus timhirt
 	market marketplace supermarket super mini minimarket mall open outdoor gebeya gulit
 	fuel gas petrol station filling
-	church orthodox protestant catholic mosque masjid mesjid mesgid masjiid masgiida bete kristiyan monastery
+	church orthodox protestant catholic mosque masjid mesjid mesgid masjiid masgiida masaajid mesged mesjed
+	bete kristiyan monastery
 	hoteela mana barumsaa nyaataa
 	ቤት ቤተ ቤ ቅርንጫፍ ምግብ ሬስቶራንት ካፌ ካፍቴሪያ ቡና ሻይ ባር ጁስ ዳቦ ኬክ
 	ሆቴል ሞቴል ፔንሲዮን ፔንስዮን እንግዳ ማረፊያ መኝታ አልጋ ሎጅ ሪዞርት ሆስፒታል አጠቃላይ ጠቅላላ ሪፈራል ስፔሻላይዝድ ጤና ጣቢያ
