@@ -1,6 +1,8 @@
 package zone
 
 import (
+	"iter"
+
 	"github.com/google/uuid"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
@@ -17,12 +19,36 @@ type cluster struct {
 	placeIDs []uuid.UUID
 }
 
+func (c *cluster) addPlace(added position) {
+	c.moveCenter(added.point, 1)
+	c.bound = c.bound.Extend(added.point)
+	c.placeIDs = append(c.placeIDs, added.placeID)
+}
+
 func (c *cluster) absorb(other cluster) {
-	weight := float64(len(other.placeIDs)) / float64(len(c.placeIDs)+len(other.placeIDs))
-	c.center[0] += (other.center[0] - c.center[0]) * weight
-	c.center[1] += (other.center[1] - c.center[1]) * weight
+	c.moveCenter(other.center, len(other.placeIDs))
 	c.bound = c.bound.Union(other.bound)
 	c.placeIDs = append(c.placeIDs, other.placeIDs...)
+}
+
+// moveCenter makes center the mean of the places of c and of addedCount places at point.
+func (c *cluster) moveCenter(point orb.Point, addedCount int) {
+	weight := float64(addedCount) / float64(len(c.placeIDs)+addedCount)
+	c.center[0] += (point[0] - c.center[0]) * weight
+	c.center[1] += (point[1] - c.center[1]) * weight
+}
+
+// groupPositions is the first greedy pass. It allocates no cluster for each place, of which a zone has thousands.
+func groupPositions(positions iter.Seq[position], spacing float64) []cluster {
+	var clusters []cluster
+	for current := range positions {
+		if index := findClusterNear(clusters, current.point, spacing); index >= 0 {
+			clusters[index].addPlace(current)
+		} else {
+			clusters = append(clusters, cluster{center: current.point, bound: current.point.Bound(), placeIDs: []uuid.UUID{current.placeID}})
+		}
+	}
+	return clusters
 }
 
 // reduceClusters merges clusters until at most maxCount remain and no two are within spacing.

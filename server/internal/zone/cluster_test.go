@@ -1,6 +1,7 @@
 package zone
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -21,6 +22,21 @@ func getPlaceIDs(clusters []cluster) []uuid.UUID {
 		ids = append(ids, found.placeIDs...)
 	}
 	return ids
+}
+
+func TestGroupPositionsEqualsOnePassOverSinglePlaces(t *testing.T) {
+	rapid.Check(t, func(t *rapid.T) {
+		const spacing = 0.1
+		points := pointsGenerator.Draw(t, "points")
+		var positions []position
+		for _, point := range points {
+			positions = append(positions, position{placeID: point.placeIDs[0], point: point.center})
+		}
+
+		expected, actual := mergeClusters(points, spacing), groupPositions(slices.Values(positions), spacing)
+
+		assert.Equal(t, expected, actual)
+	})
 }
 
 func TestReduceClustersKeepsEveryPlaceOnce(t *testing.T) {

@@ -55,7 +55,7 @@ func (s *Service) ListMarkers(ctx context.Context, catalog *area.Catalog, query 
 		return nil, fmt.Errorf("load positions: %w", err)
 	}
 	spacing := max(query.Spacing, getExtent(query.Viewport)/maxMarkersPerSide)
-	clusters := reduceClusters(selectPoints(positions, query), spacing, MaxMarkerCount)
+	clusters := reduceClusters(groupPositions(selectPositions(positions, query), spacing), spacing, MaxMarkerCount)
 
 	markers := make([]Marker, len(clusters))
 	markerByPlaceID := map[uuid.UUID]*Marker{}

@@ -2,6 +2,7 @@ package zone
 
 import (
 	"context"
+	"iter"
 	"unique"
 
 	"sefer/internal/area"
@@ -67,15 +68,16 @@ func (s *Service) queryPositions(ctx context.Context, zoneID string) ([]position
 	return positions, rows.Err()
 }
 
-// selectPoints returns one cluster for each of positions that matches query.
-func selectPoints(positions []position, query MarkerQuery) []cluster {
-	var points []cluster
-	for _, candidate := range positions {
-		if query.Viewport.Contains(candidate.point) &&
-			(query.Category == "" || query.Category == candidate.category.Value()) &&
-			(query.SubCityID == "" || query.SubCityID == candidate.subCityID.Value()) {
-			points = append(points, cluster{center: candidate.point, bound: candidate.point.Bound(), placeIDs: []uuid.UUID{candidate.placeID}})
+// selectPositions yields those of positions that match query.
+func selectPositions(positions []position, query MarkerQuery) iter.Seq[position] {
+	return func(yield func(position) bool) {
+		for _, candidate := range positions {
+			isMatch := query.Viewport.Contains(candidate.point) &&
+				(query.Category == "" || query.Category == candidate.category.Value()) &&
+				(query.SubCityID == "" || query.SubCityID == candidate.subCityID.Value())
+			if isMatch && !yield(candidate) {
+				return
+			}
 		}
 	}
-	return points
 }
