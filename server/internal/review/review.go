@@ -64,12 +64,13 @@ func (s *Service) ListForPlace(
 }
 
 // CountRatings returns the numbers of a place's visible reviews with 1 to 5 stars, in that order.
+// The literal status lets a reused plan read only the index reviews_ratings.
 func (s *Service) CountRatings(ctx context.Context, placeID uuid.UUID) ([]int, error) {
 	var counts []int
 	err := s.DB.WithContext(ctx).Raw(`
 		SELECT count(rating) FROM generate_series(1, 5) AS stars
-		LEFT JOIN reviews ON rating = stars AND place_id = ? AND status = ?
-		GROUP BY stars ORDER BY stars`, placeID, model.StatusVisible).Scan(&counts).Error
+		LEFT JOIN reviews ON rating = stars AND place_id = ? AND status = 'visible'
+		GROUP BY stars ORDER BY stars`, placeID).Scan(&counts).Error
 	return counts, err
 }
 

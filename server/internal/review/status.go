@@ -1,6 +1,8 @@
 package review
 
 import (
+	"database/sql"
+
 	"sefer/internal/model"
 	"sefer/internal/search"
 
@@ -14,16 +16,17 @@ func RefreshPlace(tx *gorm.DB, placeID uuid.UUID) error {
 	if err := search.IndexReviews(tx, placeID); err != nil {
 		return err
 	}
+	// The literal status lets a reused plan read only the index reviews_ratings.
 	return tx.Exec(`
 		UPDATE places SET
 			(review_count, avg_rating) = (
 				SELECT count(*), coalesce(round(avg(rating), 1), 0)
-				FROM reviews WHERE place_id = @place AND status = @visible),
+				FROM reviews WHERE place_id = @place AND status = 'visible'),
 			review_cover_key = (
 				SELECT media.key FROM reviews JOIN media ON media.review_id = reviews.id
-				WHERE reviews.place_id = @place AND reviews.status = @visible
+				WHERE reviews.place_id = @place AND reviews.status = 'visible'
 				ORDER BY reviews.created_at DESC, reviews.id DESC, media.sort_index LIMIT 1)
-		WHERE id = @place`, map[string]any{"place": placeID, "visible": model.StatusVisible}).Error
+		WHERE id = @place`, sql.Named("place", placeID)).Error
 }
 
 // SetStatus locks the place of a review, changes the review's status and refreshes the place.
