@@ -3,6 +3,7 @@ package api
 
 import (
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"sefer/internal/account"
@@ -72,4 +73,6 @@ type Handler struct {
 	Replies    *reply.Service
 	Listings   *listing.Service
 	Moderation *moderation.Service
+
+	zoneList atomic.Pointer[encodedZoneList]
 }

@@ -11,28 +11,33 @@ import (
 
 // ListZones implements GET /zones.
 func (h *Handler) ListZones(ctx context.Context, _ ListZonesRequestObject) (ListZonesResponseObject, error) {
-	view, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
-	atlas, err := h.Zones.LoadAtlas(ctx, view.areas)
+	atlas, err := h.Zones.LoadAtlas(ctx, p.areas)
 	if err != nil {
 		return nil, err
 	}
-	return ListZones200JSONResponse{
-		Zones:     presentAll(atlas.Zones, view.presentZone),
-		SubCities: presentAll(atlas.SubCities, view.presentZone),
-	}, nil
+	encoded := h.zoneList.Load()
+	if encoded == nil || encoded.atlas != atlas {
+		list := ZoneList{Zones: presentAll(atlas.Zones, p.presentZone), SubCities: presentAll(atlas.SubCities, p.presentZone)}
+		if encoded, err = encodeZoneList(atlas, list); err != nil {
+			return nil, err
+		}
+		h.zoneList.Store(encoded)
+	}
+	return zoneListResponse{list: encoded, acceptEncoding: getGinContext(ctx).GetHeader("Accept-Encoding")}, nil
 }
 
 // ListZoneMarkers implements GET /zones/{zoneId}/markers.
 func (h *Handler) ListZoneMarkers(ctx context.Context, request ListZoneMarkersRequestObject) (ListZoneMarkersResponseObject, error) {
-	view, err := h.newPresenter(ctx)
+	p, err := h.newPresenter(ctx)
 	if err != nil {
 		return nil, err
 	}
 	params := request.Params
-	markers, err := h.Zones.ListMarkers(ctx, view.areas, zone.MarkerQuery{
+	markers, err := h.Zones.ListMarkers(ctx, p.areas, zone.MarkerQuery{
 		ZoneID:    request.ZoneID,
 		SubCityID: getOrZero(params.SubCityID),
 		Category:  model.Category(getOrZero(params.Category)),
@@ -42,7 +47,7 @@ func (h *Handler) ListZoneMarkers(ctx context.Context, request ListZoneMarkersRe
 	if err != nil {
 		return nil, err
 	}
-	return ListZoneMarkers200JSONResponse{Markers: presentAll(markers, view.presentMarker)}, nil
+	return ListZoneMarkers200JSONResponse{Markers: presentAll(markers, p.presentMarker)}, nil
 }
 
 func (p presenter) presentZone(source *zone.Zone) Zone {

@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"testing"
 
 	"sefer/internal/api"
@@ -121,6 +122,20 @@ func TestListZonesAnswersNotModifiedToCurrentETag(t *testing.T) {
 
 	expected, actual := http.StatusNotModified, visitor.Get("/zones").Status
 	assert.Equal(t, expected, actual)
+}
+
+func TestListZonesCompressesOnlyForClientThatAcceptsGzip(t *testing.T) {
+	t.Parallel()
+	server := newZoneServer(t)
+	for acceptEncoding, expected := range map[string]string{"br, gzip": "gzip", "identity": "", "gzip;q=0": ""} {
+		request := httptest.NewRequest(http.MethodGet, "/zones", nil)
+		request.Header.Set("Accept-Encoding", acceptEncoding)
+		response := httptest.NewRecorder()
+
+		server.Router.ServeHTTP(response, request)
+
+		assert.Equal(t, expected, response.Header().Get("Content-Encoding"), acceptEncoding)
+	}
 }
 
 func TestListZoneMarkersClustersPlacesWithinSpacing(t *testing.T) {
