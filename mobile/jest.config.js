@@ -26,7 +26,9 @@ const createProject = (platform, testMatch) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js', '<rootDir>/test/fail-on-console.js'],
+  // A real timer, such as that of a screen's transition, would fire outside act() or after its test.
+  fakeTimers: { enableGlobally: true },
 });
 
 // Every test runs as Android. A file named *.platforms.test.js runs as iOS too.

@@ -75,7 +75,7 @@ export const useNewPosts = (feed) => {
 
   const ignoredAuthorIds = [user, ...blockedUsers].filter(Boolean).map(({ id }) => id);
   const isNew = ({ id, authorId, receivedAt }) =>
-    receivedAt >= feed.data.requestedAt &&
+    receivedAt > feed.data.requestedAt &&
     !ignoredAuthorIds.includes(authorId) &&
     !feed.data.items.some((item) => getPost(item).id === id);
 

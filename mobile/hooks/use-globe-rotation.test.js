@@ -29,8 +29,6 @@ const performGesture = (testId, events) => {
 
 const toDegrees = (sine) => (Math.asin(sine) * 180) / Math.PI;
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('useGlobeRotation', () => {
   it('keeps turning after a flick', () => {
     const actual = performGesture('globe-pan', [{}, { translationX: 0, velocityX: -500 }]);

@@ -17,14 +17,10 @@ const measureRetryDelay = () => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
 });
 
-afterEach(() => {
-  Math.random.mockRestore();
-  jest.useRealTimers();
-});
+afterEach(() => Math.random.mockRestore());
 
 describe('the feed socket', () => {
   it('uses wss for an https server', () => {

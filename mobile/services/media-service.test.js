@@ -4,9 +4,6 @@ import { createRuntime } from '../runtime';
 import { uploadPhoto } from './media-service';
 import { createMemoryAdapters } from '../test/memory-adapters';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Starts an upload that gets no response, and returns its axios config and its eventual error. */
 const startUnansweredUpload = async () => {
   const upload = {};

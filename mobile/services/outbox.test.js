@@ -16,12 +16,10 @@ let adapters;
 let runtime;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = createReviewServer();
   adapters = createMemoryAdapters(server);
   runtime = await startTestRuntime(adapters, user);
 });
-afterEach(() => jest.useRealTimers());
 
 const getItems = () => runtime.stores.outbox.getState().items;
 

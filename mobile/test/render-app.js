@@ -19,12 +19,6 @@ export const renderApp = async ({
   route,
 } = {}) => {
   const { App, runtime } = createApp(adapters);
-  // A garbage collection timer would keep Jest's process alive.
-  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
-  runtime.queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
   await restoreRuntime(runtime);
   runtime.stores.settings.setState({ language, hasCompletedOnboarding });
   if (user) await runtime.stores.session.getState().startSession({ token: `token-${user.id}`, user });

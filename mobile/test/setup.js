@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { FakeWebSocket } from './fake-web-socket';
 
@@ -43,8 +44,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 global.WebSocket = FakeWebSocket;
 
-beforeEach(() => {
-  FakeWebSocket.instances = [];
-});
+// The preset reports version 1000, for which React Navigation uses the deprecated InteractionManager.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  jest.clearAllTimers();
+  FakeWebSocket.instances = [];
+  return AsyncStorage.clear();
+});

@@ -35,7 +35,6 @@ const renderReadyMap = async (props) => {
 
 let cameraSpies;
 beforeEach(() => {
-  jest.useFakeTimers();
   cameraSpies = spyOnCamera();
 });
 afterEach(() => jest.restoreAllMocks());

@@ -66,7 +66,7 @@ describe('Home', () => {
 
     fireEvent.press(screen.getByText('1 new post'));
 
-    await waitFor(() => expect(screen.queryByText('1 new post')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 new post')).not.toBeOnTheScreen());
   });
 
   it('counts the posts that it missed while disconnected', async () => {

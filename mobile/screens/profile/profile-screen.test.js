@@ -23,7 +23,12 @@ const openProfile = async ({ user = buildUser(), profile, handlers } = {}) => {
   return app;
 };
 
-const pressButton = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const pressButton = async (name) => {
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(buttons.at(-1));
+  });
+};
 
 describe('ProfileScreen', () => {
   it('shows the unread count on the tab', async () => {
