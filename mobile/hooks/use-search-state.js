@@ -2,9 +2,7 @@ import { useState } from 'react';
 
 import { useDebouncedValue } from './use-debounced-value';
 import { usePosition } from './use-position';
-import { changeFilter, hasFilters, toSearchParams } from '../utils/search-filters';
-
-const pickFilters = ({ category, zone, subCity } = {}) => ({ category, zone, subCity });
+import { changeFilter, hasFilters, pickFilters, toSearchParams } from '../utils/search-filters';
 
 /** Holds the Search tab's text and filters. New `routeParams`, from Home or the map, start a new search. */
 export const useSearchState = (routeParams) => {

@@ -14,6 +14,8 @@ const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPre
 // Android sends the back button to an open modal, and not to BackHandler.
 const pressBackInSheet = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
+const followLink = (url) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+
 const openReviewMenu = async () => {
   const app = await openApp({ user: MODERATOR, route: ['PlaceReviews', { placeId: PLACE.id }] });
   const [menuButton] = await screen.findAllByLabelText(t('moderation.menu.open'));
@@ -92,6 +94,54 @@ describe('a link', () => {
     await pressBack();
 
     expect(runtime.navigationRef.getCurrentRoute().name).toBe('Home');
+  });
+
+  it('to another place leaves the open place beneath it', async () => {
+    const { runtime } = await openApp({ route: ['Place', { placeId: PLACE.id }] });
+    await followLink('sefer://place/another-place');
+
+    await pressBack();
+
+    expect(runtime.navigationRef.getCurrentRoute().params).toEqual({ placeId: PLACE.id });
+  });
+
+  it("to another place's composer does not take over the open draft", async () => {
+    const { server } = await openApp({ user: MODERATOR, route: ['ReviewComposer', { placeId: PLACE.id }] });
+    const field = await screen.findByLabelText(t('review.text.label'));
+    await act(async () => fireEvent.changeText(field, 'About the first place.'));
+    server.handlers['GET /places/:id'] = ({ id }) => ({ ...PLACE, id, nameEn: 'Sample Other' });
+    await followLink('sefer://place/another-place');
+    await screen.findByText(PLACE.addressEn);
+    await pressBack();
+
+    await followLink('sefer://place/another-place/review');
+
+    expect(await screen.findByLabelText(t('review.text.label'))).toHaveDisplayValue('');
+  });
+
+  it('to the open composer opens no second one', async () => {
+    const { runtime } = await openApp({ user: MODERATOR, route: ['ReviewComposer', { placeId: PLACE.id }] });
+
+    await followLink(`sefer://place/${PLACE.id}/review`);
+
+    const actual = runtime.navigationRef.getRootState().routes.map(({ name }) => name);
+    expect(actual).toEqual(['Tabs', 'ReviewComposer']);
+  });
+
+  it('to a tab closes the screens above the tabs', async () => {
+    const { runtime } = await openApp({ route: ['Rules'] });
+
+    await followLink('sefer://saved');
+
+    expect(runtime.navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs']);
+  });
+
+  it('to Search with an unknown category and a zone as text opens it without filters', async () => {
+    await openApp();
+
+    await followLink('sefer://search?category=castle&zone=ET1401');
+
+    expect(await screen.findByText(t('common.categories.hotel'))).toBeOnTheScreen();
   });
 });
 

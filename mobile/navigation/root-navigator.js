@@ -1,31 +1,18 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { createURL } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 
+import { LINKING } from './linking';
 import { STACK_ROUTES } from './routes';
 import { useAppStore, useRuntime } from '../hooks/use-runtime';
 import { useTheme } from '../hooks/use-theme';
 import { ONBOARDING_ROUTES } from './routes/onboarding-routes';
-import { TAB_ROUTES } from './routes/tab-routes';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createStackNavigator();
 
 const MAIN_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES];
-
-const getPaths = (routes) =>
-  Object.fromEntries(routes.filter(({ path }) => path !== undefined).map(({ name, path }) => [name, path]));
-
-const LINKING = {
-  // In Expo Go, createURL returns exp://<host>/--/.
-  prefixes: ['sefer://', createURL('/')],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: getPaths(TAB_ROUTES) }, ...getPaths(STACK_ROUTES) },
-  },
-};
 
 export const RootNavigator = () => {
   const { navigationRef } = useRuntime();
@@ -46,8 +33,8 @@ export const RootNavigator = () => {
     >
       <StatusBar style="auto" />
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
-        {routes.map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
+        {routes.map(({ name, component, options, getId }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} getId={getId} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,7 +7,10 @@ const ANSWER_PAGE_SIZE = 100;
 
 /** @returns {Promise<Schemas['QuestionThread']>} */
 export const fetchThread = (client, questionId, { cursor, signal }) =>
-  client.get(`/questions/${questionId}`, { params: { cursor, limit: ANSWER_PAGE_SIZE }, signal });
+  client.get(`/questions/${encodeURIComponent(questionId)}`, {
+    params: { cursor, limit: ANSWER_PAGE_SIZE },
+    signal,
+  });
 
 /** @returns {Promise<Schemas['QuestionPage']>} */
 export const fetchPlaceQuestions = (client, placeId, { cursor, signal }) =>

@@ -1,3 +1,5 @@
+import { CATEGORY_IDS } from '../constants/categories';
+
 const ADDIS_ABABA_CITY_ID = 'addis-ababa';
 
 /**
@@ -11,6 +13,16 @@ const ADDIS_ABABA_CITY_ID = 'addis-ababa';
  * @property {true} [openNow]
  * @property {'rating' | 'distance'} [sort] Absent for the daily rotation.
  */
+
+/**
+ * Returns the valid filters among a route's parameters. Those of a link are arbitrary text.
+ * @returns {Filters}
+ */
+export const pickFilters = ({ category, zone, subCity } = {}) => ({
+  category: CATEGORY_IDS.find((id) => id === category),
+  zone: zone?.id && zone,
+  subCity: subCity?.id && subCity,
+});
 
 /** @param {Filters} filters */
 export const hasFilters = (filters) => Object.values(filters).some(Boolean);

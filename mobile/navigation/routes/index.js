@@ -10,7 +10,7 @@ import { REVIEW_ROUTES } from './review-routes';
 
 /**
  * The screens above the tabs. A route with a `path` opens from a `sefer://` link.
- * @type {{ name: string, component: Function, path?: string, options?: object }[]}
+ * @type {{ name: string, component: Function, path?: string, options?: object, getId?: Function }[]}
  */
 export const STACK_ROUTES = [
   ...ACCOUNT_ROUTES,

@@ -8,9 +8,7 @@ import { SearchScreen } from '../../screens/search/search-screen';
 /** `useBadgeCount` is an optional hook that returns the number on the tab's badge. */
 export const TAB_ROUTES = [
   { name: 'Home', component: HomeScreen, icon: 'home-outline', selectedIcon: 'home', path: '' },
-
   { name: 'Search', component: SearchScreen, icon: 'search-outline', selectedIcon: 'search', path: 'search' },
-
   { name: 'Map', component: MapScreen, icon: 'map-outline', selectedIcon: 'map', path: 'map' },
   {
     name: 'Saved',
