@@ -18,6 +18,16 @@ describe('the API client', () => {
     expect(stores.connection.getState().isOffline).toBe(true);
   });
 
+  it('gives a request a timeout of 15 s', async () => {
+    const httpAdapter = async (config) => ({ status: 200, data: config.timeout, config });
+    const { apiClient } = await startTestRuntime({
+      ...createMemoryAdapters(createFakeServer()),
+      httpAdapter,
+    });
+
+    expect(await apiClient.get('/healthz')).toBe(15_000);
+  });
+
   it('goes online after one successful request', async () => {
     const { apiClient, stores } = await startClient();
     stores.connection.getState().setOffline(true);
