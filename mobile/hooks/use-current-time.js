@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const UPDATE_INTERVAL_MS = 60_000;
+const MINUTE_MS = 60_000;
 
-/** Returns the time in milliseconds, updated each minute. */
-export const useCurrentTime = () => {
+/** Returns the time in milliseconds, updated every `intervalMs`. */
+export const useCurrentTime = (intervalMs = MINUTE_MS) => {
   const [currentTime, setCurrentTime] = useState(Date.now);
   useEffect(() => {
-    const interval = setInterval(() => setCurrentTime(Date.now()), UPDATE_INTERVAL_MS);
+    const interval = setInterval(() => setCurrentTime(Date.now()), intervalMs);
     return () => clearInterval(interval);
-  }, []);
+  }, [intervalMs]);
   return currentTime;
 };

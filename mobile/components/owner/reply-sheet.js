@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import INPUT_LIMITS from '../../constants/input-limits.json';
@@ -11,26 +12,36 @@ import { Sheet } from '../ui/sheet';
 import { Stars } from '../ui/stars';
 import { Text } from '../ui/text';
 
-/** Writes or edits the reply to `review`. Closing the sheet keeps the text as a draft. */
+/** Writes or edits the reply to `review`. The text is a draft until the server has stored it. */
 export const ReplySheet = ({ review, onClose }) => {
   const { t } = useTranslation();
   const [draft, setDraft] = useDraft(`reply:${review.id}`);
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     defaultValues: { text: draft ?? review.ownerReply ?? '' },
   });
   const mutation = useSetOwnerReply(review.id);
 
-  const closeWithDraft = (text) => {
-    setDraft(text === (review.ownerReply ?? '') ? undefined : text);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          setDraft(values.text === (review.ownerReply ?? '') ? undefined : values.text),
+      }),
+    [review.ownerReply, setDraft, subscribe],
+  );
+
+  const finishReply = () => {
+    setDraft(undefined);
     onClose();
   };
-  const sendReply = ({ text }) => mutation.mutate(text, { onSuccess: () => closeWithDraft(undefined) });
+  const sendReply = ({ text }) => mutation.mutate(text, { onSuccess: finishReply });
 
   return (
     <Sheet
       isVisible
       title={t(review.ownerReply ? 'owner.reply.edit' : 'owner.reply.write')}
-      onClose={() => closeWithDraft(getValues('text'))}
+      onClose={onClose}
     >
       <SheetForm
         error={mutation.error}

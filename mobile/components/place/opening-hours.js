@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FactRow } from './fact-row';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/use-current-time';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatWeekday } from '../../utils/format-date';
 import { formatDayHours, formatNextChange } from '../../utils/format-hours';
@@ -15,8 +16,9 @@ const DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 export const OpeningHours = ({ hours }) => {
   const { t, language } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const status = getOpeningStatus(hours);
-  const todayIndex = getDayIndex();
+  const currentTime = useCurrentTime();
+  const status = getOpeningStatus(hours, currentTime);
+  const todayIndex = getDayIndex(currentTime);
 
   return (
     <>

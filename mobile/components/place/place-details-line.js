@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useCurrentTime } from '../../hooks/use-current-time';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatDistance, getDistanceMeters } from '../../utils/distance';
 import { formatNumber } from '../../utils/format-number';
@@ -12,7 +13,7 @@ import { Text } from '../ui/text';
 export const PlaceDetailsLine = ({ place, origin }) => {
   const { t, language } = useTranslation();
   const hasReviews = place.reviewCount > 0;
-  const status = getOpeningStatus(place.hours);
+  const status = getOpeningStatus(place.hours, useCurrentTime());
   const details = joinDetails(
     hasReviews ? `(${formatNumber(place.reviewCount)})` : t(`common.category.${place.category}`),
     origin ? formatDistance(getDistanceMeters(origin, place), t) : getLocality(place, language),
