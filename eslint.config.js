@@ -8,6 +8,13 @@ const globals = require('globals');
 const TEST_FILES = ['mobile/**/*.test.js', 'mobile/test/**'];
 const TEXT_ATTRIBUTES = ['aria-label', 'label', 'title', 'subtitle', 'message', 'placeholder', 'hint'];
 
+// A directory of mobile/ imports only from its own and later layers.
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'services', 'stores', 'utils', 'constants'];
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: `${__dirname}/mobile/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((earlierLayer) => `${__dirname}/mobile/${earlierLayer}`),
+}));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/types/', 'e2e/.output/']),
   expoConfig,
@@ -33,6 +40,7 @@ module.exports = defineConfig([
     rules: {
       'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
       'no-restricted-syntax': [

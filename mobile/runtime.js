@@ -2,15 +2,18 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 import { createApiClient } from './services/api-client';
 import { startConnectionMonitor } from './services/connection-monitor';
+import { startLocaleSync } from './services/locale-sync';
+import { startLocationRefresh } from './services/location-refresh';
 import { startOutbox } from './services/outbox';
+import { startPhotoRecovery } from './services/photo-recovery';
 import { createQueryClient, startQuerySync } from './services/query-client';
 import { loadSnapshots, startSavedSync } from './services/saved-sync';
 import { startZonePrefetch } from './services/zone-prefetch';
 import { createConnectionStore } from './stores/connection-store';
 import { createDraftStore } from './stores/draft-store';
-import { createLocationStore, startLocationRefresh } from './stores/location-store';
+import { createLocationStore } from './stores/location-store';
 import { createOutboxProgressStore, createOutboxStore } from './stores/outbox-store';
-import { createPhotoPickerStore, startPhotoRecovery } from './stores/photo-picker-store';
+import { createPhotoPickerStore } from './stores/photo-picker-store';
 import { createSavedStore } from './stores/saved-store';
 import { createSessionStore } from './stores/session-store';
 import { createSettingsStore } from './stores/settings-store';
@@ -32,8 +35,8 @@ const BACKGROUND_TASKS = [
   startConnectionMonitor,
   startQuerySync,
   startLocationRefresh,
+  startLocaleSync,
   startSavedSync,
-
   startOutbox,
   startPhotoRecovery,
   startZonePrefetch,
@@ -51,12 +54,10 @@ export const createRuntime = (adapters) => {
     session: createSessionStore(adapters.tokenStore),
     settings: createSettingsStore(),
     toast: createToastStore(),
-    saved: createSavedStore(adapters.fileStore),
-
+    saved: createSavedStore(),
     outbox: createOutboxStore(adapters),
     outboxProgress: createOutboxProgressStore(),
     photoPicker: createPhotoPickerStore(),
-
     translations: createTranslationStore(),
   };
   return {

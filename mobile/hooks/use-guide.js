@@ -2,9 +2,11 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePosition } from './use-position';
 import { useApiClient, useAppStore } from './use-runtime';
+import { useUser } from './use-session';
 import { askGuide, fetchGuideHistory } from '../services/guide-service';
 
-const HISTORY_KEY = ['me', 'guide'];
+// The key holds the user's id, so that an answer that arrives after signing out does not join a visitor's history.
+const useHistoryKey = () => ['me', 'guide', useUser()?.id];
 
 const useDeviceId = () => useAppStore('settings', (settings) => settings.deviceId);
 
@@ -13,7 +15,7 @@ export const useGuideHistory = () => {
   const client = useApiClient();
   const deviceId = useDeviceId();
   return useQuery({
-    queryKey: HISTORY_KEY,
+    queryKey: useHistoryKey(),
     queryFn: ({ signal }) => fetchGuideHistory(client, deviceId, signal),
   });
 };
@@ -23,17 +25,19 @@ export const useAskGuide = () => {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const deviceId = useDeviceId();
+  const historyKey = useHistoryKey();
   const position = usePosition();
   return useMutation({
     mutationFn: (question) => askGuide(client, { question, deviceId, ...position }),
-    onSuccess: ({ remainingCount, ...message }) =>
-      queryClient.setQueryData(HISTORY_KEY, (history) => ({
+    onMutate: () => ({ askerKey: historyKey }),
+    onSuccess: ({ remainingCount, ...message }, _, { askerKey }) =>
+      queryClient.setQueryData(askerKey, (history) => ({
         remainingCount,
         messages: [...(history?.messages ?? []).filter(({ id }) => id !== message.id), message],
       })),
     // The limit may be reached, or the answer may be stored although its response was lost.
     onError: () => {
-      queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+      queryClient.invalidateQueries({ queryKey: historyKey });
     },
   });
 };

@@ -1,8 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { usePagedQuery } from './use-paged-query';
 import { useApiClient } from './use-runtime';
 import { useSnapshot } from './use-saved-places';
-import { fetchAreas, fetchPlace, searchPlaces } from '../services/place-service';
+import { getPlaceQueryOptions } from '../services/place-cache';
+import { fetchAreas, searchPlaces } from '../services/place-service';
 
 const AREA_LIST_LIMIT = 40;
 
@@ -14,12 +16,9 @@ const mergePages = ({ pages }) => ({ ...pages[0], results: pages.flatMap((page) 
 export const usePlaceSearch = (params) => {
   const client = useApiClient();
   const datedParams = { ...params, date: getUtcDate() };
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['places', datedParams],
-    queryFn: ({ pageParam, signal }) =>
-      searchPlaces(client, { ...datedParams, cursor: pageParam ?? undefined }, signal),
-    initialPageParam: null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    fetchPage: ({ cursor, signal }) => searchPlaces(client, { ...datedParams, cursor }, signal),
     select: mergePages,
     placeholderData: keepPreviousData,
   });
@@ -29,10 +28,7 @@ export const usePlaceSearch = (params) => {
 export const usePlace = (placeId) => {
   const client = useApiClient();
   const snapshot = useSnapshot(placeId);
-  const query = useQuery({
-    queryKey: ['place', placeId],
-    queryFn: ({ signal }) => fetchPlace(client, placeId, signal),
-  });
+  const query = useQuery(getPlaceQueryOptions(client, placeId));
   const isRemoved = query.error?.status === 404;
   return { ...query, data: isRemoved ? undefined : (query.data ?? snapshot?.place) };
 };

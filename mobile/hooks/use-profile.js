@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useAppStore, useRuntime } from './use-runtime';
-import { useSignOut, useUser } from './use-session';
+import { useUser } from './use-session';
 import { CONTENT_QUERY_KEYS } from './use-write';
 import {
   deleteAccount,
@@ -14,6 +14,7 @@ import {
   updateProfile,
 } from '../services/account-service';
 import { invalidateKeys } from '../services/query-client';
+import { signOut } from '../services/sign-out';
 
 export const PROFILE_KEY = ['me', 'profile'];
 const UNREAD_POLL_INTERVAL_MS = 60_000;
@@ -25,8 +26,7 @@ export const useProfile = (options) => {
     queryKey: PROFILE_KEY,
     queryFn: async ({ signal }) => {
       const profile = await fetchProfile(apiClient, signal);
-      const { user, setUser } = stores.session.getState();
-      if (user?.id === profile.user.id) setUser(profile.user);
+      stores.session.getState().setUser(profile.user);
       return profile;
     },
     enabled: Boolean(useUser()),
@@ -61,21 +61,8 @@ export const useUpdateProfile = () => {
   });
 };
 
-/** Returns a function that switches the interface at once, and tells the server when it can be reached. */
-export const useChangeLanguage = () => {
-  const client = useApiClient();
-  const user = useUser();
-  const setLanguage = useAppStore('settings', (settings) => settings.setLanguage);
-  const { mutate: saveLocale } = useMutation({
-    mutationFn: (locale) => updateProfile(client, { locale }),
-    networkMode: 'online',
-    scope: { id: 'locale' },
-  });
-  return (language) => {
-    setLanguage(language);
-    if (user) saveLocale(language);
-  };
-};
+/** Returns a function that switches the interface at once. services/locale-sync.js tells the server. */
+export const useChangeLanguage = () => useAppStore('settings', (settings) => settings.setLanguage);
 
 /** @param {'reviews' | 'questions' | 'answers'} postType */
 export const useOwnPosts = (postType) => {
@@ -89,28 +76,26 @@ export const useOwnPosts = (postType) => {
 
 /** Returns a function that signs out without waiting for the server, so that it works offline too. */
 export const useRevokeAndSignOut = () => {
-  const { apiClient, stores } = useRuntime();
-  const signOut = useSignOut();
+  const runtime = useRuntime();
   const { mutate: revoke } = useMutation({
-    mutationFn: (token) => revokeSession(apiClient, token),
+    mutationFn: (token) => revokeSession(runtime.apiClient, token),
     networkMode: 'online',
   });
   return () => {
-    const { token } = stores.session.getState();
+    const { token } = runtime.stores.session.getState();
     if (token) revoke(token);
-    return signOut();
+    return signOut(runtime);
   };
 };
 
 /** `mutate` takes whether to delete the user's posts too. */
 export const useDeleteAccount = ({ onSuccess }) => {
-  const client = useApiClient();
-  const signOut = useSignOut();
+  const runtime = useRuntime();
   return useMutation({
-    mutationFn: (deletePosts) => deleteAccount(client, deletePosts),
+    mutationFn: (deletePosts) => deleteAccount(runtime.apiClient, deletePosts),
     onSuccess: () => {
       onSuccess();
-      return signOut();
+      return signOut(runtime);
     },
   });
 };

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useRuntime } from './use-runtime';
-import { invalidateKeys } from '../services/query-client';
+import { invalidatePostQueries } from '../services/place-cache';
 import {
   createAnswer,
   createQuestion,
@@ -17,14 +17,9 @@ const selectThread = ({ pages }) => ({
   answers: pages.flatMap((page) => page.items),
 });
 
-/** Refetches the lists that show a question or its answer count. */
-const invalidateLists = (queryClient, { placeId }) => {
-  invalidateKeys(queryClient, [['feed'], ['me'], ['place', placeId]]);
-};
-
-const invalidateThread = (queryClient, question) => {
-  invalidateLists(queryClient, question);
-  return queryClient.invalidateQueries({ queryKey: ['question', question.id] });
+const invalidateThread = (runtime, question) => {
+  invalidatePostQueries(runtime, question.placeId);
+  return runtime.queryClient.invalidateQueries({ queryKey: ['question', question.id] });
 };
 
 /** `data` is `{ question, answers }`. It is refetched each time a screen opens it. */
@@ -52,39 +47,39 @@ export const useMorePlaceQuestions = (place, isRequested) => {
 
 /** `placeId` is undefined for a general question. */
 export const useCreateQuestion = (placeId) => {
-  const { apiClient, queryClient } = useRuntime();
+  const runtime = useRuntime();
   return useMutation({
-    mutationFn: ({ id, text }) => createQuestion(apiClient, { id, text, placeId }),
-    onSuccess: (question) => invalidateLists(queryClient, question),
+    mutationFn: ({ id, text }) => createQuestion(runtime.apiClient, { id, text, placeId }),
+    onSuccess: (question) => invalidatePostQueries(runtime, question.placeId),
   });
 };
 
 export const useDeleteQuestion = (question) => {
-  const { apiClient, queryClient, stores } = useRuntime();
+  const runtime = useRuntime();
   return useMutation({
-    mutationFn: () => deleteQuestion(apiClient, question.id),
+    mutationFn: () => deleteQuestion(runtime.apiClient, question.id),
     onSuccess: () => {
-      stores.translations.getState().deleteTranslations(question.id);
-      invalidateLists(queryClient, question);
+      runtime.stores.translations.getState().deleteTranslations(question.id);
+      invalidatePostQueries(runtime, question.placeId);
     },
   });
 };
 
 export const useCreateAnswer = (question) => {
-  const { apiClient, queryClient } = useRuntime();
+  const runtime = useRuntime();
   return useMutation({
-    mutationFn: ({ id, text }) => createAnswer(apiClient, { id, text, questionId: question.id }),
-    onSuccess: () => invalidateThread(queryClient, question),
+    mutationFn: ({ id, text }) => createAnswer(runtime.apiClient, { id, text, questionId: question.id }),
+    onSuccess: () => invalidateThread(runtime, question),
   });
 };
 
 export const useDeleteAnswer = (question) => {
-  const { apiClient, queryClient, stores } = useRuntime();
+  const runtime = useRuntime();
   return useMutation({
-    mutationFn: (answerId) => deleteAnswer(apiClient, answerId),
+    mutationFn: (answerId) => deleteAnswer(runtime.apiClient, answerId),
     onSuccess: (_, answerId) => {
-      stores.translations.getState().deleteTranslations(answerId);
-      invalidateThread(queryClient, question);
+      runtime.stores.translations.getState().deleteTranslations(answerId);
+      invalidateThread(runtime, question);
     },
   });
 };

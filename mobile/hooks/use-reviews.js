@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { useDiscardOutboxItem, useOutboxItems } from './use-outbox';
 import { usePagedQuery } from './use-paged-query';
-import { useApiClient, useAppStore } from './use-runtime';
-import { cacheOwnReview, deleteReview, fetchPlaceReviews } from '../services/review-service';
+import { useApiClient, useAppStore, useRuntime } from './use-runtime';
+import { cacheOwnReview } from '../services/place-cache';
+import { deleteReview, fetchPlaceReviews } from '../services/review-service';
 
 export const usePlaceReviews = (placeId) => {
   const client = useApiClient();
@@ -15,17 +16,16 @@ export const usePlaceReviews = (placeId) => {
 
 /** Deletes the user's `review`, together with an unsent edit of it. */
 export const useDeleteReview = (review) => {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
+  const runtime = useRuntime();
   const [unsentEdit] = useOutboxItems(review.placeId);
   const discardItem = useDiscardOutboxItem();
   const deleteTranslations = useAppStore('translations', (store) => store.deleteTranslations);
   return useMutation({
-    mutationFn: () => deleteReview(client, review.id),
+    mutationFn: () => deleteReview(runtime.apiClient, review.id),
     onSuccess: () => {
       deleteTranslations(review.id);
       if (unsentEdit) discardItem(unsentEdit.id);
-      cacheOwnReview(queryClient, review.placeId, undefined);
+      cacheOwnReview(runtime, review.placeId, undefined);
     },
   });
 };

@@ -21,13 +21,3 @@ export const useRequireAccount = () => {
     navigationRef.navigate('SignIn');
   };
 };
-
-/** Returns a function that ends the session on this device and calls `clearAccountData` on every store. */
-export const useSignOut = () => {
-  const { stores } = useRuntime();
-  return async () => {
-    const { accountId, endSession } = stores.session.getState();
-    await endSession();
-    await Promise.all(Object.values(stores).map((store) => store.getState().clearAccountData?.(accountId)));
-  };
-};

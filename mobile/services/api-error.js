@@ -13,6 +13,8 @@ export class ApiError extends Error {
     this.userMessage = body?.message;
     this.fields = body?.fields ?? {};
     this.isOffline = status === 0;
+    /** The server's own refusal has a code. A proxy's error page has none, and says nothing about the request. */
+    this.isRefusal = Boolean(this.code) && status >= 400 && status < 500;
   }
 }
 

@@ -2,15 +2,12 @@ import { isCancel } from 'axios';
 
 import { TRANSLATORS } from '../locales';
 import { ApiError, getErrorMessage } from './api-error';
+import { cacheOwnReview, invalidateReviewQueries } from './place-cache';
 import { deliverReview, LostPhotoError } from './review-delivery';
-import { cacheOwnReview, invalidateReviewQueries } from './review-service';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 300_000;
-
-// The server's own refusals have a code. A proxy's error page has none, and says nothing about the review.
-const isRefusal = (error) =>
-  Boolean(error.code) && error.status >= 400 && error.status < 500 && error.status !== 429;
+const TEMPORARY_REFUSAL_STATUSES = [401, 429];
 
 /**
  * Sends the signed-in account's queued reviews whenever the app is online. Each item has its own
@@ -18,7 +15,7 @@ const isRefusal = (error) =>
  * @param {ReturnType<import('../runtime').createRuntime>} runtime
  */
 export const startOutbox = (runtime) => {
-  const { adapters, queryClient, stores } = runtime;
+  const { adapters, stores } = runtime;
   const { removeItem, updateItem } = stores.outbox.getState();
   const controllersByItemId = new Map();
   const retryTimeoutsByItemId = new Map();
@@ -52,7 +49,7 @@ export const startOutbox = (runtime) => {
   };
 
   const recordDelivery = (item, review) => {
-    cacheOwnReview(queryClient, item.place.id, review);
+    cacheOwnReview(runtime, item.place.id, review);
     removeItem(item.id);
     stores.toast.getState().showToast(getTranslator()(`review.delivered.${review.status}`));
   };
@@ -61,9 +58,9 @@ export const startOutbox = (runtime) => {
     const t = getTranslator();
     if (error instanceof LostPhotoError) {
       updateItem(item.id, { status: 'refused', refusalMessage: t('review.outbox.photoLost') });
-    } else if (isRefusal(error) && error.status !== 401) {
+    } else if (error.isRefusal && !TEMPORARY_REFUSAL_STATUSES.includes(error.status)) {
       updateItem(item.id, { status: 'refused', refusalMessage: getErrorMessage(error, t) });
-      invalidateReviewQueries(queryClient, item.place.id);
+      invalidateReviewQueries(runtime, item.place.id);
     } else {
       // After a 401 the item stays queued, and is sent when its account signs in again.
       if (error.status === 401) updateItem(item.id, { refusalMessage: getErrorMessage(error, t) });

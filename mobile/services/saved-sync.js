@@ -26,7 +26,8 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
   const getSaved = () => stores.saved.getState();
   const getList = () => selectSavedList(getSaved(), accountId);
   const isOnline = () => isCurrent() && !stores.connection.getState().isOffline;
-  const canSend = () => isOnline() && Boolean(stores.session.getState().token);
+  const hasSession = () => isCurrent() && Boolean(stores.session.getState().token);
+  const canSend = () => isOnline() && hasSession();
   const openFiles = (placeId) => openSnapshotFiles(adapters, accountId, placeId);
 
   const loadSnapshot = async (placeId) => {
@@ -41,7 +42,7 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
       try {
         await (isSaved ? savePlace : unsavePlace)(apiClient, placeId);
       } catch (error) {
-        if (!FINAL_REFUSAL_STATUSES.includes(error.status)) continue;
+        if (!error.isRefusal || !FINAL_REFUSAL_STATUSES.includes(error.status)) continue;
         stores.toast.getState().showToast(error.userMessage, 'error');
       }
       if (isCurrent()) getSaved().markChangeSent(accountId, placeId, isSaved);
@@ -68,7 +69,8 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
 
   const refreshSnapshot = async (placeId) => {
     let snapshot = getSaved().snapshots[placeId];
-    const newer = await findNewerPlace(placeId, snapshot);
+    // Without a session the server sends a visitor's view, which ignores blocks and lacks the user's own review.
+    const newer = hasSession() && (await findNewerPlace(placeId, snapshot));
     if (newer) {
       await openFiles(placeId).writePlace(...newer);
       snapshot = await loadSnapshot(placeId);
@@ -100,7 +102,7 @@ const createSteps = ({ adapters, apiClient, queryClient, stores }, accountId, is
 export const startSavedSync = (runtime) => {
   const { adapters, queryClient, stores } = runtime;
   // restoreRuntime has loaded this account's snapshots.
-  let loadedAccountId = stores.session.getState().accountId;
+  let areSnapshotsLoaded = true;
   let lastSync = Promise.resolve();
   let isQueued = false;
   let isStopped = false;
@@ -114,8 +116,10 @@ export const startSavedSync = (runtime) => {
     if (isStopped || !accountId) return;
     const isCurrent = () => !isStopped && stores.session.getState().accountId === accountId;
     const steps = createSteps(runtime, accountId, isCurrent);
-    if (loadedAccountId !== accountId) await loadSnapshots(runtime);
-    loadedAccountId = accountId;
+    if (!areSnapshotsLoaded) {
+      areSnapshotsLoaded = true;
+      await loadSnapshots(runtime);
+    }
     await steps.sendChanges();
     await steps.fetchList().catch(reportFault);
     for (const placeId of steps.listSavedIds()) await steps.refreshSnapshot(placeId).catch(reportFault);
@@ -134,13 +138,22 @@ export const startSavedSync = (runtime) => {
       ([id, isSaved]) => getList(previous).unsentChanges[id] !== isSaved,
     );
   const isSavedPlaceLoaded = ({ action, query: { queryKey } }) =>
-    action?.type === 'success' && queryKey.length === 2 && queryKey[1] in stores.saved.getState().snapshots;
+    action?.type === 'success' &&
+    queryKey.length === 2 &&
+    getList(stores.saved.getState()).saves.some(({ place }) => place.id === queryKey[1]);
+  const applySessionChange = (current, previous) => {
+    if (current.accountId !== previous.accountId) {
+      stores.saved.getState().setSnapshots({});
+      areSnapshotsLoaded = false;
+    }
+    if (current.token !== previous.token) requestSync();
+  };
 
   const appState = AppState.addEventListener('change', (state) => state === 'active' && requestSync());
   const unsubscribeFunctions = [
     stores.saved.subscribe((current, previous) => hasNewChange(current, previous) && requestSync()),
     stores.saved.subscribe((current, previous) => current.expiredAt !== previous.expiredAt && requestSync()),
-    stores.session.subscribe((current, previous) => current.token !== previous.token && requestSync()),
+    stores.session.subscribe(applySessionChange),
     stores.connection.subscribe(({ isOffline }) => !isOffline && requestSync()),
     queryClient.getQueryCache().subscribe((event) => isSavedPlaceLoaded(event) && requestSync()),
     () => appState.remove(),

@@ -111,6 +111,43 @@ describe('saved places', () => {
     expect(runtime.stores.toast.getState().toast.message).toBe('The list is full.');
   });
 
+  it("keeps a save that a proxy's error page refuses", async () => {
+    const { server, adapters } = createSavedServer();
+    server.handlers['PUT /me/saved/:id'] = () => Promise.reject(new Refusal(404, { code: undefined }));
+    const runtime = await startTestRuntime(adapters, user);
+
+    getSaved(runtime).setSaved(user.id, buna, true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectSavedList(getSaved(runtime), user.id).unsentChanges).toEqual({ [buna.id]: true });
+  });
+
+  it("does not replace a snapshot with a visitor's view after the session expires", async () => {
+    const { server, adapters } = createSavedServer([mesob]);
+    const runtime = await startTestRuntime(adapters, user);
+    await waitForSnapshots(runtime, [mesob]);
+    await runtime.stores.session.getState().endSession();
+    server.handlers['GET /places/:id'] = { ...mesob, reviews: { items: [buildReview()] } };
+
+    getSaved(runtime).expireSnapshots();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSaved(runtime).snapshots[mesob.id].place).toEqual(mesob);
+  });
+
+  it("hides an account's snapshots from the next one while a sync gets no response", async () => {
+    const { server, adapters } = createSavedServer([mesob]);
+    const runtime = await startTestRuntime(adapters, user);
+    await waitForSnapshots(runtime, [mesob]);
+    server.handlers['GET /me/saved'] = () => new Promise(() => {});
+    getSaved(runtime).expireSnapshots();
+    await jest.advanceTimersByTimeAsync(0);
+
+    await runtime.stores.session.getState().startSession({ token: 'other-token', user: buildUser() });
+
+    expect(getSaved(runtime).snapshots).toEqual({});
+  });
+
   it("does not send one account's save as another's", async () => {
     const { server, savedIds, adapters } = createSavedServer();
     server.isReachable = false;

@@ -1,16 +1,22 @@
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-// Four decimals are about 11 m. Finer digits are noise that would change every search's cache key.
+import { getDistanceMeters } from '../utils/distance';
+
+// The accuracy of a balanced fix. Each new position starts a new search, which drops the pages that were loaded.
+const MIN_MOVE_METERS = 100;
+
+// Four decimals are about 11 m.
 const roundCoordinate = (degrees) => Number(degrees.toFixed(4));
 
 export const createLocationStore = () =>
-  createStore((set) => {
+  createStore((set, get) => {
     const setPosition = (location) => {
       if (!location) return;
       const { latitude, longitude } = location.coords;
-      set({ position: { lat: roundCoordinate(latitude), lng: roundCoordinate(longitude) } });
+      const position = { lat: roundCoordinate(latitude), lng: roundCoordinate(longitude) };
+      const previous = get().position;
+      if (!previous || getDistanceMeters(previous, position) >= MIN_MOVE_METERS) set({ position });
     };
 
     const readPosition = async () => {
@@ -41,13 +47,3 @@ export const createLocationStore = () =>
       requestPermission: async () => applyPermission(await Location.requestForegroundPermissionsAsync()),
     };
   });
-
-/** Reads the position at start and on each return to the foreground. It never prompts. */
-export const startLocationRefresh = ({ stores }) => {
-  const { refreshPosition } = stores.location.getState();
-  refreshPosition();
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') refreshPosition();
-  });
-  return () => subscription.remove();
-};

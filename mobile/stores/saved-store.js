@@ -1,5 +1,4 @@
 import { createPersistedStore } from './persisted-store';
-import { deleteAccountSnapshots } from '../services/snapshot-files';
 
 const EMPTY_LIST = { saves: [], unsentChanges: {} };
 
@@ -12,7 +11,7 @@ const omitKey = (object, key) => Object.fromEntries(Object.entries(object).filte
 const toSummary = ({ reviews, questions, nearby, viewer, ...summary }) => summary;
 
 /** The list of saved places, and the current account's snapshots. services/saved-sync.js keeps both current. */
-export const createSavedStore = (fileStore) =>
+export const createSavedStore = () =>
   createPersistedStore(
     {
       name: 'saved',
@@ -64,13 +63,11 @@ export const createSavedStore = (fileStore) =>
           })),
         setSnapshots: (snapshots) => set({ snapshots }),
         expireSnapshots: () => set({ expiredAt: Date.now() }),
-        clearAccountData: (accountId) => {
+        clearAccountData: (accountId) =>
           set(({ listsByAccount }) => ({
             listsByAccount: omitKey(listsByAccount, accountId),
             snapshots: {},
-          }));
-          return deleteAccountSnapshots(fileStore, accountId);
-        },
+          })),
       };
     },
   );

@@ -24,12 +24,18 @@ export const createSessionStore = (tokenStore) =>
         await tokenStore.writeToken(token);
         set({ token, user, accountId: user.id });
       },
-      setUser: (user) => set({ user }),
+      /** Ignores a response that arrives after the session of `user` has ended. */
+      setUser: (user) => {
+        if (get().user?.id === user.id) set({ user });
+      },
       setPendingAction: (pendingAction) => set({ pendingAction }),
       endSession: async () => {
         set({ token: null, user: null });
         await tokenStore.deleteToken();
       },
-      clearAccountData: () => set({ accountId: null }),
+      clearAccountData: async () => {
+        set({ token: null, user: null, accountId: null });
+        await tokenStore.deleteToken();
+      },
     }),
   );

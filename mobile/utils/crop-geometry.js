@@ -6,7 +6,7 @@
  * @typedef {{ zoom: number, x: number, y: number }} Transform
  */
 
-export const MAX_ZOOM = 5;
+const MAX_ZOOM = 5;
 
 export const IDENTITY_TRANSFORM = { zoom: 1, x: 0, y: 0 };
 
