@@ -53,14 +53,16 @@ func addSettlements(directory *Directory, settlements []*settlement, level model
 		if current.level != level {
 			continue
 		}
-		names, position := completeNames(generator, current.names), roundPosition(current.position)
+		position := roundPosition(current.position)
 		built := model.Area{
-			ID: current.id, Level: level, NameEn: names.en, NameAm: names.am, Aliases: current.names.Aliases,
+			ID: current.id, Level: level, Aliases: current.names.Aliases,
 			Lat: position.Lat(), Lng: position.Lon(), Population: current.population,
 		}
 		if !AssignParents(locator, &built) {
 			continue
 		}
+		names := completeNames(generator.ForRegion(built.RegionID), current.names)
+		built.NameEn, built.NameAm = names.en, names.am
 		// Addis Ababa contains no other city, and a neighbourhood named after a sub-city would repeat it in addresses.
 		isRedundant := *built.ZoneID == model.AddisAbabaZoneID && built.ID != model.AddisAbabaCityID &&
 			(level == model.LevelCity || slices.ContainsFunc(subCityKeys, placename.NewKey(built.NameEn).Matches))

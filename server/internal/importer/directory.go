@@ -8,6 +8,7 @@ import (
 
 	"sefer/internal/area"
 	"sefer/internal/model"
+	"sefer/internal/naming"
 
 	"github.com/google/uuid"
 	"github.com/paulmach/orb"
@@ -25,6 +26,8 @@ type Directory struct {
 	Places  []model.Place
 	// DuplicateIDs maps a place's id to the ids of the records that were merged into it.
 	DuplicateIDs map[uuid.UUID][]uuid.UUID
+	// Vocabulary is what the name generator learned. It is nil if the stored one stays as it is.
+	Vocabulary *naming.Vocabulary
 }
 
 // placeNamespace must never change: every place id derives from it.

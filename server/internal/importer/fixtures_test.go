@@ -72,6 +72,7 @@ func writeDataDirectory(t *testing.T, content sources) string {
 			"ET1401": {addisAbaba},
 			"ET0420": {newBoxRing(38, 8.5, 40, 9.5), addisAbaba},
 			"ET0499": {newBoxRing(38, 8, 40, 8.5)},
+			"ET0502": {newBoxRing(42, 9, 43, 10)},
 			"ET9901": {newBoxRing(37, 12, 38, 13)},
 		}),
 	} {

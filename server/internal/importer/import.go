@@ -55,11 +55,13 @@ func Build(ctx context.Context, dataDirectory string) (Directory, *Report, error
 	records := slices.Concat(convertOSMObjects(objects, report), convertFacilities(facilities, report), listCuratedLandmarks())
 	settlements := listSettlements(objects)
 	// The generator learns before the merge, which can pair names that are not translations of each other.
-	generator := newNameGenerator(records, settlements)
+	vocabulary := learnVocabulary(records, listContextNames(objects, settlements))
+	generator := vocabulary.BuildGenerator()
 	directory, err := buildAreas(slices.Concat(zones, subCities), settlements, generator)
 	if err != nil {
 		return Directory{}, nil, err
 	}
+	directory.Vocabulary = &vocabulary
 	addPlaces(&directory, mergeDuplicates(records, report), generator, report)
 	return directory, report, nil
 }
@@ -69,18 +71,15 @@ func addPlaces(directory *Directory, records []*record, generator *naming.Genera
 	locator := area.NewLocator(directory.Areas, directory.Boundaries)
 	for _, current := range records {
 		position := roundPosition(current.position)
-		names := completeNames(generator, current.names)
-		street, landmark := completeNames(generator, current.street), completeNames(generator, current.landmark)
 		place := model.Place{
 			ID: current.deriveID(), Source: current.source, SourceID: current.sourceID, Category: current.category,
-			NameEn: names.en, NameAm: names.am, NameEnOrigin: names.enOrigin, NameAmOrigin: names.amOrigin, Aliases: current.names.Aliases,
-			StreetEn: street.en, StreetAm: street.am, LandmarkEn: landmark.en, LandmarkAm: landmark.am,
-			Lat: position.Lat(), Lng: position.Lon(), Phones: current.phones, Hours: current.hours,
+			Lat: position.Lat(), Lng: position.Lon(), Phones: current.phones, Hours: current.hours, Aliases: current.names.Aliases,
 		}
 		if !locator.Assign(&place) {
 			report.RejectionCounts[RejectedOutsideEthiopia]++
 			continue
 		}
+		setPlaceNames(&place, current, generator.ForRegion(place.RegionID))
 		directory.Places = append(directory.Places, place)
 		directory.DuplicateIDs[place.ID] = current.duplicateIDs
 		report.CategoryCounts[place.Category]++

@@ -26,7 +26,7 @@ var (
 )
 
 func isRelevantObject(tags osm.Tags) bool {
-	return len(tags) > 0 && (findTagRule(tags) != nil || isSettlement(tags))
+	return len(tags) > 0 && (findTagRule(tags) != nil || isSettlement(tags) || isAmharicFeature(tags))
 }
 
 func convertOSMObjects(objects []source.OSMObject, report *Report) []*record {
@@ -64,7 +64,7 @@ func convertOSMObject(object source.OSMObject, rule *tagRule) (*record, Rejectio
 	}
 	return &record{
 		source: model.SourceOSM, sourceID: object.ID, category: category, position: object.Position, names: names,
-		street:   placename.Split(isUnusableAddress, findValues(tags, "addr:street:en", "addr:street:am", "addr:street")...),
+		street:   findStreet(tags),
 		landmark: placename.Split(isUnusableAddress, findValues(tags, "addr:description:am", "addr:description")...),
 		phones:   phone.ParseList(strings.Join(findValues(tags, phoneKeys...), ";")),
 		hours:    parseHours(tags.Find("opening_hours")),
@@ -88,6 +88,10 @@ func appendBranch(names *placename.Names, value string) {
 		return
 	}
 	names.En += " " + strings.TrimSuffix(branch, " Branch") + " Branch"
+}
+
+func findStreet(tags osm.Tags) placename.Names {
+	return placename.Split(isUnusableAddress, findValues(tags, "addr:street:en", "addr:street:am", "addr:street")...)
 }
 
 func isUnusableAddress(text string) bool {

@@ -52,6 +52,9 @@ func Store(ctx context.Context, db *gorm.DB, directory Directory, options StoreO
 		if err := deleteMissingAreas(tx, directory, &changes); err != nil {
 			return fmt.Errorf("delete areas: %w", err)
 		}
+		if err := storeVocabulary(tx, directory.Vocabulary); err != nil {
+			return fmt.Errorf("store name vocabulary: %w", err)
+		}
 		if changes.ChangedAreaCount == 0 {
 			return nil
 		}

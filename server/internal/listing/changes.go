@@ -15,14 +15,14 @@ import (
 // applyChanges stores normalized changes on edited, whose lock tx must hold, and updates the search index.
 func (s *Service) applyChanges(tx *gorm.DB, editor *model.User, edited *model.Place, changes model.PlaceChanges) error {
 	setDetails(edited, changes)
-	if err := setNames(tx, editor, edited, changes); err != nil {
-		return err
-	}
 	if changes.Position != nil {
 		if err := setPosition(tx, edited, *changes.Position); err != nil {
 			return err
 		}
 		markEdited(edited, model.FieldPosition)
+	}
+	if err := s.setNames(tx, editor, edited, changes); err != nil {
+		return err
 	}
 	if changes.PhotoKeys != nil {
 		if err := setPhotos(tx, editor, edited, *changes.PhotoKeys); err != nil {

@@ -20,6 +20,8 @@ type Service struct {
 	DB  *gorm.DB
 	Now func() time.Time
 	Log *decision.Log
+
+	generators generatorCache
 }
 
 // Update applies the changes of editor, who must be the owner of placeID or a moderator.

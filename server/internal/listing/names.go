@@ -1,6 +1,9 @@
 package listing
 
 import (
+	"fmt"
+	"sync"
+
 	"sefer/internal/model"
 	"sefer/internal/naming"
 
@@ -8,7 +11,7 @@ import (
 )
 
 // setNames stores the names in changes. A generated name is generated again from the new one.
-func setNames(tx *gorm.DB, editor *model.User, edited *model.Place, changes model.PlaceChanges) error {
+func (s *Service) setNames(tx *gorm.DB, editor *model.User, edited *model.Place, changes model.PlaceChanges) error {
 	if changes.NameEn == nil && changes.NameAm == nil {
 		return nil
 	}
@@ -24,15 +27,15 @@ func setNames(tx *gorm.DB, editor *model.User, edited *model.Place, changes mode
 		edited.NameAm, edited.NameAmOrigin = *changes.NameAm, origin
 		markEdited(edited, model.FieldNameAm)
 	}
-	return generateMissingName(tx, edited)
+	return s.generateMissingName(tx, edited)
 }
 
 // generateMissingName derives the name whose origin is NameGenerated, if there is one, from the other name.
-func generateMissingName(tx *gorm.DB, named *model.Place) error {
+func (s *Service) generateMissingName(tx *gorm.DB, named *model.Place) error {
 	if named.NameEnOrigin != model.NameGenerated && named.NameAmOrigin != model.NameGenerated {
 		return nil
 	}
-	generator, err := loadGenerator(tx)
+	generator, err := s.generators.loadGenerator(tx)
 	if err != nil {
 		return err
 	}
@@ -40,17 +43,32 @@ func generateMissingName(tx *gorm.DB, named *model.Place) error {
 		named.NameEn = generator.ToEnglish(named.NameAm)
 		markEdited(named, model.FieldNameEn)
 	} else {
-		named.NameAm = generator.ToAmharic(named.NameEn)
+		named.NameAm = generator.ForRegion(named.RegionID).ToAmharic(named.NameEn)
 		markEdited(named, model.FieldNameAm)
 	}
 	return nil
 }
 
-// loadGenerator returns a Generator that knows the places whose two names people wrote.
-func loadGenerator(tx *gorm.DB) (*naming.Generator, error) {
-	var pairs []naming.Pair
-	err := tx.Model(&model.Place{}).Select("name_en AS en, name_am AS am").
-		Where("? NOT IN (name_en_origin, name_am_origin)", model.NameGenerated).
-		Order("id").Scan(&pairs).Error
-	return naming.NewGenerator(pairs), err
+// generatorCache keeps the Generator of the stored vocabulary, which only an import changes.
+type generatorCache struct {
+	mutex     sync.Mutex
+	version   int64
+	generator *naming.Generator
+}
+
+// loadGenerator returns the current Generator. It costs one small query unless the vocabulary changed.
+func (c *generatorCache) loadGenerator(tx *gorm.DB) (*naming.Generator, error) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	var newer []struct {
+		Version int64
+		Content naming.Vocabulary `gorm:"serializer:json"`
+	}
+	if err := tx.Table("name_vocabulary").Where("version <> ?", c.version).Find(&newer).Error; err != nil {
+		return nil, fmt.Errorf("load name vocabulary: %w", err)
+	}
+	if len(newer) > 0 {
+		c.version, c.generator = newer[0].Version, newer[0].Content.BuildGenerator()
+	}
+	return c.generator, nil
 }

@@ -120,10 +120,10 @@ func (s *Service) createPlace(tx *gorm.DB, approved *model.Suggestion) error {
 	} else {
 		created.NameEn, created.NameEnOrigin = approved.Name, model.NameFromSource
 	}
-	if err := generateMissingName(tx, &created); err != nil {
+	if err := setPosition(tx, &created, model.Position{Lat: approved.Lat, Lng: approved.Lng}); err != nil {
 		return err
 	}
-	if err := setPosition(tx, &created, model.Position{Lat: approved.Lat, Lng: approved.Lng}); err != nil {
+	if err := s.generateMissingName(tx, &created); err != nil {
 		return err
 	}
 	if err := tx.Create(&created).Error; err != nil {

@@ -1,7 +1,6 @@
 package naming_test
 
 import (
-	"slices"
 	"testing"
 
 	"sefer/internal/naming"
@@ -82,6 +81,56 @@ func TestToAmharicTransliteratesEnglishWords(t *testing.T) {
 	})
 }
 
+func TestToAmharicTransliteratesSomaliInSomaliRegion(t *testing.T) {
+	assertConversions(t, untrained.ForRegion(new("ET05")).ToAmharic, map[string]string{
+		"Cafi": "አፊ", "Ceel": "ኤል", "Saacid": "ሳኢድ", "Mustaxil": "ሙስታሂል", "Dhagax": "ደጋህ", "Maandeeq": "ማንዴቅ",
+	})
+}
+
+func TestToAmharicReadsEnglishWordInSomaliRegionAsEnglish(t *testing.T) {
+	assert.Equal(t, "ስፔስ", untrained.ForRegion(new("ET05")).ToAmharic("Space"))
+}
+
+func TestToAmharicReadsAfaanOromoOutsideSomaliRegion(t *testing.T) {
+	assert.Equal(t, "ጣፎ", untrained.ForRegion(new("ET04")).ToAmharic("Xaafoo"))
+}
+
+func TestToAmharicSelectsSenseByKindOfPlace(t *testing.T) {
+	assertConversions(t, untrained.ToAmharic, map[string]string{
+		"Menelik Palace": "ምኒልክ ቤተ መንግሥት", "Menelik Palace Hotel": "ምኒልክ ፓላስ ሆቴል",
+		"Hope Pharmacy": "ሆፕ ፋርማሲ", "Hope Church": "ተስፋ ቤተ ክርስቲያን",
+	})
+}
+
+func TestToAmharicOmitsOrthodoxOnlyAfterDedication(t *testing.T) {
+	assertConversions(t, untrained.ToAmharic, map[string]string{
+		"St. Gabriel Orthodox Church": "ቅዱስ ገብርኤል ቤተ ክርስቲያን", "Greek Orthodox Church": "የግሪክ ኦርቶዶክስ ቤተ ክርስቲያን",
+	})
+}
+
+func TestToAmharicAttachesConjunctionOnlyToTranslatedWord(t *testing.T) {
+	assertConversions(t, untrained.ToAmharic, map[string]string{
+		"Tana Hotel and Spa": "ጣና ሆቴልና ስፓ", "Abel and Dawit Cafe": "አቤል እና ዳዊት ካፌ",
+	})
+}
+
+func TestToAmharicKeepsOrderOfBrandWithOf(t *testing.T) {
+	assert.Equal(t, "ሰርክል ኦፍ ላይፍ ሆቴል", untrained.ToAmharic("Circle of Life Hotel"))
+}
+
+func TestToAmharicKeepsOrderOfAmharicWordsInLatin(t *testing.T) {
+	assert.Equal(t, "ገዳም ሰፈር", untrained.ToAmharic("Gedam Sefer"))
+}
+
+func TestToAmharicAddsPluralToKnownLoanword(t *testing.T) {
+	assert.Equal(t, "ጉድ ታይምስ", untrained.ToAmharic("Good Times"))
+}
+
+func TestGlossaryMatchIgnoresSpaces(t *testing.T) {
+	assert.Equal(t, "ሰንራይዝ", untrained.ToAmharic("Sun Rise"))
+	assert.Equal(t, "Kindergarten", untrained.ToEnglish("አፀደህፃናት"))
+}
+
 func TestToAmharicSpellsAcronyms(t *testing.T) {
 	assertConversions(t, untrained.ToAmharic, map[string]string{
 		"KZ Hotel": "ኬዜድ ሆቴል", "M.N. Hotel": "ኤም.ኤን. ሆቴል", "ABEL HOTEL": "አቤል ሆቴል",
@@ -119,46 +168,16 @@ func TestToEnglishSeparatesAffixesOfKnownWords(t *testing.T) {
 	})
 }
 
+func TestToEnglishDoesNotTranslateDedicationOfChurch(t *testing.T) {
+	assert.Equal(t, "Debre Selam St. George Church", untrained.ToEnglish("ደብረ ሰላም ቅዱስ ጊዮርጊስ ቤተ ክርስቲያን"))
+}
+
 func TestToEnglishOmitsFoundingYear(t *testing.T) {
-	assert.Equal(t, "St. Mariam Church", untrained.ToEnglish("ቅድስት ማርያም ቤተ ክርስቲያን በ፲፱፻፶ ዓ.ም ተመሠረተ"))
+	assert.Equal(t, "St. Mary Church", untrained.ToEnglish("ቅድስት ማርያም ቤተ ክርስቲያን በ፲፱፻፶ ዓ.ም ተመሠረተ"))
 }
 
 func TestToEnglishReadsAcronymsAndOrdinals(t *testing.T) {
 	assertConversions(t, untrained.ToEnglish, map[string]string{
 		"ኤምኤን ሆቴል": "MN Hotel", "ኬቲ ካፌ": "Keti Cafe", "2ኛ በር": "2nd Gate", "11ኛ በር": "11th Gate",
 	})
-}
-
-func TestGeneratorUsesLearnedSpellingInBothDirections(t *testing.T) {
-	generator := naming.NewGenerator([]naming.Pair{{En: "Alamatta Hotel", Am: "አላማጣ ሆቴል"}})
-
-	assert.Equal(t, "አላማጣ ፋርማሲ", generator.ToAmharic("Alamatta Pharmacy"))
-	assert.Equal(t, "Alamatta Pharmacy", generator.ToEnglish("አላማጣ ፋርማሲ"))
-}
-
-func TestGeneratorLearnsNothingFromUnrelatedNames(t *testing.T) {
-	generator := naming.NewGenerator([]naming.Pair{{En: "Dimama Hotel", Am: "ሐሙሲት ሆቴል"}})
-
-	assert.Equal(t, untrained.ToAmharic("Dimama"), generator.ToAmharic("Dimama"))
-}
-
-func TestGeneratorDoesNotLearnGenitivePrefix(t *testing.T) {
-	generator := naming.NewGenerator([]naming.Pair{{En: "Wolkite Hospital", Am: "የወልቂጤ ሆስፒታል"}})
-
-	assert.NotContains(t, generator.ToAmharic("Wolkite"), "የ")
-}
-
-func TestGeneratorPrefersMostFrequentSpelling(t *testing.T) {
-	generator := naming.NewGenerator([]naming.Pair{{En: "Kobo", Am: "ኮቦ"}, {En: "Kobo Bar", Am: "ቆቦ ባር"}, {En: "Kobo", Am: "ቆቦ"}})
-
-	assert.Equal(t, "ቆቦ", generator.ToAmharic("Kobo"))
-}
-
-func TestGeneratorIgnoresOrderOfPairs(t *testing.T) {
-	pairs := []naming.Pair{{En: "Kobo", Am: "ኮቦ"}, {En: "Kobo", Am: "ቆቦ"}}
-	expected := naming.NewGenerator(pairs).ToAmharic("Kobo")
-
-	slices.Reverse(pairs)
-
-	assert.Equal(t, expected, naming.NewGenerator(pairs).ToAmharic("Kobo"))
 }

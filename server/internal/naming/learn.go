@@ -4,96 +4,145 @@ import (
 	"maps"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"sefer/internal/amharic"
-
-	"github.com/agnivade/levenshtein"
 )
 
-// maxSoundDistance is the largest edit distance, as a fraction of length, between the sounds of two
-// spellings of one word. It rejects translations (Lion, አንበሳ) and unrelated words.
-const maxSoundDistance = 0.35
-
-// voteCounts counts, for each key, how often each spelling was seen.
-type voteCounts map[string]map[string]int
-
-func (v voteCounts) addVote(key, spelling string) {
-	if v[key] == nil {
-		v[key] = map[string]int{}
-	}
-	v[key][spelling]++
+// Vocabulary is what the names of a directory teach about words. Its size grows with the count
+// of distinct words, not of names. It can be stored as JSON.
+type Vocabulary struct {
+	// Spellings counts, for each Latin word, the Ethiopic words of the same sound in its bilingual names.
+	Spellings map[string]map[string]int `json:"spellings"`
+	// WordCounts counts the names in which each word occurs, in either script.
+	WordCounts map[string]int `json:"wordCounts"`
 }
 
-// selectWinners returns the most frequent spelling of each key. The first in sort order wins a tie.
-func (v voteCounts) selectWinners() dictionary {
-	winners := dictionary{}
-	for key, counts := range v {
-		winner := ""
-		for _, spelling := range slices.Sorted(maps.Keys(counts)) {
-			if counts[spelling] > counts[winner] {
-				winner = spelling
-			}
+// Learn returns the vocabulary of names. One side of a pair may be empty. A repeated pair counts once.
+func Learn(names []Pair) Vocabulary {
+	spellings, wordCounts := voteCounts{}, map[string]int{}
+	isSeen := map[Pair]bool{}
+	for _, name := range names {
+		if isSeen[name] {
+			continue
 		}
-		winners[key] = entry{text: winner}
-	}
-	return winners
-}
-
-// learnSpellings returns the spellings of the words that sound the same on both sides of a pair.
-func learnSpellings(pairs []Pair) (toAmharic, toEnglish dictionary) {
-	amharicVotes, englishVotes := voteCounts{}, voteCounts{}
-	for _, pair := range pairs {
-		amharicWords := listWords(pair.Am, amharic.HasEthiopic)
-		for _, englishWord := range listWords(pair.En, hasLatin) {
-			if amharicWord, ok := findSameSound(englishWord, amharicWords); ok {
-				key := buildWordKey(englishWord)
-				amharicVotes.addVote(key, strings.ReplaceAll(amharicWord, "ኣ", "አ")) // ኣ is Tigrinya's spelling.
-				englishVotes.addVote(buildWordKey(amharicWord), capitalizeWord(key))
+		isSeen[name] = true
+		latinWords, amharicWords := listLatinWords(name.En), listAmharicWords(name.Am)
+		for _, word := range slices.Concat(latinWords, amharicWords) {
+			wordCounts[word]++
+		}
+		for _, latinWord := range latinWords {
+			if amharicWord, ok := findSameSound(latinWord, amharicWords); ok {
+				spellings.addVotes(latinWord, amharicWord, 1)
 			}
 		}
 	}
-	return amharicVotes.selectWinners(), englishVotes.selectWinners()
+	return Vocabulary{Spellings: spellings, WordCounts: wordCounts}
 }
 
-// listWords returns the words of name for which hasScript is true, without acronyms and function words.
-func listWords(name string, hasScript func(string) bool) []string {
+// listLatinWords returns the folded words of name, without acronyms and function words.
+func listLatinWords(name string) []string {
 	var words []string
 	for _, current := range splitName(name) {
-		_, isFunctionWord := functionWords[strings.ToLower(current.text)]
-		if current.kind == kindProper && hasScript(current.text) && !isFunctionWord && !acronymPattern.MatchString(current.text) {
-			words = append(words, current.text)
+		word := foldLatinWord(current.text)
+		_, isFunctionWord := functionWords[word]
+		if current.kind == kindProper && word != "" && !isFunctionWord && !acronymPattern.MatchString(current.text) {
+			words = append(words, word)
 		}
 	}
 	return words
 }
 
-// findSameSound returns the candidate that sounds most like englishWord, if one is close enough.
-func findSameSound(englishWord string, candidates []string) (string, bool) {
-	englishSound := amharic.Romanize(transliterateWord(englishWord))
-	closest, closestDistance := "", maxSoundDistance
-	for _, candidate := range candidates {
-		sound := amharic.Romanize(candidate)
-		if buildConsonantKey(sound) != buildConsonantKey(englishSound) || hasExtraPrefix(sound, englishSound) {
-			continue
-		}
-		distance := float64(levenshtein.ComputeDistance(sound, englishSound)) / float64(max(len(sound), len(englishSound), 1))
-		if distance < closestDistance {
-			closest, closestDistance = candidate, distance
+func listAmharicWords(name string) []string {
+	var words []string
+	for _, current := range splitName(name) {
+		if current.kind == kindProper && amharic.HasEthiopic(current.text) {
+			words = append(words, strings.ReplaceAll(current.text, "ኣ", "አ")) // ኣ is Tigrinya's spelling.
 		}
 	}
-	return closest, closest != ""
+	return words
 }
 
-// hasExtraPrefix reports whether only the Amharic word starts with የ ("of") or ወ ("and").
-func hasExtraPrefix(amharicSound, englishSound string) bool {
-	hasPrefix := strings.HasPrefix(amharicSound, "ye") || strings.HasPrefix(amharicSound, "we")
-	return hasPrefix && !strings.HasPrefix(englishSound, amharicSound[:1])
+// findSameSound returns the Ethiopic spelling of latinWord among amharicWords, if there is one. It can
+// lack a word's prefix የ or suffix ና, and can be two words (Debrezeit, ደብረ ዘይት).
+func findSameSound(latinWord string, amharicWords []string) (string, bool) {
+	closest, closestCost := "", costConsonant
+	for index, word := range amharicWords {
+		forms := []string{word, strings.TrimPrefix(word, genitiveMarker), strings.TrimSuffix(word, "ና")}
+		if index > 0 {
+			forms = append(forms, amharicWords[index-1]+" "+word)
+		}
+		for _, form := range slices.Compact(forms) {
+			if aligned := alignLetters(latinWord, listPhonemes(form)); aligned.isTransliteration() && aligned.cost < closestCost {
+				closest, closestCost = form, aligned.cost
+			}
+		}
+	}
+	return closest, utf8.RuneCountInString(closest) > 1
 }
 
-var consonantReplacer = strings.NewReplacer("a", "", "e", "", "i", "", "o", "", "u", "", "y", "", "w", "", "z", "s")
+// listSpellings returns each pair of a Latin and an Ethiopic word once, sorted.
+func (v Vocabulary) listSpellings() []Pair {
+	var spellings []Pair
+	for _, latinWord := range slices.Sorted(maps.Keys(v.Spellings)) {
+		for _, amharicWord := range slices.Sorted(maps.Keys(v.Spellings[latinWord])) {
+			spellings = append(spellings, Pair{En: latinWord, Am: amharicWord})
+		}
+	}
+	return spellings
+}
 
-func buildConsonantKey(romanized string) string {
-	return collapseRepeats(consonantReplacer.Replace(romanized))
+// buildDictionaries returns the most frequent spelling of each word, in each direction.
+func (v Vocabulary) buildDictionaries() (toAmharic, toEnglish dictionary) {
+	amharicVotes, englishVotes := voteCounts{}, voteCounts{}
+	for latinWord, counts := range v.Spellings {
+		for amharicWord, count := range counts {
+			key := buildWordKey(latinWord)
+			amharicVotes.addVotes(key, amharicWord, count)
+			englishVotes.addVotes(buildWordKey(amharicWord), capitalizeWord(key), count)
+		}
+	}
+	return amharicVotes.buildDictionary(), englishVotes.buildDictionary()
+}
+
+// voteCounts counts, for each key, how often each spelling was seen.
+type voteCounts map[string]map[string]int
+
+// winner is the most frequent spelling of a key. count is the sum over all its spellings.
+type winner struct {
+	text  string
+	count int
+}
+
+func (v voteCounts) addVotes(key, spelling string, count int) {
+	if v[key] == nil {
+		v[key] = map[string]int{}
+	}
+	v[key][spelling] += count
+}
+
+// selectWinners returns the winner of each key. The first in sort order wins a tie.
+func (v voteCounts) selectWinners() map[string]winner {
+	winners := map[string]winner{}
+	for key, counts := range v {
+		var best winner
+		for _, spelling := range slices.Sorted(maps.Keys(counts)) {
+			best.count += counts[spelling]
+			if counts[spelling] > counts[best.text] {
+				best.text = spelling
+			}
+		}
+		winners[key] = best
+	}
+	return winners
+}
+
+func (v voteCounts) buildDictionary() dictionary {
+	entries := dictionary{}
+	for key, best := range v.selectWinners() {
+		entries[key] = entry{text: best.text}
+	}
+	return entries
 }
 
 func capitalizeWord(word string) string {

@@ -1,6 +1,9 @@
 package naming
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 // genitiveMarker stands for "of" between translation and reordering.
 const genitiveMarker = "የ"
@@ -11,17 +14,17 @@ const (
 )
 
 // femaleSaints holds the names that take the feminine title.
-var femaleSaints = []string{"ማርያም", "አርሴማ", "ልደታ", "ሥላሴ", "ኪዳነ ምሕረት", "ኪዳነ", "ሐና", "ሃና", "ሀና"}
+var femaleSaints = []string{"ማርያም", "አርሴማ", "ልደታ", "ሥላሴ", "ኪዳነ ምሕረት", "ኪዳነ", "ሐና", "ሃና", "ሀና", "ቴሬዛ", "ድንግል", "በዓታ"}
 
-// applyAmharicOrder reorders each part of a translated name, between its punctuation marks.
-func applyAmharicOrder(tokens []token) []token {
+// applyAmharicGrammar reorders and inflects each part of a translated name, between its punctuation marks.
+func applyAmharicGrammar(tokens []token) []token {
 	var ordered []token
 	for len(tokens) > 0 {
 		end := slices.IndexFunc(tokens, func(current token) bool { return current.kind == kindBoundary })
 		if end < 0 {
 			end = len(tokens)
 		}
-		ordered = append(ordered, reorderPart(tokens[:end])...)
+		ordered = append(ordered, attachConjunctions(reorderPart(omitDenomination(tokens[:end])))...)
 		next := min(end+1, len(tokens))
 		ordered = append(ordered, tokens[end:next]...)
 		tokens = tokens[next:]
@@ -29,10 +32,36 @@ func applyAmharicOrder(tokens []token) []token {
 	return ordered
 }
 
+// omitDenomination drops "Orthodox" from "St. Gabriel Orthodox Church". In Amharic the dedication implies it.
+func omitDenomination(part []token) []token {
+	for index := 1; index < len(part)-1; index++ {
+		if part[index].text == "ኦርቶዶክስ" && part[index+1].text == "ቤተ ክርስቲያን" && part[index-1].kind == kindProper {
+			return slices.Concat(part[:index], part[index+1:])
+		}
+	}
+	return part
+}
+
+// attachConjunctions writes "and" after a translated word as the suffix ና: ባርና ሬስቶራንት.
+func attachConjunctions(part []token) []token {
+	for index := 1; index < len(part)-1; index++ {
+		previous := &part[index-1]
+		if part[index].text == "እና" && (previous.kind == kindNoun || previous.kind == kindTerm) && !strings.HasSuffix(previous.text, "ና") {
+			previous.separator, part[index].text = "", "ና"
+		}
+	}
+	return part
+}
+
 func reorderPart(part []token) []token {
 	for index := range len(part) - 1 {
 		if part[index].text == maleSaintTitle && slices.Contains(femaleSaints, part[index+1].text) {
 			part[index].text = femaleSaintTitle
+		}
+	}
+	for index := 1; index < len(part)-1; index++ {
+		if isGenitiveMarker(part[index]) && part[index-1].kind == kindProper && part[index+1].kind == kindProper {
+			part[index].text = "ኦፍ" // "Circle of Life" is spelled by sound as a whole.
 		}
 	}
 	if slices.ContainsFunc(part, isGenitiveMarker) {

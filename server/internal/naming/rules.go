@@ -2,10 +2,6 @@ package naming
 
 import "regexp"
 
-// The rules rewrite a lower-case word into phonemes, one character each, which composeSyllables
-// reads: š (ሸ), č (ቸ), ñ (ኘ), ž (ዠ), q (ቀ), ṭ (ጠ), ċ (ጨ), ṣ (ጸ), ṗ (ጰ), and the vowels
-// e (ለ), é (ሌ) and ɨ (ል). Other letters have their usual values. Rules apply in order.
-
 // rule replaces each match of pattern.
 type rule struct {
 	pattern     *regexp.Regexp
@@ -28,19 +24,11 @@ func applyRules(word string, rules []rule) string {
 	return word
 }
 
-var (
-	// Afaan Oromo doubles its long vowels, and uses dh and x. "Medhane" is Amharic: d, then h.
-	oromoPattern = regexp.MustCompile(`aa|ii|uu|..(ee|oo)$|^dh|[aiou]dh|^x[aeiou]|^ny|q.*(ee|oo)`)
-	// These spellings occur in English words and not in romanized Ethiopian ones.
-	englishPattern = regexp.MustCompile(
-		`^th|th$|ph|ght|wh|chr|str|ee|oo|ea[cdfklmnprtv]|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|[ts]ion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
-)
-
 // ethiopianRules read Amharic and Tigrinya words in everyday and in gazetteer (K'ale) spelling.
 var ethiopianRules = []rule{
 	newRule(`ch'`, "ċ"), newRule(`ts'?|tz`, "ṣ"), newRule(`k'`, "q"), newRule(`t'`, "ṭ"), newRule(`p'`, "ṗ"),
 	newRule(`'`, ""),
-	newRule(`sh`, "š"), newRule(`t?ch`, "č"), newRule(`zh`, "ž"), newRule(`dj`, "j"),
+	newRule(`^beth`, "bét"), newRule(`sh`, "š"), newRule(`t?ch`, "č"), newRule(`zh`, "ž"), newRule(`dj`, "j"),
 	newRule(`gn`, "ñ"), newRule(`([gk])h`, "$1"),
 	newRule(`ie`, "é"), newRule(`ou`, "u"),
 	// A final e is the fifth order (Bole), except in verbs such as Kebede.
@@ -60,6 +48,14 @@ var oromoRules = []rule{
 	// Long aa and a final a are the fourth order; a short a after a consonant is the first.
 	newRule(`aa|a$|^a`, "A"), newRule(`ha`, "hA"), newRule(`a`, "e"), newRule(`A`, "a"),
 	newRule(`ee|e$`, "é"), newRule(`ii`, "i"), newRule(`oo`, "o"), newRule(`uu`, "u"),
+}
+
+// somaliRules read c as the pharyngeal ዐ, which Amharic pronounces as አ, and x as the pharyngeal ሐ.
+var somaliRules = []rule{
+	newRule(`sh`, "š"), newRule(`dh`, "d"), newRule(`kh|x`, "h"), newRule(`[c']`, "ʔ"),
+	// Long aa, a final a and an a after a guttural are the fourth order; any other a is the first.
+	newRule(`aa|a$|^a`, "A"), newRule(`([hʔ])a`, "${1}A"), newRule(`a([hʔ])`, "A$1"), newRule(`a`, "e"), newRule(`A`, "a"),
+	newRule(`ee|e$`, "é"), newRule(`([hʔ])e`, "${1}é"),
 }
 
 var englishRules = []rule{

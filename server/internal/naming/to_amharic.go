@@ -1,6 +1,7 @@
 package naming
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -8,6 +9,9 @@ import (
 
 // functionWords have no word of their own in an Amharic name.
 var functionWords = map[string]string{"the": "", "of": genitiveMarker}
+
+// pluralPattern also matches a possessive without its apostrophe. In a shorter word the s is no suffix (Anas).
+var pluralPattern = regexp.MustCompile(`^(.{3,}[^s])s$`)
 
 var romanNumerals = map[string]string{"II": "2", "III": "3", "IV": "4"}
 
@@ -17,10 +21,11 @@ func (g *Generator) ToAmharic(name string) string {
 	for index := range tokens {
 		tokens[index].text = g.correctTypo(tokens[index].text)
 	}
-	if translated := joinTokens(applyAmharicOrder(translateTokens(tokens, g.toAmharic, g.transliterateToken))); translated != "" {
+	entries := dictionaries{loadGlossary().selectSenses(tokens), g.toAmharic}
+	if translated := joinTokens(applyAmharicGrammar(translateTokens(tokens, entries, g.transliterateToken))); translated != "" {
 		return translated
 	}
-	return transliterateWord(name) // The name consists of function words.
+	return g.transliterateWord(name) // The name consists of function words.
 }
 
 // correctTypo returns the generic word that word misspells, or word itself.
@@ -74,8 +79,13 @@ func (g *Generator) spellWord(word string) string {
 	if spelling, ok := spellAcronym(word); ok {
 		return spelling
 	}
+	if parts := pluralPattern.FindStringSubmatch(key); parts != nil {
+		if singular, ok := loadGlossary().toAmharic[parts[1]]; ok && singular.kind == kindProper {
+			return singular.text + "ስ"
+		}
+	}
 	if spelling, ok := g.variants.findSpelling(key); ok {
 		return spelling
 	}
-	return transliterateWord(word)
+	return g.transliterateWord(word)
 }

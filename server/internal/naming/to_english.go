@@ -29,7 +29,7 @@ func (g *Generator) ToEnglish(name string) string {
 	for _, current := range splitName(name) {
 		tokens = append(tokens, g.splitAffixes(current)...)
 	}
-	return joinTokens(translateTokens(tokens, g.toEnglish, romanizeToken))
+	return joinTokens(translateTokens(tokens, dictionaries{g.toEnglish}, romanizeToken))
 }
 
 // splitAffixes separates the prefixes, and the suffix ና ("and"), from a stem that is a known word.

@@ -1,71 +1,60 @@
 package naming
 
 import (
+	"math"
+	"regexp"
 	"slices"
 	"strings"
-
-	"sefer/internal/amharic"
+	"unicode/utf8"
 )
 
-var rowsByPhoneme = map[rune]rune{
-	'b': 'በ', 'č': 'ቸ', 'ċ': 'ጨ', 'd': 'ደ', 'f': 'ፈ', 'g': 'ገ', 'h': 'ሀ', 'j': 'ጀ', 'k': 'ከ', 'l': 'ለ',
-	'm': 'መ', 'n': 'ነ', 'ñ': 'ኘ', 'p': 'ፐ', 'ṗ': 'ጰ', 'q': 'ቀ', 'r': 'ረ', 's': 'ሰ', 'š': 'ሸ', 'ṣ': 'ጸ',
-	't': 'ተ', 'ṭ': 'ጠ', 'v': 'ቨ', 'w': 'ወ', 'y': 'የ', 'z': 'ዘ', 'ž': 'ዠ',
-}
-
-var ordersByPhoneme = map[rune]amharic.Order{
-	'e': amharic.OrderSchwa, 'u': amharic.OrderU, 'i': amharic.OrderI, 'a': amharic.OrderA,
-	'é': amharic.OrderE, 'ɨ': amharic.OrderBare, 'o': amharic.OrderO,
-}
+// A reading that is a word of n Amharic names gains knownWordBonus + countWeight * ln(n) in log probability.
+const (
+	knownWordBonus = 2.0
+	countWeight    = 0.3
+	// minKnownWordLength is the length in letters below which a reading is a known word by chance.
+	minKnownWordLength = 3
+)
 
 var (
 	// These accents mark the fifth order in gazetteer, French and Italian spellings.
-	accentReplacer = strings.NewReplacer("ē", "ie", "é", "ie", "è", "ie", "ê", "ie", "ä", "e", "ø", "o", "ß", "s", "ı", "i")
-
-	syllableReplacer = strings.NewReplacer("ኣ", "አ", "ክዋ", "ኳ", "ግዋ", "ጓ", "ቅዋ", "ቋ", "ዉ", "ው")
+	accentReplacer   = strings.NewReplacer("ē", "ie", "é", "ie", "è", "ie", "ê", "ie", "ä", "e", "ø", "o", "ß", "s", "ı", "i")
+	nonLetterPattern = regexp.MustCompile(`[^a-z']`)
 )
 
-// transliterateWord spells a Latin word in Ethiopic by rule. It drops letters that have no phoneme.
-func transliterateWord(word string) string {
-	word = removeDiacritics(accentReplacer.Replace(strings.ToLower(word)))
-	phonemes := applyRules(word, selectRules(word))
-	return composeSyllables(applyRules(collapseRepeats(phonemes), sharedRules))
+// foldLatinWord returns word in lower-case ASCII letters and apostrophes.
+func foldLatinWord(word string) string {
+	return nonLetterPattern.ReplaceAllString(removeDiacritics(accentReplacer.Replace(strings.ToLower(word))), "")
 }
 
-func selectRules(word string) []rule {
-	switch {
-	case oromoPattern.MatchString(word):
-		return oromoRules
-	case englishPattern.MatchString(word):
-		return englishRules
+// transliterateWord spells a Latin word in Ethiopic. Among the likely readings, it prefers a word
+// that occurs in Amharic names.
+func (g *Generator) transliterateWord(word string) string {
+	word = foldLatinWord(word)
+	if word == "" {
+		return ""
 	}
-	return ethiopianRules
+	language := detectOrthography(word)
+	if g.readsSomali && isSomaliSpelling(word) {
+		language = somaliOrthography
+	}
+	best, bestScore := language.transliterate(word), math.Inf(-1)
+	if language.isPhonemic {
+		return best
+	}
+	for _, current := range g.loadLetterModel().listCandidates(word) {
+		spelling, score := composeSyllables(current.phonemes), current.logProbability
+		if known, ok := g.amharicWords[buildWordKey(spelling)]; ok && utf8.RuneCountInString(spelling) >= minKnownWordLength {
+			spelling, score = known.text, score+knownWordBonus+countWeight*math.Log(float64(known.count))
+		}
+		if score > bestScore && spelling != "" {
+			best, bestScore = spelling, score
+		}
+	}
+	return best
 }
 
 // collapseRepeats removes doubled characters, because Ethiopic marks neither gemination nor vowel length.
 func collapseRepeats(text string) string {
 	return string(slices.Compact([]rune(text)))
-}
-
-func composeSyllables(phonemes string) string {
-	var syllables []amharic.Syllable
-	followsConsonant := false
-	for _, phoneme := range phonemes {
-		row, isConsonant := rowsByPhoneme[phoneme]
-		order, isVowel := ordersByPhoneme[phoneme]
-		switch {
-		case isConsonant:
-			syllables = append(syllables, amharic.Syllable{Row: row, Order: amharic.OrderBare})
-		case isVowel && followsConsonant:
-			syllables[len(syllables)-1].Order = order
-		case isVowel:
-			syllables = append(syllables, amharic.Syllable{Row: 'አ', Order: order})
-		}
-		followsConsonant = isConsonant
-	}
-	letters := make([]rune, len(syllables))
-	for index, syllable := range syllables {
-		letters[index] = syllable.Letter()
-	}
-	return syllableReplacer.Replace(string(letters))
 }

@@ -33,9 +33,6 @@ type variantIndex struct {
 func newVariantIndex(entries dictionary) variantIndex {
 	index := variantIndex{entriesByVariantKey: dictionary{}}
 	for _, key := range slices.Sorted(maps.Keys(entries)) {
-		if strings.Contains(key, " ") {
-			continue
-		}
 		if entries[key].kind == kindProper {
 			index.entriesByVariantKey[buildVariantKey(key)] = entries[key]
 		} else if len(key) > minTypoLength {
