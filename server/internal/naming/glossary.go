@@ -48,7 +48,7 @@ var senseSources = []struct {
 		pastry pension pharmacy pizza resort restaurant supermarket`)},
 }
 
-const maxPhraseWordCount = 5
+const maxPhraseWordCount = 6
 
 var keyReplacer = strings.NewReplacer("'", "", " ", "")
 
