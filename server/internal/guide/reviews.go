@@ -33,8 +33,9 @@ func (s *Service) loadReviewTexts(ctx context.Context, viewer *model.User, place
 		return texts, nil
 	}
 	db := s.DB.WithContext(ctx)
+	// The literal status lets a reused plan stop after the newest reviews.
 	recent := db.Model(&model.Review{}).Select("place_id", "text").Scopes(account.ExcludeBlockedAuthors(viewer)).
-		Where("place_id = places.id AND status = ?", model.StatusVisible).Order("created_at DESC").Limit(recentReviewCount)
+		Where("place_id = places.id AND status = 'visible'").Order("created_at DESC").Limit(recentReviewCount)
 	var reviews []model.Review
 	err := db.Raw("SELECT place_id, text FROM places CROSS JOIN LATERAL (?) AS recent WHERE places.id IN ?", recent, ids).Scan(&reviews).Error
 	for _, review := range reviews {

@@ -54,12 +54,13 @@ func findOptional(query *gorm.DB) (*model.Review, error) {
 }
 
 // ListForPlace returns a page of a place's visible reviews, newest first, without those of authors that viewer blocked.
+// With the status as a parameter, a reused plan expects one row, and sorts all reviews of the place.
 func (s *Service) ListForPlace(
 	ctx context.Context, viewer *model.User, placeID uuid.UUID, request page.Request,
 ) (page.Page[model.Review], error) {
 	query := s.DB.WithContext(ctx).
 		Scopes(preloadAuthorAndPhotos, account.ExcludeBlockedAuthors(viewer), MarkBlockedReplies(viewer)).
-		Where("place_id = ? AND status = ?", placeID, model.StatusVisible)
+		Where("place_id = ? AND status = 'visible'", placeID)
 	return page.Find[model.Review](query, page.NewestFirst, request)
 }
 
