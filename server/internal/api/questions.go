@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"sefer/internal/model"
-	"sefer/internal/place"
 	"sefer/internal/question"
 )
 
@@ -51,10 +50,7 @@ func (h *Handler) DeleteQuestion(ctx context.Context, request DeleteQuestionRequ
 
 // ListPlaceQuestions implements GET /places/{id}/questions.
 func (h *Handler) ListPlaceQuestions(ctx context.Context, request ListPlaceQuestionsRequestObject) (ListPlaceQuestionsResponseObject, error) {
-	if _, err := place.Find(h.DB.WithContext(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	questions, err := h.Questions.ListForPlace(ctx, getViewer(ctx), request.ID, newPageRequest(request.Params.Cursor, request.Params.Limit))
+	questions, err := h.PlacePages.ListQuestions(ctx, getViewer(ctx), request.ID, newPageRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
 		return nil, err
 	}

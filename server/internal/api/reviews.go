@@ -3,7 +3,6 @@ package api
 import (
 	"context"
 
-	"sefer/internal/place"
 	"sefer/internal/review"
 )
 
@@ -44,10 +43,7 @@ func (h *Handler) DeleteReview(ctx context.Context, request DeleteReviewRequestO
 
 // ListPlaceReviews implements GET /places/{id}/reviews.
 func (h *Handler) ListPlaceReviews(ctx context.Context, request ListPlaceReviewsRequestObject) (ListPlaceReviewsResponseObject, error) {
-	if _, err := place.Find(h.DB.WithContext(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	reviews, err := h.Reviews.ListForPlace(ctx, getViewer(ctx), request.ID, newPageRequest(request.Params.Cursor, request.Params.Limit))
+	reviews, err := h.PlacePages.ListReviews(ctx, getViewer(ctx), request.ID, newPageRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
 		return nil, err
 	}

@@ -4,15 +4,15 @@ package placepage
 import (
 	"context"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
 	"sefer/internal/media"
 	"sefer/internal/model"
 	"sefer/internal/page"
 	"sefer/internal/place"
 	"sefer/internal/question"
 	"sefer/internal/review"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
 )
 
 const (
@@ -72,4 +72,24 @@ func (s *Service) Load(ctx context.Context, viewer *model.User, placeID uuid.UUI
 	err = db.Raw("SELECT EXISTS (SELECT FROM claims WHERE place_id = ? AND user_id = ? AND status = ?)",
 		placeID, viewer.ID, model.ClaimSubmitted).Scan(&loaded.HasSubmittedClaim).Error
 	return loaded, err
+}
+
+// ListReviews returns any page of the reviews of placeID, or gorm.ErrRecordNotFound if the place is not served.
+func (s *Service) ListReviews(
+	ctx context.Context, viewer *model.User, placeID uuid.UUID, request page.Request,
+) (page.Page[model.Review], error) {
+	if _, err := place.Find(s.DB.WithContext(ctx), placeID); err != nil {
+		return page.Page[model.Review]{}, err
+	}
+	return s.Reviews.ListForPlace(ctx, viewer, placeID, request)
+}
+
+// ListQuestions is ListReviews for the questions about placeID.
+func (s *Service) ListQuestions(
+	ctx context.Context, viewer *model.User, placeID uuid.UUID, request page.Request,
+) (page.Page[model.Question], error) {
+	if _, err := place.Find(s.DB.WithContext(ctx), placeID); err != nil {
+		return page.Page[model.Question]{}, err
+	}
+	return s.Questions.ListForPlace(ctx, viewer, placeID, request)
 }
