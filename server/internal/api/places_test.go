@@ -4,13 +4,13 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-
 	"sefer/internal/api"
 	"sefer/internal/app/apptest"
 	"sefer/internal/model"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func fetchPlacePage(client *apptest.Client, id uuid.UUID) api.PlaceDetail {

@@ -137,7 +137,7 @@ func TestCreateReviewReplacesReviewOfDeletedAccountWithSameAddress(t *testing.T)
 	assert.InDelta(t, 4, actual.AvgRating, 1e-9)
 }
 
-func TestCreateReviewWithPhoneNumberIsPendingAndUncounted(t *testing.T) {
+func TestCreateReviewWithPhoneNumberIsPending(t *testing.T) {
 	t.Parallel()
 	f := newReviewFixture(t)
 
@@ -145,6 +145,14 @@ func TestCreateReviewWithPhoneNumberIsPendingAndUncounted(t *testing.T) {
 
 	assert.EqualValues(t, model.StatusPending, actual.Status)
 	assert.EqualValues(t, model.ReasonPhoneNumber, *actual.StatusReason)
+}
+
+func TestPendingReviewIsNeitherListedNorCounted(t *testing.T) {
+	t.Parallel()
+	f := newReviewFixture(t)
+
+	f.author.CreateReview(f.place, apptest.WithReviewText(reviewTextWithPhone))
+
 	assert.Empty(t, f.listReviews("").Items)
 	assert.Zero(t, f.reloadPlace().ReviewCount)
 }

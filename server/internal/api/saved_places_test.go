@@ -3,13 +3,13 @@ package api_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
-
 	"sefer/internal/api"
 	"sefer/internal/app/apptest"
 	"sefer/internal/model"
 	"sefer/internal/saved"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 )
 
 func listSavedPlaceIDs(client *apptest.Client) []uuid.UUID {

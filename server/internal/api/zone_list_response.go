@@ -13,15 +13,15 @@ import (
 	"github.com/klauspost/compress/gzip"
 )
 
-// encodedZoneList is the body of GET /zones for one atlas. It is large and the same for every client,
+// encodedZoneList is the body of GET /zones for one snapshot. It is large and the same for every client,
 // so it is encoded and compressed once.
 type encodedZoneList struct {
-	atlas      *zone.Atlas
+	snapshot   *zone.Snapshot
 	plain      []byte
 	compressed []byte
 }
 
-func encodeZoneList(atlas *zone.Atlas, list ZoneList) (*encodedZoneList, error) {
+func encodeZoneList(snapshot *zone.Snapshot, list ZoneList) (*encodedZoneList, error) {
 	plain, err := json.Marshal(list)
 	if err != nil {
 		return nil, err
@@ -32,7 +32,7 @@ func encodeZoneList(atlas *zone.Atlas, list ZoneList) (*encodedZoneList, error) 
 	if err := errors.Join(err, writer.Close()); err != nil {
 		return nil, err
 	}
-	return &encodedZoneList{atlas: atlas, plain: plain, compressed: compressed.Bytes()}, nil
+	return &encodedZoneList{snapshot: snapshot, plain: plain, compressed: compressed.Bytes()}, nil
 }
 
 type zoneListResponse struct {

@@ -15,14 +15,14 @@ func (h *Handler) ListZones(ctx context.Context, _ ListZonesRequestObject) (List
 	if err != nil {
 		return nil, err
 	}
-	atlas, err := h.Zones.LoadAtlas(ctx, p.areas)
+	snapshot, err := h.Zones.LoadSnapshot(ctx, p.areas)
 	if err != nil {
 		return nil, err
 	}
 	encoded := h.zoneList.Load()
-	if encoded == nil || encoded.atlas != atlas {
-		list := ZoneList{Zones: presentAll(atlas.Zones, p.presentZone), SubCities: presentAll(atlas.SubCities, p.presentZone)}
-		if encoded, err = encodeZoneList(atlas, list); err != nil {
+	if encoded == nil || encoded.snapshot != snapshot {
+		list := ZoneList{Zones: presentAll(snapshot.Zones, p.presentZone), SubCities: presentAll(snapshot.SubCities, p.presentZone)}
+		if encoded, err = encodeZoneList(snapshot, list); err != nil {
 			return nil, err
 		}
 		h.zoneList.Store(encoded)

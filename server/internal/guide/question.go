@@ -9,7 +9,7 @@ import (
 
 const maxPhraseWordCount = 3
 
-// question is what a user asked, reduced to a search text and the wishes that a search text cannot express.
+// question is what a user asked, reduced to a search text and the constraints that a search text cannot express.
 type question struct {
 	// words are the normalized words that Search has to read.
 	words       []string

@@ -1,10 +1,10 @@
 package place
 
 import (
+	"sefer/internal/model"
+
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"sefer/internal/model"
 )
 
 const (

@@ -5,14 +5,14 @@ import (
 	"context"
 	"time"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
-
 	"sefer/internal/account"
 	"sefer/internal/apperror"
 	"sefer/internal/model"
 	"sefer/internal/place"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // MaxPlaceCount is the number of places that one account can save.

@@ -25,7 +25,7 @@ func (c *cluster) addPlace(added position) {
 	c.placeIDs = append(c.placeIDs, added.placeID)
 }
 
-func (c *cluster) absorb(other cluster) {
+func (c *cluster) merge(other cluster) {
 	c.moveCenter(other.center, len(other.placeIDs))
 	c.bound = c.bound.Union(other.bound)
 	c.placeIDs = append(c.placeIDs, other.placeIDs...)
@@ -73,7 +73,7 @@ func mergeClusters(clusters []cluster, spacing float64) []cluster {
 		if index < 0 {
 			merged = append(merged, candidate)
 		} else {
-			merged[index].absorb(candidate)
+			merged[index].merge(candidate)
 		}
 	}
 	return merged

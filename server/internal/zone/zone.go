@@ -21,29 +21,29 @@ type Zone struct {
 	PlaceCounts map[model.Category]int
 }
 
-// Atlas is every Zone at one directory version, ordered by id. It is immutable.
-type Atlas struct {
+// Snapshot is every Zone at one directory version, ordered by id. It is immutable.
+type Snapshot struct {
 	Zones     []Zone
 	SubCities []Zone
 	version   int64
 }
 
-// Service keeps the Atlas and the positions of the current directory version in memory.
+// Service keeps the Snapshot and the positions of the current directory version in memory.
 type Service struct {
-	DB    *gorm.DB
-	mutex sync.Mutex
-	atlas *Atlas
+	DB       *gorm.DB
+	mutex    sync.Mutex
+	snapshot *Snapshot
 
 	positionsMutex    sync.Mutex
 	positionsByZoneID map[string]zonePositions
 }
 
-// LoadAtlas returns the Atlas for the version of catalog. It queries only if the directory changed.
-func (s *Service) LoadAtlas(ctx context.Context, catalog *area.Catalog) (*Atlas, error) {
+// LoadSnapshot returns the Snapshot for the version of catalog. It queries only if the directory changed.
+func (s *Service) LoadSnapshot(ctx context.Context, catalog *area.Catalog) (*Snapshot, error) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	if s.atlas != nil && s.atlas.version >= catalog.Version {
-		return s.atlas, nil
+	if s.snapshot != nil && s.snapshot.version >= catalog.Version {
+		return s.snapshot, nil
 	}
 	var shapes []model.AreaShape
 	if err := s.DB.WithContext(ctx).Select("area_id", "outline").Order("area_id").Find(&shapes).Error; err != nil {
@@ -54,7 +54,7 @@ func (s *Service) LoadAtlas(ctx context.Context, catalog *area.Catalog) (*Atlas,
 		return nil, fmt.Errorf("count places: %w", err)
 	}
 
-	atlas := &Atlas{version: catalog.Version}
+	snapshot := &Snapshot{version: catalog.Version}
 	for _, shape := range shapes {
 		outlined := catalog.Get(shape.AreaID)
 		if outlined == nil {
@@ -69,13 +69,13 @@ func (s *Service) LoadAtlas(ctx context.Context, catalog *area.Catalog) (*Atlas,
 			zone.PlaceCounts[category] = counts[countKey{shape.AreaID, category}]
 		}
 		if outlined.Level == model.LevelSubCity {
-			atlas.SubCities = append(atlas.SubCities, zone)
+			snapshot.SubCities = append(snapshot.SubCities, zone)
 		} else {
-			atlas.Zones = append(atlas.Zones, zone)
+			snapshot.Zones = append(snapshot.Zones, zone)
 		}
 	}
-	s.atlas = atlas
-	return atlas, nil
+	s.snapshot = snapshot
+	return snapshot, nil
 }
 
 type countKey struct {

@@ -70,20 +70,20 @@ func NewKey(name string) Key {
 
 // Matches reports whether both keys are spellings of one name.
 func (k Key) Matches(other Key) bool {
-	return k.isCompatible(other) && soundAlike(strings.Join(k.words, ""), strings.Join(other.words, ""))
+	return k.isCompatible(other) && isPhoneticMatch(strings.Join(k.words, ""), strings.Join(other.words, ""))
 }
 
 // Extends reports whether k starts with the words of other, as "Dashen Bank Saris Branch" does with "Dashen Bank".
 func (k Key) Extends(other Key) bool {
 	return len(k.words) > len(other.words) && k.isCompatible(other) &&
-		soundAlike(strings.Join(k.words[:len(other.words)], ""), strings.Join(other.words, ""))
+		isPhoneticMatch(strings.Join(k.words[:len(other.words)], ""), strings.Join(other.words, ""))
 }
 
 // Overlaps reports whether more than half of the words of the shorter key occur in the other.
 func (k Key) Overlaps(other Key) bool {
 	sharedCount := 0
 	for _, word := range k.words {
-		if slices.ContainsFunc(other.words, func(otherWord string) bool { return soundAlike(word, otherWord) }) {
+		if slices.ContainsFunc(other.words, func(otherWord string) bool { return isPhoneticMatch(word, otherWord) }) {
 			sharedCount++
 		}
 	}
@@ -95,8 +95,8 @@ func (k Key) isCompatible(other Key) bool {
 	return slices.Equal(k.numbers, other.numbers) && (hasCommonKind || len(k.kinds) == 0 || len(other.kinds) == 0)
 }
 
-// soundAlike tolerates more the longer the texts are. Romanizations of Amharic disagree mostly in their vowels.
-func soundAlike(text, otherText string) bool {
+// isPhoneticMatch tolerates more the longer the texts are. Romanizations of Amharic disagree mostly in their vowels.
+func isPhoneticMatch(text, otherText string) bool {
 	consonants, otherConsonants := vowelPattern.ReplaceAllString(text, ""), vowelPattern.ReplaceAllString(otherText, "")
 	length := min(len(consonants), len(otherConsonants))
 	switch {
