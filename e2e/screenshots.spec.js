@@ -36,7 +36,7 @@ for (const scene of SCENES) {
       await page.emulateMedia({ colorScheme });
       await openScene(page, scene, language);
       await page.waitForTimeout(SETTLE_DELAY_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), animations: 'disabled' });
       expect(warnings).toEqual([]);
     });
   }

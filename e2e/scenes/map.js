@@ -1,4 +1,5 @@
-const { getButton, getText, matchApi } = require('../support/app');
+const { callApi } = require('../support/api');
+const { disconnect, editResponses, getButton, getText, matchApi } = require('../support/app');
 const { selectArea, zoomToPin } = require('../support/map');
 
 const locateMarker = ({ page }) => page.getByTestId('map-marker');
@@ -45,13 +46,6 @@ const selectLargestCommunity =
 
 const locateGlobeLabel = ({ page }) => page.getByTestId('globe-label');
 
-/** Changes the JSON body of each response to `pathPattern`. */
-const editResponses = (page, pathPattern, edit) =>
-  page.route(matchApi(pathPattern), async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: edit(await response.json()) });
-  });
-
 module.exports = [
   { name: 'map', path: '/map', request: /^\/zones$/, locate: ({ page, t }) => getText(page, t('map.title')) },
   createAreaScene('map-zone', 'Central Gondar'),
@@ -78,6 +72,41 @@ module.exports = [
       }));
     },
   },
+  {
+    ...createAreaScene('map-pins-error', 'Central Gondar', ({ page, t }) =>
+      getButton(page, t('map.retryPins')),
+    ),
+    prepare: ({ page }) =>
+      page.route(matchApi(/markers$/), (route) =>
+        route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: {} }),
+      ),
+  },
+  {
+    name: 'map-shared-position',
+    path: '/map',
+    prepare: async ({ page }) => {
+      const { results } = await callApi('GET', '/places?city=Gondar&limit=3');
+      await editResponses(page, /markers$/, ({ markers }) => ({
+        markers: [{ ...markers[0], placeCount: results.length, places: results }],
+      }));
+    },
+    open: async ({ page, t }) => {
+      await selectArea(page, 'Central Gondar', t('map.list.title'));
+      await getButton(page, t('common.placeCount', { count: 3 }), { exact: true }).click();
+    },
+    locate: ({ page }) => page.getByTestId('place-row'),
+  },
+  {
+    name: 'map-stored-offline',
+    path: '/map',
+    open: async ({ page, t }) => {
+      await getText(page, t('map.title')).waitFor();
+      await disconnect(page);
+      await page.reload();
+    },
+    locate: ({ page, t }) => getText(page, t('map.offline')),
+  },
+  createListScene('map-list-towns', 'ባሕር', ({ page }) => page.getByTestId('town-row')),
   createListScene('map-list', '', ({ page }) => page.getByTestId('zone-row')),
   createListScene('map-list-empty', '123', ({ page, t }) => getText(page, t('map.list.noMatch'))),
   createGlobeScene('globe', undefined, ({ page, t }) => getText(page, t('globe.title'))),

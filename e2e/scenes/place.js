@@ -1,5 +1,5 @@
 const { findPlace } = require('../support/api');
-const { getButton, getText } = require('../support/app');
+const { editResponses, getButton, getText, grantLocation } = require('../support/app');
 
 const getPlacePath = (nameEn) => async () => `/place/${(await findPlace(nameEn)).id}`;
 
@@ -13,6 +13,25 @@ module.exports = [
     locate: locateAboutTab,
   },
   { name: 'place-bare', path: getPlacePath('Sample Shiro House'), locate: locateAboutTab },
+  {
+    name: 'place-landmark',
+    path: getPlacePath('Sample History Museum'),
+    prepare: ({ page }) => grantLocation(page),
+    locate: ({ page, t }) => getText(page, t('place.claimInstitution')),
+  },
+  {
+    name: 'place-closed',
+    path: getPlacePath('Sample Shiro House'),
+    prepare: ({ page }) =>
+      editResponses(page, /^\/places\/[^/]+$/, (place) => ({ ...place, status: 'closed' })),
+    locate: ({ page, t }) => getText(page, t('place.closedForGood')),
+  },
+  {
+    name: 'place-nearby',
+    path: getPlacePath('Sample Shiro House'),
+    open: ({ page }) => page.getByTestId('nearby-places').scrollIntoViewIfNeeded(),
+    locate: ({ page, t }) => getText(page, t('place.nearby')),
+  },
   {
     name: 'place-hours',
     path: getPlacePath('Sample Injera House'),

@@ -28,11 +28,24 @@ const openApp = async (
   await page.goto(path);
 };
 
+/** Gives the app a position in Bole. */
+const grantLocation = async (page) => {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 8.995, longitude: 38.788 });
+};
+
 /** Matches the server's URLs whose path matches `pathPattern`, for `page.route`. */
 const matchApi =
   (pathPattern = /./) =>
   (url) =>
     url.origin === API_URL && pathPattern.test(url.pathname);
+
+/** Changes the JSON body of each response to `pathPattern`. */
+const editResponses = (page, pathPattern, edit) =>
+  page.route(matchApi(pathPattern), async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: edit(await response.json()) });
+  });
 
 const isApiUrl = matchApi();
 
@@ -46,4 +59,13 @@ const getText = (page, text, options) => page.getByText(text, options).filter({ 
 
 const getButton = (page, name, options) => page.getByRole('button', { name, ...options });
 
-module.exports = { disconnect, getButton, getText, matchApi, openApp, reconnect };
+module.exports = {
+  disconnect,
+  editResponses,
+  getButton,
+  getText,
+  grantLocation,
+  matchApi,
+  openApp,
+  reconnect,
+};

@@ -35,6 +35,16 @@ test('goes from the country to a zone, to a pin and to its place', async ({ page
   await expect(getHeading(page, expected)).toBeVisible();
 });
 
+test("goes from a town in the zone list to its places' names", async ({ page }) => {
+  await getButton(page, 'All zones').click();
+  await page.getByRole('searchbox').filter({ visible: true }).fill('Lalibela');
+
+  await page.getByTestId('town-row').click();
+
+  await expect(getHeading(page, 'North Wollo')).toBeVisible();
+  await expect(page.getByTestId('map-marker').filter({ hasText: 'Sample' }).first()).toBeVisible();
+});
+
 test('opens Addis Ababa into sub-cities, which a tap on the map selects', async ({ page }) => {
   await page.getByTestId('map-marker').filter({ hasText: 'Addis Ababa' }).click();
   const label = page.getByTestId('map-marker').filter({ hasText: 'Bole' });

@@ -29,7 +29,7 @@ export const LIGHT_COLORS = {
   borderStrong: '#9CA3AF',
   error: '#DC2626',
   errorText: '#B91C1C',
-  errorTint: '#FEF2F2',
+  errorTint: '#FDE9E9',
   warningText: '#92400E',
   warningTint: '#FFF6E0',
   inverse: '#1F2937',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CategoryCount } from './category-count';
 import { CATEGORY_IDS } from '../../constants/categories';
@@ -10,11 +10,15 @@ import { countPlaces } from '../../utils/map/atlas';
 import { Button } from '../ui/button';
 import { StateView } from '../ui/state-view';
 
+/** In a lower window, the sheet has room for the empty state's button or its icon, and not for both. */
+const MIN_HEIGHT_FOR_ICON = 740;
+
 /** The area's count for each category, largest first. Each opens Search, after calling `onLeave`. */
 export const AreaCounts = ({ area, activeCategory, onLeave }) => {
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { id, nameEn, nameAm, placeCounts } = area;
   const totalCount = countPlaces(area);
 
@@ -31,7 +35,7 @@ export const AreaCounts = ({ area, activeCategory, onLeave }) => {
   if (totalCount === 0) {
     return (
       <StateView
-        icon="location-outline"
+        icon={height >= MIN_HEIGHT_FOR_ICON && 'location-outline'}
         title={t('map.empty.title')}
         message={t('map.empty.message')}
         action={{ label: t('map.empty.action'), icon: 'add', variant: 'tint', onPress: addPlace }}
@@ -66,5 +70,5 @@ const styles = StyleSheet.create({
   counts: { gap: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SCREEN_MARGIN - SPACING.sm },
   button: { marginHorizontal: SCREEN_MARGIN },
-  empty: { paddingVertical: 0 },
+  empty: { paddingVertical: SPACING.sm },
 });

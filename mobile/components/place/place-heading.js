@@ -16,7 +16,7 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 export const COVER_HEIGHT = 168;
-const EMBLEM_SIZE = 68;
+export const EMBLEM_SIZE = 68;
 
 /** The cover, both names, the rating and the category. */
 export const PlaceHeading = ({ place }) => {

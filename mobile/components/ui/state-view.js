@@ -13,11 +13,13 @@ export const StateView = ({ icon, title, message, action, secondaryAction, tone 
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.state, style]}>
-      <View style={styles.emblem}>
-        <View style={[styles.diamond, styles.outerDiamond, { borderColor: colors[background] }]} />
-        <View style={[styles.diamond, styles.innerDiamond, { backgroundColor: colors[background] }]} />
-        <Icon name={icon} size={32} color={foreground} />
-      </View>
+      {icon && (
+        <View style={styles.emblem}>
+          <View style={[styles.diamond, styles.outerDiamond, { borderColor: colors[background] }]} />
+          <View style={[styles.diamond, styles.innerDiamond, { backgroundColor: colors[background] }]} />
+          <Icon name={icon} size={32} color={foreground} />
+        </View>
+      )}
       <Text variant="subheading" role="heading" align="center">
         {title}
       </Text>

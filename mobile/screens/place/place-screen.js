@@ -9,13 +9,10 @@ export const PlaceScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = usePlace(route.params.placeId);
   if (query.data) return <PlacePage place={query.data} />;
+  if (query.isFetching) return <PlaceSkeleton />;
   return (
     <Screen title={t('place.title')}>
-      <QueryView
-        query={query}
-        skeleton={<PlaceSkeleton />}
-        offline={{ message: t('place.offlineMessage') }}
-      />
+      <QueryView query={query} offline={{ message: t('place.offlineMessage') }} />
     </Screen>
   );
 };
