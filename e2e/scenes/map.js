@@ -1,6 +1,6 @@
 const { callApi } = require('../support/api');
-const { disconnect, editResponses, getButton, getText, matchApi } = require('../support/app');
-const { selectArea, zoomToPin } = require('../support/map');
+const { disconnect, editResponses, getButton, getText, grantLocation, matchApi } = require('../support/app');
+const { selectArea, waitForCamera, zoomToPin } = require('../support/map');
 
 const locateMarker = ({ page }) => page.getByTestId('map-marker');
 
@@ -80,6 +80,16 @@ module.exports = [
       page.route(matchApi(/markers$/), (route) =>
         route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: {} }),
       ),
+  },
+  {
+    name: 'map-own-position',
+    path: '/map',
+    prepare: ({ page }) => grantLocation(page),
+    open: async ({ page, t }) => {
+      await getButton(page, t('map.locate')).click();
+      await waitForCamera(page);
+    },
+    locate: ({ page }) => getButton(page, / · /).and(page.getByTestId('map-marker')),
   },
   {
     name: 'map-shared-position',

@@ -1,5 +1,6 @@
 const { callApi, findPlace } = require('../support/api');
-const { disconnect, getText } = require('../support/app');
+const { disconnect, getButton, getText, matchApi } = require('../support/app');
+const { selectArea } = require('../support/map');
 
 const SAVED_NAMES = ['Sample Bole Pharmacy', 'Sample History Museum', 'Sample Injera House'];
 
@@ -27,6 +28,39 @@ module.exports = [
   { name: 'saved-empty', path: '/saved', account: 'new', locate: locateEmptyState },
   { ...savedScene, name: 'saved' },
   { ...savedScene, name: 'saved-offline', open: restartOffline },
+  {
+    ...savedScene,
+    name: 'saved-not-downloaded',
+    prepare: async (context) => {
+      await savePlaces(context);
+      await context.page.route(matchApi(/^\/places\/[^/]+$/), () => {});
+    },
+    locate: ({ page, t }) => getText(page, t('saved.cache.missing')),
+  },
+  {
+    ...savedScene,
+    name: 'saved-remove-offline',
+    open: async (context) => {
+      await restartOffline(context);
+      const name = { en: 'Sample Injera House', am: 'ሳምፕል እንጀራ ቤት' }[context.language];
+      await getButton(context.page, context.t('saved.unsave', { name })).click();
+    },
+    locate: ({ page, t }) => getText(page, t('saved.remove.title')),
+  },
+  {
+    ...savedScene,
+    name: 'saved-map-offline',
+    open: async (context) => {
+      const { page, t } = context;
+      await locateLastBadge(context).waitFor();
+      await page.getByRole('tab', { name: t('common.tabs.Map') }).click();
+      await getText(page, t('map.title')).waitFor();
+      await disconnect(page);
+      await selectArea(page, 'Bole', t('map.list.title'));
+      await getText(page, t('map.offline')).waitFor();
+    },
+    locate: ({ page }) => page.getByTestId('map-marker'),
+  },
   {
     ...savedScene,
     name: 'saved-place-offline',

@@ -56,8 +56,10 @@ test('airplane mode makes Search look in the saved places', async ({ page, conte
 test('an unsave made offline reaches the server when the connection returns', async ({ page }) => {
   const { account } = await saveThroughApp(page);
   await disconnect(page);
-  await getButton(page, `Remove ${PLACE_NAME} from saved`).click();
+  await page.reload();
   await expect(page.getByRole('status')).toContainText("You're offline");
+  await getButton(page, `Remove ${PLACE_NAME} from saved`).click();
+  await getButton(page, 'Remove', { exact: true }).click();
 
   await reconnect(page);
 

@@ -13,6 +13,7 @@ export const LIGHT_MAP_COLORS = {
   raisedShades: ['#FEF0B8', '#FDE28A', '#FCD34D', '#FBBF24', '#F59E0B'],
   raisedWall: ['#8A3B08', '#C2610C'],
   raisedBorder: '#FFFFFF',
+  position: '#1A73E8',
   column: { top: '#FDE68A', left: '#F9A81B', right: '#C2610C', edge: '#8A3B08' },
 };
 

@@ -6,7 +6,7 @@ import {
   getClusterCamera,
   getLayout,
   getStreetZoom,
-  getTownCamera,
+  getStreetCamera,
 } from '../utils/map/layout';
 
 /**
@@ -50,11 +50,11 @@ export const useMapSelection = (atlas, stage) => {
     layout: getLayout(stage, { area, isExpanded }),
     setIsExpanded,
     followCamera,
-    /** Without `nextArea`, returns to the whole country. With `town`, flies to its streets. */
-    selectArea: (nextArea, town) => {
+    /** Without `nextArea`, returns to the whole country. With `position`, flies to its streets. */
+    selectArea: (nextArea, position) => {
       setAreaId(nextArea?.id);
-      setFocus(town ? { camera: getTownCamera(town) } : { area: nextArea });
-      setIsExpanded(!town);
+      setFocus(position ? { camera: getStreetCamera(position) } : { area: nextArea });
+      setIsExpanded(!position);
     },
     zoomToCluster: ({ bounds }) => {
       setFocus({ camera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });

@@ -1,31 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SHADOW, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
-import { IconButton } from '../ui/icon-button';
+import { FloatingButton } from './floating-button';
+import { SPACING } from '../../constants/theme';
 
-/** A round button beside the Map tab's switch. `side` is 'left' or 'right'. */
+/** A FloatingButton beside the Map tab's switch. `side` is 'left' or 'right'. */
 export const CornerButton = ({ side, ...props }) => {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <IconButton
-      size={20}
-      style={[
-        styles.button,
-        {
-          [side]: SPACING.md,
-          top: insets.top + SPACING.md,
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-        },
-      ]}
+    <FloatingButton
+      style={[styles.button, { [side]: SPACING.md, top: insets.top + SPACING.md }]}
       {...props}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  button: { ...SHADOW, position: 'absolute', borderWidth: 1 },
+  button: { position: 'absolute' },
 });

@@ -2,6 +2,7 @@ import { CategoryPin } from './category-pin';
 import { ClusterBubble } from './cluster-bubble';
 import { LABELLED_PIN_ANCHOR, LabelledPin } from './labelled-pin';
 import { MapLabel } from './map-label';
+import { PositionDot } from './position-dot';
 import { formatNumber } from '../../utils/format-number';
 import { countPlaces, sortByPlaceCount } from '../../utils/map/atlas';
 import { getDegreesPerPoint } from '../../utils/map/camera';
@@ -39,6 +40,9 @@ export const createSubCityMarkers = ({ subCities, camera, category, onSelect }, 
   );
   return dropOverlappingLabels(labels, camera, style.language);
 };
+
+export const createPositionMarkers = (position, { t }) =>
+  position ? [{ ...position, key: 'position', label: t('map.youAreHere'), view: <PositionDot /> }] : [];
 
 const createCluster = ({ id, placeCount }, category, { t }) => ({
   key: [id, placeCount, category].join(),

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FloatingButton } from './floating-button';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
 import { useMapColors } from '../../hooks/use-map-colors';
@@ -9,13 +10,16 @@ import { Badge } from '../ui/badge';
 import { Chip } from '../ui/chip';
 import { Text } from '../ui/text';
 
-/** The data credit and the map's status, just above the sheet. The base map's logo has the left corner. */
-export const MapNotes = ({ isSchematic, markersQuery, bottom }) => {
+/** The data credit, the map's status and the locate button, above the sheet. The base map's logo has the left corner. */
+export const MapNotes = ({ isSchematic, markersQuery, bottom, onLocate }) => {
   const colors = useMapColors();
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
     <View style={[styles.notes, { bottom: bottom + SPACING.xs }]}>
+      {onLocate && (
+        <FloatingButton icon="navigate" color="primaryText" label={t('map.locate')} onPress={onLocate} />
+      )}
       {isOffline && (
         <Badge tone="warning" icon="cloud-offline" label={t('map.offline')} style={styles.note} />
       )}

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { createColumnMarkers, createPlaceMarkers, createSubCityMarkers } from './create-markers';
+import {
+  createColumnMarkers,
+  createPlaceMarkers,
+  createPositionMarkers,
+  createSubCityMarkers,
+} from './create-markers';
 import { MapNotes } from './map-notes';
 import { useMapAdapter } from '../../hooks/use-map-adapter';
 import { useMapLayers } from '../../hooks/use-map-layers';
+import { usePlaceMarkers } from '../../hooks/use-place-markers';
+import { usePosition } from '../../hooks/use-position';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { useMarkers } from '../../hooks/use-zones';
 import { findAreaAt } from '../../utils/map/atlas';
 import { getMarkerViewport } from '../../utils/map/camera';
 import { findColumnZone } from '../../utils/map/columns';
@@ -25,7 +31,13 @@ export const ZoneMap = ({ atlas, category, selection, height }) => {
   const { layers, columns } = useMapLayers(atlas, category, selection);
   const subCities = area && !isStreetLevel ? area.subCities : [];
   const pinnedArea = subCities.length > 0 ? undefined : area;
-  const markersQuery = useMarkers(pinnedArea, category, getMarkerViewport(camera, layout.frame));
+  const viewport = getMarkerViewport(camera, layout.frame);
+  const { markers: placeMarkers, query: markersQuery } = usePlaceMarkers(pinnedArea, category, viewport);
+  const userPosition = usePosition();
+  const userZone = useMemo(
+    () => userPosition && findAreaAt(atlas.zones, userPosition),
+    [atlas, userPosition],
+  );
 
   const selectAt = (position) => {
     const tappedArea =
@@ -45,16 +57,11 @@ export const ZoneMap = ({ atlas, category, selection, height }) => {
 
   const style = { t, language, isDark };
   const markers = [
+    ...createPositionMarkers(isStreetLevel && userPosition, style),
     ...createColumnMarkers({ columns, camera, category, onSelect: selectArea }, style),
     ...createSubCityMarkers({ subCities, camera, category, onSelect: selectArea }, style),
     ...createPlaceMarkers(
-      {
-        markers: markersQuery.data?.markers ?? [],
-        camera,
-        category,
-        hasLabels: isStreetLevel,
-        onPress: openMarker,
-      },
+      { markers: placeMarkers, camera, category, hasLabels: isStreetLevel, onPress: openMarker },
       style,
     ),
   ];
@@ -70,7 +77,12 @@ export const ZoneMap = ({ atlas, category, selection, height }) => {
         onPress={selectAt}
         onCameraIdle={selection.followCamera}
       />
-      <MapNotes isSchematic={atlas.isSchematic} markersQuery={markersQuery} bottom={layout.padding.bottom} />
+      <MapNotes
+        isSchematic={atlas.isSchematic}
+        markersQuery={markersQuery}
+        bottom={layout.padding.bottom}
+        onLocate={userZone && (() => selectArea(userZone, userPosition))}
+      />
       <Sheet
         isVisible={sharedPlaces.length > 0}
         title={t('map.placesHere', { count: sharedPlaces.length })}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { FactRow } from './fact-row';
 import { INSTITUTION_CATEGORY_IDS } from '../../constants/categories';
+import { useIsOffline } from '../../hooks/use-connection';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { Text } from '../ui/text';
@@ -11,6 +12,7 @@ export const OwnershipRow = ({ place }) => {
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const params = { placeId: place.id };
 
   if (place.viewer.isOwner) {
@@ -30,6 +32,7 @@ export const OwnershipRow = ({ place }) => {
       </FactRow>
     );
   }
+  if (isOffline) return null;
   const isInstitution = INSTITUTION_CATEGORY_IDS.includes(place.category);
   return (
     <FactRow

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
 
 import { NoMatches } from './no-matches';
+import { SPACING } from '../../constants/theme';
 import { useSaves } from '../../hooks/use-saved-places';
 import { useTranslation } from '../../hooks/use-translation';
 import { searchSavedPlaces } from '../../utils/offline-search';
@@ -37,8 +39,13 @@ export const OfflineResults = ({ search }) => {
         <SectionHeader
           title={t('common.placeCount', { count: places.length })}
           subtitle={t('search.offline.note')}
+          style={styles.header}
         />
       }
     />
   );
 };
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: SPACING.sm },
+});

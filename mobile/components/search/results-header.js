@@ -21,7 +21,10 @@ export const ResultsHeader = ({ page, search }) => {
   const position = usePosition();
   const { sort } = search.params;
   const hasNearbyRow = sort !== 'distance' && page.totalCount >= MIN_COUNT_FOR_NEARBY;
-  const isCountrywide = !hasAreaFilter(search.filters) && !page.reading.area;
+  const isBrowsingCountry =
+    Boolean(search.filters.category ?? page.reading.category) &&
+    !hasAreaFilter(search.filters) &&
+    !page.reading.area;
   const orderNote = (
     <View style={styles.note}>
       <Icon name={SORT_ICONS[sort ?? 'rotation']} size={16} color="textSecondary" />
@@ -35,7 +38,7 @@ export const ResultsHeader = ({ page, search }) => {
     <>
       <ReadingChips reading={page.reading} onRemove={search.removeReading} />
       {search.filters.openNow && <Notice message={t('search.openNowNote')} style={styles.notice} />}
-      {!position && <LocationPrompt search={search} canOffer={hasNearbyRow && isCountrywide} />}
+      {!position && <LocationPrompt search={search} canOffer={hasNearbyRow && isBrowsingCountry} />}
       {hasNearbyRow && (
         <NearbyPlaces
           title={t('search.nearby')}

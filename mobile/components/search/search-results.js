@@ -9,6 +9,7 @@ import { SearchSuggestions } from './search-suggestions';
 import { usePlaceSearch } from '../../hooks/use-places';
 import { usePosition } from '../../hooks/use-position';
 import { useTranslation } from '../../hooks/use-translation';
+import { hasFilters } from '../../utils/search-filters';
 import { arrangeSearchRows } from '../../utils/search-layout';
 import { PlaceRow } from '../place/place-row';
 import { PagedList } from '../ui/paged-list';
@@ -53,7 +54,7 @@ export const SearchResults = ({ search, onOpenPlace }) => {
     return (
       <ScrollView keyboardShouldPersistTaps="handled">
         {header}
-        <NoMatches search={search} message={t('search.noMatchesHint')} />
+        <NoMatches search={search} message={!hasFilters(search.filters) && t('search.noMatchesHint')} />
         <SearchSuggestions />
       </ScrollView>
     );

@@ -6,9 +6,9 @@ import { getErrorMessage } from '../../services/api-error';
 
 /**
  * Renders `children(data)` once `query` has data, and its loading, offline or error state until then.
- * `offline` overrides the offline StateView's props.
+ * `offline` and `notFound` override the props of those states' StateViews.
  */
-export const QueryView = ({ query, skeleton = <SkeletonRows />, offline, children }) => {
+export const QueryView = ({ query, skeleton = <SkeletonRows />, offline, notFound, children }) => {
   const { t } = useTranslation();
   const probeConnection = useConnectionProbe();
   const retry = { label: t('common.retry'), icon: 'refresh', variant: 'tint' };
@@ -33,6 +33,7 @@ export const QueryView = ({ query, skeleton = <SkeletonRows />, offline, childre
         icon="eye-off-outline"
         title={t('common.error.notFound')}
         message={getErrorMessage(query.error, t)}
+        {...notFound}
       />
     );
   }

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { NativeMapView } from '../../adapters/map/native-map-view';
 import { LIGHT_MAP_COLORS } from '../../constants/map-colors';
-import { buildPlace, buildPlaceDetail } from '../../test/factories';
+import { buildPlace, buildPlaceDetail, buildUser } from '../../test/factories';
 import { createFakeServer, Refusal } from '../../test/fake-server';
 import { createMemoryAdapters } from '../../test/memory-adapters';
 import {
@@ -204,6 +204,28 @@ describe('the map of Ethiopia', () => {
     await zoomByGesture(GONDAR, 14);
 
     expect(getLastCamera()).toBe(expected);
+  });
+
+  it("flies to the user's position", async () => {
+    const { runtime } = await openMap();
+    act(() => runtime.stores.location.setState({ position: { lat: 12.6, lng: 37.47 } }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show where I am' }));
+
+    expect(getLastCamera().center).toEqual({ latitude: 12.6, longitude: 37.47 });
+  });
+
+  it("pins a zone's saved places while offline", async () => {
+    const user = buildUser();
+    const { runtime, server } = await openMap({ ...createSetup(), user });
+    server.isReachable = false;
+    const place = buildPlace({ zoneId: 'ET0311', lat: 12.6, lng: 37.47 });
+    await act(async () => runtime.stores.saved.getState().setSaved(user.id, place, true));
+
+    await tapMap(GONDAR);
+
+    const actual = getNativeMarkers().map(({ props }) => props.accessibilityLabel);
+    expect(actual).toEqual(['Sample Mesob · Restaurant']);
   });
 
   it('offers a retry when the pins fail', async () => {

@@ -5,7 +5,9 @@ export const LABEL_HEIGHT = 16;
 export const MAX_LABEL_WIDTH = 136;
 const LABEL_PADDING = 8;
 const CHARACTER_WIDTH = { en: 6, am: 8 };
-const PIN_RADIUS = 16;
+const PIN_RADIUS = 17;
+/** From the camera to its target, in points, for a 30° field of view on a phone's height. */
+const CAMERA_DISTANCE = 1400;
 
 const getLabelWidth = (text, language) =>
   Math.min(text.length * CHARACTER_WIDTH[language] + LABEL_PADDING, MAX_LABEL_WIDTH);
@@ -13,8 +15,11 @@ const getLabelWidth = (text, language) =>
 /** Returns the box, in points on the screen, that extends by the given distances from a position. */
 const createBox = ({ lat, lng }, camera, { halfWidth, above, below }) => {
   const degreesPerPoint = getDegreesPerPoint(camera.zoom);
-  const x = lng / degreesPerPoint;
-  const y = (-lat / degreesPerPoint) * Math.cos(toRadians(camera.pitch));
+  const pitch = toRadians(camera.pitch);
+  const north = (lat - camera.lat) / degreesPerPoint;
+  const perspectiveScale = CAMERA_DISTANCE / (CAMERA_DISTANCE + north * Math.sin(pitch));
+  const x = ((lng - camera.lng) / degreesPerPoint) * perspectiveScale;
+  const y = -north * Math.cos(pitch) * perspectiveScale;
   return { left: x - halfWidth, right: x + halfWidth, top: y - above, bottom: y + below };
 };
 

@@ -7,13 +7,15 @@ const CHIP_ROW_HEIGHT = 52;
 const COLLAPSED_SHEET_HEIGHT = 84;
 const COUNTRY_SHEET_HEIGHT = 172;
 const AREA_SHEET_HEIGHT = 368;
-const MAX_SHEET_SHARE = 0.55;
+/** A sheet may take this share of the height, and more while MIN_MAP_HEIGHT remains above it. */
+const SHEET_SHARE = 0.55;
+const MIN_MAP_HEIGHT = 290;
 const COUNTRY_MARGIN = 16;
 const AREA_MARGIN = 30;
 const CLUSTER_MARGIN = 56;
 const MAX_AREA_ZOOM = 13;
 const CLUSTER_ZOOM = 17;
-const TOWN_ZOOM = 14;
+const TOWN_ZOOM = 15;
 const MIN_STREET_ZOOM = 10;
 const WALL_HEIGHT = 15;
 
@@ -25,7 +27,9 @@ const WALL_HEIGHT = 15;
 /** Returns the snap points of a sheet whose content is `contentHeight` high at the default font size. */
 export const getSnapPoints = ({ height, fontScale }, contentHeight) =>
   [COLLAPSED_SHEET_HEIGHT, contentHeight].map((points) =>
-    Math.round(Math.min(points * Math.max(fontScale, 1), height * MAX_SHEET_SHARE)),
+    Math.round(
+      Math.min(points * Math.max(fontScale, 1), Math.max(height * SHEET_SHARE, height - MIN_MAP_HEIGHT)),
+    ),
   );
 
 const getSheetHeight = (area) => {
@@ -64,7 +68,12 @@ export const getClusterCamera = (stage, area, bounds, currentZoom) => {
   return { ...camera, zoom, pitch: getMaxPitch(zoom) };
 };
 
-export const getTownCamera = ({ lat, lng }) => ({ lat, lng, zoom: TOWN_ZOOM, pitch: getMaxPitch(TOWN_ZOOM) });
+export const getStreetCamera = ({ lat, lng }) => ({
+  lat,
+  lng,
+  zoom: TOWN_ZOOM,
+  pitch: getMaxPitch(TOWN_ZOOM),
+});
 
 /** From this zoom level the user is inside a town, and the fills give way to its streets. */
 export const getStreetZoom = (areaCamera) =>

@@ -8,6 +8,7 @@ import { dropOverlappingLabels, selectLabelledPins } from './labels';
 import { createRaisedArea, createShadedZones } from './layers';
 import { getClusterCamera } from './layout';
 import { formatPosition, parsePosition } from './position-text';
+import { groupPlaces } from './saved-markers';
 import { searchAreas } from './zone-search';
 import { LIGHT_MAP_COLORS } from '../../constants/map-colors';
 import { buildRectangle, ZONE_LIST } from '../../test/zone-fixtures';
@@ -119,7 +120,7 @@ describe('dropOverlappingLabels', () => {
   it('keeps the first of two labels that overlap', () => {
     const labels = [38.7, 38.701, 38.9].map((lng) => ({ lat: 9, lng, text: 'Kirkos' }));
 
-    const actual = dropOverlappingLabels(labels, { zoom: 10, pitch: 30 }, 'en');
+    const actual = dropOverlappingLabels(labels, { lat: 9, lng: 38.8, zoom: 10, pitch: 30 }, 'en');
 
     expect(actual).toEqual([labels[0], labels[2]]);
   });
@@ -127,7 +128,7 @@ describe('dropOverlappingLabels', () => {
 
 describe('selectLabelledPins', () => {
   // One point is about 0.00001° at this zoom.
-  const CAMERA = { zoom: 17.1, pitch: 0 };
+  const CAMERA = { lat: 9, lng: 38, zoom: 17.1, pitch: 0 };
   const buildPin = (x, name) => ({ lat: 9, lng: 38 + x / 100_000, name });
 
   it('labels the first of two pins whose names would overlap', () => {
@@ -140,6 +141,16 @@ describe('selectLabelledPins', () => {
     const pins = [buildPin(0, 'Sample Injera House'), buildPin(50)];
 
     expect(selectLabelledPins(pins, CAMERA, 'en')).toEqual([]);
+  });
+});
+
+describe('groupPlaces', () => {
+  it('gives one marker to places that are closer than the spacing', () => {
+    const places = [38.7, 38.701, 38.9].map((lng, index) => ({ id: index, lat: 9, lng }));
+
+    const actual = groupPlaces(places, 0.01).map(({ placeCount }) => placeCount);
+
+    expect(actual).toEqual([2, 1]);
   });
 });
 
