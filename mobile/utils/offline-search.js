@@ -1,4 +1,5 @@
 import { CATALOGS } from '../locales';
+import { getDistanceMeters } from './distance';
 import { getOpeningStatus } from './opening-hours';
 
 // Each letter of the first string sounds like the letter at the same index of the second.
@@ -42,6 +43,14 @@ export const searchSavedPlaces = (places, query, filters) =>
       matchesFilters(place, filters) && matchesNames(query, [...names, ...listCategoryNames(place.category)])
     );
   });
+
+/** Orders `places` by the `sort` of a search's parameters. Without one they keep their order. */
+export const sortSavedPlaces = (places, { sort, lat, lng }) => {
+  if (!sort) return places;
+  const getRank = (place) =>
+    sort === 'distance' ? getDistanceMeters({ lat, lng }, place) : -place.avgRating;
+  return [...places].sort((first, second) => getRank(first) - getRank(second));
+};
 
 const AREA_READERS = {
   region: (place) => ({ id: place.regionId, nameEn: place.region, nameAm: place.regionAm }),

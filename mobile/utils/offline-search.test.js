@@ -1,4 +1,4 @@
-import { searchSavedPlaces } from './offline-search';
+import { searchSavedPlaces, sortSavedPlaces } from './offline-search';
 import { buildPlace } from '../test/factories';
 
 const cafe = buildPlace({ nameEn: "Kaldi's Café", nameAm: 'ሠላም ካፌ', category: 'cafe' });
@@ -23,5 +23,17 @@ describe('searchSavedPlaces', () => {
     expect(searchSavedPlaces([cafe, hotel], '', { city: { id: 'gondar', nameEn: 'Gondar' } })).toEqual([
       hotel,
     ]);
+  });
+});
+
+describe('sortSavedPlaces', () => {
+  const [far, near] = [buildPlace({ lat: 12.6, avgRating: 3 }), buildPlace({ lat: 9, avgRating: 5 })];
+
+  it('puts the nearest first', () => {
+    expect(sortSavedPlaces([far, near], { sort: 'distance', lat: 9, lng: 38.79 })).toEqual([near, far]);
+  });
+
+  it('puts the best rated first', () => {
+    expect(sortSavedPlaces([far, near], { sort: 'rating' })).toEqual([near, far]);
   });
 });

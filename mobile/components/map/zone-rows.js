@@ -22,7 +22,7 @@ export const ZoneRows = ({ atlas, query, category, onSelect }) => {
   const groups = searchAreas(atlas, query, language);
   const { towns, isSearching } = useTowns(atlas, query);
   if (groups.length === 0 && towns.length === 0) {
-    if (isSearching) return <SkeletonRows rowCount={2} />;
+    if (isSearching) return <SkeletonRows rowCount={2} hasCovers={false} />;
     return <StateView icon="search" title={t('map.list.noMatch')} message={t('map.list.noMatchHint')} />;
   }
 

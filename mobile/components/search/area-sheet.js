@@ -11,6 +11,7 @@ import { OptionRow } from '../ui/option-row';
 import { QueryView } from '../ui/query-view';
 import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
+import { SkeletonRows } from '../ui/skeleton-rows';
 import { StateView } from '../ui/state-view';
 
 const LEVELS = { region: 'region', city: 'city', subCity: 'sub_city' };
@@ -28,6 +29,7 @@ export const AreaSheet = ({ name, filters, onSelect, onClose }) => {
   });
   const isOffline = useIsOffline();
   const snapshots = useAppStore('saved', (saved) => saved.snapshots);
+  const hasSnapshots = Object.keys(snapshots).length > 0;
   const savedAreas = listSavedAreas(
     Object.values(snapshots).map(({ place }) => place),
     level,
@@ -78,7 +80,13 @@ export const AreaSheet = ({ name, filters, onSelect, onClose }) => {
           onPress={() => onSelect(undefined)}
         />
       )}
-      {isOffline ? renderAreas(savedAreas) : <QueryView query={query}>{renderAreas}</QueryView>}
+      {isOffline && hasSnapshots ? (
+        renderAreas(savedAreas)
+      ) : (
+        <QueryView query={query} skeleton={<SkeletonRows hasCovers={false} />}>
+          {renderAreas}
+        </QueryView>
+      )}
     </Sheet>
   );
 };

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { NoMatches } from './no-matches';
 import { SPACING } from '../../constants/theme';
+import { useConnectionProbe } from '../../hooks/use-connection';
+import { usePosition } from '../../hooks/use-position';
 import { useSaves } from '../../hooks/use-saved-places';
 import { useTranslation } from '../../hooks/use-translation';
-import { searchSavedPlaces } from '../../utils/offline-search';
+import { searchSavedPlaces, sortSavedPlaces } from '../../utils/offline-search';
 import { PlaceRow } from '../place/place-row';
 import { SectionHeader } from '../ui/section-header';
 import { StateView } from '../ui/state-view';
@@ -13,8 +15,11 @@ import { StateView } from '../ui/state-view';
 /** Search while offline: the saved places that match the text and the filters. */
 export const OfflineResults = ({ search }) => {
   const { t } = useTranslation();
+  const probeConnection = useConnectionProbe();
+  const position = usePosition();
   const savedPlaces = useSaves().map((save) => save.place);
-  const places = searchSavedPlaces(savedPlaces, search.text, search.filters);
+  const places = sortSavedPlaces(searchSavedPlaces(savedPlaces, search.text, search.filters), search.params);
+  const origin = search.params.sort === 'distance' ? position : undefined;
 
   if (savedPlaces.length === 0) {
     return (
@@ -23,6 +28,7 @@ export const OfflineResults = ({ search }) => {
         icon="cloud-offline-outline"
         title={t('search.offline.emptyTitle')}
         message={t('search.offline.emptyMessage')}
+        action={{ label: t('common.retry'), icon: 'refresh', variant: 'tint', onPress: probeConnection }}
       />
     );
   }
@@ -34,7 +40,7 @@ export const OfflineResults = ({ search }) => {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => <PlaceRow place={item} />}
+      renderItem={({ item }) => <PlaceRow place={item} origin={origin} />}
       ListHeaderComponent={
         <SectionHeader
           title={t('common.placeCount', { count: places.length })}

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CATEGORIES } from '../../constants/categories';
-import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
 import { Chip } from '../ui/chip';
+import { HorizontalScroll } from '../ui/horizontal-scroll';
 import { Text } from '../ui/text';
 
 /** The category and the area that the server read in the text. Removing one searches its words as a name. */
@@ -21,8 +21,8 @@ export const ReadingChips = ({ reading: { category, area }, onRemove }) => {
   if (chips.length === 0) return null;
 
   return (
-    <View style={styles.row}>
-      <Text variant="detail" color="textSecondary">
+    <HorizontalScroll>
+      <Text variant="detail" color="textSecondary" style={styles.label}>
         {t('search.understoodAs')}
       </Text>
       {chips.map(({ paramName, icon, label }) => (
@@ -35,16 +35,10 @@ export const ReadingChips = ({ reading: { category, area }, onRemove }) => {
           onPress={() => onRemove(paramName)}
         />
       ))}
-    </View>
+    </HorizontalScroll>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
+  label: { alignSelf: 'center' },
 });

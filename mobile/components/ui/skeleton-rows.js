@@ -5,15 +5,15 @@ import { SkeletonBlock } from './skeleton-block';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 
 /** The loading state of a list. */
-export const SkeletonRows = ({ rowCount = 7 }) => (
+export const SkeletonRows = ({ rowCount = 7, hasCovers = true }) => (
   <Skeleton style={styles.list}>
     {Array.from({ length: rowCount }, (_, index) => (
       <View key={index} style={styles.row}>
-        <SkeletonBlock width={64} height={64} radius={RADIUS.control} />
+        {hasCovers && <SkeletonBlock width={64} height={64} radius={RADIUS.control} />}
         <View style={styles.lines}>
           <SkeletonBlock width={index % 2 ? '55%' : '75%'} height={16} />
           <SkeletonBlock width="45%" height={12} />
-          <SkeletonBlock width="60%" height={12} />
+          {hasCovers && <SkeletonBlock width="60%" height={12} />}
         </View>
       </View>
     ))}

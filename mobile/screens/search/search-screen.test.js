@@ -110,7 +110,7 @@ describe('the Search screen', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     const { runtime } = await renderSearch({ params: { category: 'bank' } });
     await act(async () => runtime.stores.location.setState({ canAskAgain: false }));
-    await chooseFilter('Order', 'Nearest');
+    await chooseFilter('Sort', 'Nearest');
     openSettings.mockClear();
 
     fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
