@@ -16,7 +16,6 @@ export const MapSkeleton = ({ stage }) => {
   const mapColors = useMapColors();
   return (
     <View style={[styles.fill, { backgroundColor: mapColors.ground }]}>
-      {' '}
       <Skeleton style={[styles.fill, { paddingTop: stage.topInset }]}>
         <Svg width="100%" viewBox="-160 -130 320 260" style={styles.fill}>
           <Path d={COUNTRY_PATH} fill={mapColors.shades[1]} transform="translate(0 8) scale(1 0.87)" />
