@@ -698,6 +698,24 @@ paths:
       responses:
         '204': { description: Decided. }
         default: { $ref: '#/components/responses/Error' }
+  /moderation/removals:
+    get:
+      operationId: listRemovals
+      summary: The corrections that have removed their place, newest first.
+      x-access: moderator
+      parameters: [{ $ref: '#/components/parameters/Limit' }, { $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/removals/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    delete:
+      operationId: restorePlace
+      summary: Restore the place that the correction with this id removed.
+      x-access: moderator
+      responses:
+        '204': { description: Restored. }
+        default: { $ref: '#/components/responses/Error' }
   /moderation/suspensions:
     get:
       operationId: listSuspendedUsers
@@ -1579,6 +1597,7 @@ components:
         - place_edited
         - place_closed
         - place_reopened
+        - place_restored
         - user_suspended
         - user_reinstated
         - clip_added

@@ -1,6 +1,6 @@
 const { callApi, createAccount, findPlace } = require('../support/api');
 const { getButton, getText, matchApi } = require('../support/app');
-const { createPlace, openModerationList } = require('../support/moderation');
+const { createPlace, createRemovedPlace, openModerationList } = require('../support/moderation');
 const { postReview } = require('../support/reviews');
 
 const getPlacePath =
@@ -78,6 +78,7 @@ module.exports = [
   createListScene('suggestions'),
   createListScene('corrections'),
   createListScene('hidden', { prepare: hideNewReview }),
+  createListScene('removals', { prepare: ({ account }) => createRemovedPlace(account) }),
   createListScene('suspensions', { prepare: suspendNewAccount }),
   createListScene('actions', { locate: ({ page }) => page.getByTestId('action-row') }),
   createListScene('claims', {

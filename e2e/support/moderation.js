@@ -27,6 +27,20 @@ const createPlace = async (moderator) => {
   return { id, nameEn };
 };
 
+/** Lists a new place, removes it as a duplicate, and returns its id and English name. */
+const createRemovedPlace = async (moderator) => {
+  const place = await createPlace(moderator);
+  const body = {
+    id: randomUUID(),
+    placeId: place.id,
+    kind: 'duplicate',
+    note: 'The same as the one next door.',
+  };
+  await callApi('POST', '/corrections', { account: await createAccount(), body });
+  await approveItem(moderator, 'corrections', body.id);
+  return place;
+};
+
 /** Uploads a photo as `account` and returns its media key. */
 const uploadSamplePhoto = async (account) => {
   const [{ buffer, name }] = await downloadSamplePhotos();
@@ -76,6 +90,7 @@ const openMondayHours = ({ page, t }) => getText(page, t('date.weekdays')[0], { 
 module.exports = {
   createOwnedPlace,
   createPlace,
+  createRemovedPlace,
   findQueueCard,
   openModerationList,
   openMondayHours,

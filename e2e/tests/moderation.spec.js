@@ -7,6 +7,7 @@ const { getButton, getText, openApp } = require('../support/app');
 const {
   createOwnedPlace,
   createPlace,
+  createRemovedPlace,
   findQueueCard,
   openModerationList,
   signInModerator,
@@ -93,6 +94,20 @@ test('an added place is listed after approval', async ({ page, browser }) => {
   });
   const { results } = await callApi('GET', `/places?q=${encodeURIComponent(name)}`);
   expect(results[0].nameEn).toBe(name);
+});
+
+test('a moderator restores a removed place', async ({ browser }) => {
+  const moderator = await signInModerator();
+  const place = await createRemovedPlace(moderator);
+
+  await decideItem(browser, {
+    moderator,
+    list: 'removals',
+    text: place.nameEn,
+    label: t('moderation.action.restorePlace'),
+  });
+
+  expect(await fetchPlace(place)).toMatchObject({ status: 'active' });
 });
 
 test('a moderator revokes an ownership from the place, with a reason that the owner sees', async ({

@@ -25,6 +25,7 @@ export const MODERATION_LISTS = {
   suggestions: { icon: 'location-outline', isQueue: true },
   corrections: { icon: 'create-outline', isQueue: true },
   hidden: { icon: 'eye-off-outline', isQueue: false },
+  removals: { icon: 'trash-outline', isQueue: false },
   suspensions: { icon: 'ban-outline', isQueue: false },
   actions: { icon: 'reader-outline', isQueue: false },
 };

@@ -10,6 +10,7 @@ import {
   fetchModerationList,
   fetchQueueCounts,
   reinstateUser,
+  restorePlace,
   revokeOwnership,
   sendDecision,
   setVisibility,
@@ -78,6 +79,12 @@ export const useRestoreContent = (target) =>
   useModeratorWrite(
     (client) => setVisibility(client, { ...target, isHidden: false }),
     useTranslation().t('moderation.done.restored'),
+  );
+
+export const useRestorePlace = (removalId) =>
+  useModeratorWrite(
+    (client) => restorePlace(client, removalId),
+    useTranslation().t('moderation.done.placeRestored'),
   );
 
 export const useRevokeOwnership = (placeId) =>

@@ -32,6 +32,7 @@ const MODERATION_LIST_TEXTS = {
   hidden: 'Buy cheap phones here.',
   suggestions: 'Sample New Cafe',
   corrections: 'Sample Renamed',
+  removals: t('moderation.action.restorePlace'),
   suspensions: t('moderation.action.reinstate'),
   actions: t('moderation.log.claim_approved'),
 };

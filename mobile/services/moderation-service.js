@@ -19,6 +19,8 @@ export const setVisibility = (client, change) => client.put('/moderation/visibil
 export const revokeOwnership = (client, placeId, justification) =>
   client.post(`/moderation/places/${placeId}/revocation`, justification);
 
+export const restorePlace = (client, removalId) => client.delete(`/moderation/removals/${removalId}`);
+
 export const suspendUser = (client, userId, justification) =>
   client.put(`/moderation/suspensions/${userId}`, justification);
 

@@ -128,6 +128,7 @@ export const createPopulatedServer = () =>
     'GET /moderation/hidden': buildPage(REPORT_CASE),
     'GET /moderation/suggestions': buildPage(SUGGESTION),
     'GET /moderation/corrections': buildPage(CORRECTION),
+    'GET /moderation/removals': buildPage({ ...CORRECTION, kind: 'duplicate', changes: {} }),
     'GET /moderation/suspensions': buildPage({ ...AUTHOR, suspendedAt: CREATED_AT }),
     'GET /moderation/actions': buildPage({ kind: 'claim_approved', moderator: AUTHOR, place: SUMMARY }),
   });

@@ -1083,6 +1083,42 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/moderation/removals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The corrections that have removed their place, newest first. */
+        get: operations["listRemovals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/removals/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Restore the place that the correction with this id removed. */
+        delete: operations["restorePlace"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/moderation/suspensions": {
         parameters: {
             query?: never;
@@ -1881,7 +1917,7 @@ export interface components {
             nextCursor?: string;
         };
         /** @enum {string} */
-        ModerationActionKind: "claim_approved" | "claim_rejected" | "ownership_revoked" | "review_approved" | "review_rejected" | "content_hidden" | "content_restored" | "suggestion_approved" | "suggestion_rejected" | "correction_approved" | "correction_rejected" | "place_edited" | "place_closed" | "place_reopened" | "user_suspended" | "user_reinstated" | "clip_added" | "clip_retitled" | "clip_removed";
+        ModerationActionKind: "claim_approved" | "claim_rejected" | "ownership_revoked" | "review_approved" | "review_rejected" | "content_hidden" | "content_restored" | "suggestion_approved" | "suggestion_rejected" | "correction_approved" | "correction_rejected" | "place_edited" | "place_closed" | "place_reopened" | "place_restored" | "user_suspended" | "user_reinstated" | "clip_added" | "clip_retitled" | "clip_removed";
         ModerationAction: {
             /** Format: uuid */
             id: string;
@@ -3677,6 +3713,53 @@ export interface operations {
         };
         responses: {
             /** @description Decided. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listRemovals: {
+        parameters: {
+            query?: {
+                /** @description The default is 20. */
+                limit?: components["parameters"]["Limit"];
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CorrectionPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    restorePlace: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ID"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Restored. */
             204: {
                 headers: {
                     [name: string]: unknown;

@@ -3,6 +3,7 @@ import { ClaimCard } from '../../components/moderation/claim-card';
 import { CorrectionCard } from '../../components/moderation/correction-card';
 import { HiddenContentCard } from '../../components/moderation/hidden-content-card';
 import { PendingReviewCard } from '../../components/moderation/pending-review-card';
+import { RemovalCard } from '../../components/moderation/removal-card';
 import { ReportCard } from '../../components/moderation/report-card';
 import { SuggestionCard } from '../../components/moderation/suggestion-card';
 import { SuspensionCard } from '../../components/moderation/suspension-card';
@@ -20,6 +21,7 @@ const ITEM_COMPONENTS = {
   suggestions: SuggestionCard,
   corrections: CorrectionCard,
   hidden: HiddenContentCard,
+  removals: RemovalCard,
   suspensions: SuspensionCard,
   actions: ActionRow,
 };

@@ -52,6 +52,7 @@ func fillLists(s *apptest.Server, reader *apptest.Client, owned *model.Place, th
 
 	hidden := s.CreateQuestion(author.User, apptest.AskAbout(other))
 	reader.SetHidden(api.ReportTargetTypeQuestion, hidden.ID, true).RequireSuccess()
+	reader.RemovePlace(s.CreatePlace())
 	reader.Put("/moderation/suspensions/"+author.User.ID.String(), apptest.Rejection.Justification).RequireSuccess()
 }
 

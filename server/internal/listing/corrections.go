@@ -88,6 +88,7 @@ func (s *Service) DecideCorrection(ctx context.Context, id uuid.UUID, verdict de
 		if decided.Status != model.Submitted {
 			return decision.ErrAlreadyDecided
 		}
+		wasPlaceClosed := corrected.Status == model.PlaceClosed
 		status, kind := model.Rejected, model.ActionCorrectionRejected
 		if verdict.IsApproved {
 			status, kind = model.Approved, model.ActionCorrectionApproved
@@ -95,7 +96,7 @@ func (s *Service) DecideCorrection(ctx context.Context, id uuid.UUID, verdict de
 				return err
 			}
 		}
-		if err := tx.Model(&decided).Update("status", status).Error; err != nil {
+		if err := tx.Model(&decided).Updates(model.Correction{Status: status, WasPlaceClosed: wasPlaceClosed}).Error; err != nil {
 			return err
 		}
 		return s.Log.Record(tx, verdict.Moderator, model.ModerationAction{

@@ -25,6 +25,7 @@ const (
 	ActionPlaceEdited        ActionKind = "place_edited"
 	ActionPlaceClosed        ActionKind = "place_closed"
 	ActionPlaceReopened      ActionKind = "place_reopened"
+	ActionPlaceRestored      ActionKind = "place_restored"
 	ActionUserSuspended      ActionKind = "user_suspended"
 	ActionUserReinstated     ActionKind = "user_reinstated"
 	ActionClipAdded          ActionKind = "clip_added"

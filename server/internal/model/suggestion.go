@@ -49,16 +49,18 @@ const (
 
 // Correction is a member's report on a place.
 type Correction struct {
-	ID        uuid.UUID
-	PlaceID   uuid.UUID
-	Place     *Place
-	AuthorID  uuid.UUID
-	Author    *User
-	Kind      CorrectionKind
-	Changes   PlaceChanges `gorm:"serializer:json"`
-	Note      string
-	Status    SubmissionStatus
-	CreatedAt time.Time
+	ID       uuid.UUID
+	PlaceID  uuid.UUID
+	Place    *Place
+	AuthorID uuid.UUID
+	Author   *User
+	Kind     CorrectionKind
+	Changes  PlaceChanges `gorm:"serializer:json"`
+	Note     string
+	Status   SubmissionStatus
+	// WasPlaceClosed records whether Place was closed when a moderator decided.
+	WasPlaceClosed bool
+	CreatedAt      time.Time
 }
 
 // GetPageKey implements page.Keyed.

@@ -1,4 +1,4 @@
-// Package moderation handles reports, pending reviews and suspensions, and counts the moderators' queues.
+// Package moderation handles reports, pending reviews, suspensions and removed places, and counts the moderators' queues.
 package moderation
 
 import (

@@ -151,6 +151,10 @@ func (f *fixture) createCorrection() uuid.UUID {
 	return id
 }
 
+func (f *fixture) createRemoval() uuid.UUID {
+	return f.clients[moderator].RemovePlace(f.createPlace())
+}
+
 func newClipRequest() request {
 	return request{query: url.Values{"titleEn": {"How to search"}, "titleAm": {"እንዴት ይፈለጋል"}, "durationSec": {"30"}}, file: apptest.MP4Header}
 }

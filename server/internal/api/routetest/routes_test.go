@@ -183,6 +183,8 @@ var rows = []row{
 	{"POST /moderation/suggestions/{id}/decision", allowModerators(204), buildOn((*fixture).createSuggestion, apptest.Approval)},
 	{"GET /moderation/corrections", allowModerators(200), buildEmptyRequest},
 	{"POST /moderation/corrections/{id}/decision", allowModerators(204), buildOn((*fixture).createCorrection, apptest.Approval)},
+	{"GET /moderation/removals", allowModerators(200), buildEmptyRequest},
+	{"DELETE /moderation/removals/{id}", allowModerators(204), buildOn((*fixture).createRemoval, nil)},
 	{"GET /moderation/suspensions", allowModerators(200), buildEmptyRequest},
 	{"PUT /moderation/suspensions/{id}", allowModerators(204), buildOn((*fixture).createUser, justification)},
 	{"DELETE /moderation/suspensions/{id}", allowModerators(204), buildOn((*fixture).createUser, nil)},

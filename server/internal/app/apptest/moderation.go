@@ -32,6 +32,14 @@ func (c *Client) Decide(queue string, id uuid.UUID, body any) Response {
 	return c.Post("/moderation/"+queue+"/"+id.String()+"/decision", body)
 }
 
+// RemovePlace has a moderator report removed as a duplicate and approve that. It returns the correction's id.
+func (c *Client) RemovePlace(removed *model.Place) uuid.UUID {
+	body := api.NewCorrection{ID: uuid.New(), PlaceID: removed.ID, Kind: api.CorrectionKindDuplicate}
+	c.Post("/corrections", body).RequireSuccess()
+	c.Decide("corrections", body.ID, Approval).RequireSuccess()
+	return body.ID
+}
+
 // Report reports one item of content as the client's user.
 func (c *Client) Report(targetType api.ReportTargetType, id uuid.UUID) Response {
 	c.t.Helper()
