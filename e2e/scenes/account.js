@@ -1,10 +1,6 @@
 const { createEmail, readSignInCode } = require('../support/api');
-const { getButton, getText } = require('../support/app');
-
-const locateText =
-  (key) =>
-  ({ page, t }) =>
-    getText(page, t(key));
+const { getButton } = require('../support/app');
+const { locateText, pressButton } = require('../support/scene-steps');
 
 /** Sends a code to a new address and returns it. */
 const requestCode = async ({ page, t }) => {
@@ -21,6 +17,12 @@ const enterCode = (transformCode) => async (context) => {
 
 module.exports = [
   { name: 'sign-in-email', path: '/sign-in', locate: locateText('account.email.title') },
+  {
+    name: 'sign-in-invalid-email',
+    path: '/sign-in',
+    open: pressButton('account.email.send'),
+    locate: locateText('account.email.invalid'),
+  },
   {
     name: 'sign-in-code',
     path: '/sign-in',

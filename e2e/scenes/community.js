@@ -1,16 +1,20 @@
 const { randomUUID } = require('node:crypto');
 
-const { findPlace } = require('../support/api');
-const { getButton, getText, matchApi } = require('../support/app');
+const { getButton, getText } = require('../support/app');
 const { DEMO_THREAD, findThreadPath } = require('../support/questions');
+const {
+  getPlacePath,
+  locateText,
+  pressButton,
+  stubResponse,
+  stubServerError,
+} = require('../support/scene-steps');
 
 const FEED_PATH = /^\/feed$/;
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 const locatePost = ({ page }) => page.getByTestId(/^(feed-photo-card|feed-text-row|question-row)$/);
 const locateAnswer = ({ page }) => page.getByTestId('answer');
 const findDemoThreadPath = () => findThreadPath(DEMO_THREAD.question);
-const findPlacePath = async (nameEn) => `/place/${(await findPlace(nameEn)).id}`;
 
 const openQuestionsTab = ({ page, t }) => page.getByRole('tab', { name: t('place.tabs.questions') }).click();
 
@@ -26,11 +30,8 @@ module.exports = [
   },
   {
     name: 'home-empty',
-    prepare: ({ page }) =>
-      page.route(matchApi(FEED_PATH), (route) =>
-        route.fulfill({ headers: CORS_HEADERS, json: { items: [] } }),
-      ),
-    locate: ({ page, t }) => getText(page, t('feed.empty.title')),
+    prepare: ({ page }) => stubResponse(page, FEED_PATH, { items: [] }),
+    locate: locateText('feed.empty.title'),
   },
   {
     name: 'home-new-posts',
@@ -57,7 +58,7 @@ module.exports = [
     name: 'question-unanswered',
     account: 'member',
     path: () => findThreadPath('ተሽከርካሪ ወንበር የሚጠቀም ሰው በቀላሉ መግባት ይችላል?'),
-    locate: ({ page, t }) => getText(page, t('question.noAnswersMessage')),
+    locate: locateText('question.noAnswersMessage'),
   },
   {
     name: 'question-translated',
@@ -65,6 +66,19 @@ module.exports = [
     path: findDemoThreadPath,
     open: ({ page, t }) => getButton(page, t('translation.translate')).first().click(),
     locate: ({ page, t }) => getButton(page, t('translation.showOriginal')),
+  },
+  {
+    name: 'question-translation-failed',
+    account: 'member',
+    path: findDemoThreadPath,
+    prepare: (context) => stubServerError(context, /^\/translate$/),
+    open: pressButton('translation.translate'),
+    locate: locateText('translation.unavailable'),
+  },
+  {
+    name: 'question-missing',
+    path: `/question/${randomUUID()}`,
+    locate: locateText('common.error.notFound'),
   },
   {
     name: 'question-answer-form',
@@ -85,7 +99,7 @@ module.exports = [
   {
     name: 'ask-place',
     account: 'member',
-    path: () => findPlacePath('Sample Injera House'),
+    path: getPlacePath('Sample Injera House'),
     open: async (context) => {
       await openQuestionsTab(context);
       await getButton(context.page, context.t('question.ask.title')).click();
@@ -94,14 +108,14 @@ module.exports = [
   },
   {
     name: 'place-questions',
-    path: () => findPlacePath('Sample Injera House'),
+    path: getPlacePath('Sample Injera House'),
     open: openQuestionsTab,
     locate: ({ page }) => page.getByTestId('question-row').filter({ visible: true }),
   },
   {
     name: 'place-questions-empty',
-    path: () => findPlacePath('Sample Buna'),
+    path: getPlacePath('Sample Buna'),
     open: openQuestionsTab,
-    locate: ({ page, t }) => getText(page, t('question.empty.title')),
+    locate: locateText('question.empty.title'),
   },
 ];

@@ -1,4 +1,5 @@
 const { getButton, getText, matchApi } = require('../support/app');
+const { locateText, pressButton, stubResponse, stubServerError } = require('../support/scene-steps');
 
 const VISITOR_DAILY_LIMIT = 5;
 
@@ -9,7 +10,7 @@ const openModeratorSheet = (name, buttonKey, textKey) => ({
   path: '/help',
   account: 'moderator',
   open: ({ page, t }) => getButton(page, t(buttonKey)).first().click(),
-  locate: ({ page, t }) => getText(page, t(textKey)),
+  locate: locateText(textKey),
 });
 
 module.exports = [
@@ -17,7 +18,7 @@ module.exports = [
     name: 'guide',
     path: '/guide',
     request: /^\/guide$/,
-    locate: ({ page, t }) => getText(page, t('guide.welcome.title')),
+    locate: locateText('guide.welcome.title'),
   },
   {
     name: 'guide-answer',
@@ -34,7 +35,17 @@ module.exports = [
       await context.page.route(matchApi(/^\/guide$/), () => {});
       await askSuggestion(context);
     },
-    locate: ({ page, t }) => getText(page, t('guide.searching')),
+    locate: locateText('guide.searching'),
+  },
+  {
+    name: 'guide-failed',
+    path: '/guide',
+    open: async (context) => {
+      await getText(context.page, context.t('guide.welcome.title')).waitFor();
+      await stubServerError(context, /^\/guide$/);
+      await askSuggestion(context);
+    },
+    locate: ({ page }) => page.getByRole('alert'),
   },
   {
     name: 'guide-limit',
@@ -46,10 +57,22 @@ module.exports = [
         await page.getByTestId('guide-answer').nth(index).waitFor();
       }
     },
-    locate: ({ page, t }) => getText(page, t('guide.limit.title')),
+    locate: locateText('guide.limit.title'),
   },
   { name: 'help', path: '/help', request: /^\/clips$/, locate: ({ page }) => getButton(page, /0:\d\d/) },
   { name: 'help-player', path: '/help/add-photo', locate: ({ page, t }) => getButton(page, t('help.play')) },
+  {
+    name: 'help-empty',
+    path: '/help',
+    prepare: ({ page }) => stubResponse(page, /^\/clips$/, { clips: [] }),
+    locate: locateText('help.empty.title'),
+  },
+  {
+    name: 'help-playing',
+    path: '/help/add-photo',
+    open: pressButton('help.play'),
+    locate: ({ page, t }) => getButton(page, t('help.pause')),
+  },
   openModeratorSheet('help-retitle', 'help.retitle', 'help.titleAm'),
   openModeratorSheet('help-remove', 'help.remove.action', 'help.remove.title'),
 ];

@@ -1,12 +1,9 @@
-const { callApi, createAccount, findPlace } = require('../support/api');
-const { getButton, getText, matchApi } = require('../support/app');
+const { callApi, createAccount } = require('../support/api');
+const { getButton, getText } = require('../support/app');
 const { createPlace, createRemovedPlace, openModerationList } = require('../support/moderation');
+const { postQuestion } = require('../support/questions');
 const { postReview } = require('../support/reviews');
-
-const getPlacePath =
-  (nameEn, suffix = '') =>
-  async () =>
-    `/place/${(await findPlace(nameEn)).id}${suffix}`;
+const { getPlacePath, locateText, pressButton, stubResponse } = require('../support/scene-steps');
 
 const home = { account: 'moderator', path: '/moderation' };
 const justification = { reasonCode: 'advertising' };
@@ -56,21 +53,21 @@ module.exports = [
       await reportScene.open({ page, t });
       await getText(page, t('moderation.report.reason.other')).click();
       await page.getByLabel(t('moderation.report.note')).fill('123');
-      await getButton(page, t('common.close')).click();
+      await getButton(page, t('common.close'), { exact: true }).click();
     },
-    locate: ({ page, t }) => getText(page, t('common.discard.title')),
+    locate: locateText('common.discard.title'),
   },
   {
     name: 'moderation',
     ...home,
     request: /^\/moderation\/counts$/,
-    locate: ({ page, t }) => getText(page, t('moderation.summaryHint')),
+    locate: locateText('moderation.summaryHint'),
   },
   {
     name: 'moderation-member',
     account: 'new',
     path: '/moderation',
-    locate: ({ page, t }) => getText(page, t('moderation.gate.title')),
+    locate: locateText('moderation.gate.title'),
   },
   createListScene('claims', { request: /^\/moderation\/claims$/ }),
   createListScene('reviews'),
@@ -83,14 +80,11 @@ module.exports = [
   createListScene('actions', { locate: ({ page }) => page.getByTestId('action-row') }),
   createListScene('claims', {
     name: 'moderation-empty',
-    prepare: ({ page }) =>
-      page.route(matchApi(/^\/moderation\/(claims|counts)$/), (route) =>
-        route.fulfill({
-          headers: { 'Access-Control-Allow-Origin': '*' },
-          json: route.request().url().endsWith('/counts') ? { claims: 0 } : { items: [] },
-        }),
-      ),
-    locate: ({ page, t }) => getText(page, t('moderation.list.claims.empty')),
+    prepare: async ({ page }) => {
+      await stubResponse(page, /^\/moderation\/counts$/, { claims: 0 });
+      await stubResponse(page, /^\/moderation\/claims$/, { items: [] });
+    },
+    locate: locateText('moderation.list.claims.empty'),
   }),
   createListScene('claims', {
     name: 'moderation-reject',
@@ -98,7 +92,7 @@ module.exports = [
       await openModerationList({ page, t }, 'claims');
       await getButton(page, t('moderation.action.reject')).first().click();
     },
-    locate: ({ page, t }) => getText(page, t('moderation.reason.title')),
+    locate: locateText('moderation.reason.title'),
   }),
   {
     name: 'manage-place',
@@ -111,7 +105,7 @@ module.exports = [
     account: 'moderator',
     path: getPlacePath('Sample Buna', '/manage'),
     open: ({ page, t }) => getButton(page, t(`moderation.manage.${action}`)).click(),
-    locate: ({ page, t }) => getText(page, t(`moderation.manage.${action}Message`)),
+    locate: locateText(`moderation.manage.${action}Message`),
   })),
   createMenuScene('moderator'),
   reportScene,
@@ -119,16 +113,33 @@ module.exports = [
   createMenuScene('moderator', 'hide'),
   createMenuScene('moderator', 'suspend'),
   {
+    name: 'content-menu-delete',
+    account: 'new',
+    path: async ({ account }) => `/question/${(await postQuestion(account, 'የት ጥሩ ቡና ይገኛል?')).id}`,
+    open: async (context) => {
+      await pressButton('moderation.menu.open')(context);
+      await pressButton('moderation.menu.delete')(context);
+    },
+    locate: locateText('moderation.delete.message'),
+  },
+  {
     name: 'report-place',
     account: 'new',
     path: getPlacePath('Sample Shiro House', '/report'),
-    locate: ({ page, t }) => getText(page, t('moderation.correction.hint')),
+    locate: locateText('moderation.correction.hint'),
   },
   {
     name: 'add-place',
     account: 'new',
     path: '/add-place',
-    locate: ({ page, t }) => getText(page, t('claim.add.nameHint')),
+    locate: locateText('claim.add.nameHint'),
+  },
+  {
+    name: 'add-place-invalid',
+    account: 'new',
+    path: '/add-place',
+    open: pressButton('moderation.correction.send'),
+    locate: locateText('owner.form.invalid'),
   },
   {
     name: 'add-place-duplicate',
@@ -140,19 +151,19 @@ module.exports = [
       await page.getByRole('textbox', { name: t('map.picker.coordinates') }).fill('8.9937, 38.7949');
       await page.getByTestId('place-row').last().scrollIntoViewIfNeeded();
     },
-    locate: ({ page, t }) => getText(page, t('claim.add.duplicateTitle')),
+    locate: locateText('claim.add.duplicateTitle'),
   },
   {
     name: 'my-suggestions',
     account: 'member',
     path: '/my-suggestions',
     request: /^\/me\/suggestions$/,
-    locate: ({ page, t }) => getText(page, t('claim.status.submitted')),
+    locate: locateText('claim.status.submitted'),
   },
   {
     name: 'my-suggestions-empty',
     account: 'new',
     path: '/my-suggestions',
-    locate: ({ page, t }) => getText(page, t('claim.suggestions.emptyTitle')),
+    locate: locateText('claim.suggestions.emptyTitle'),
   },
 ];

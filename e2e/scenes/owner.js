@@ -1,28 +1,27 @@
-const { findPlace } = require('../support/api');
-const { getButton, getText } = require('../support/app');
-const { openMondayHours } = require('../support/moderation');
-
-const getPlacePath = (nameEn, suffix) => async () => `/place/${(await findPlace(nameEn)).id}/${suffix}`;
+const { getButton } = require('../support/app');
+const { createOwnedPlace, openMondayHours } = require('../support/moderation');
+const { getPlacePath, locateText } = require('../support/scene-steps');
 
 const dashboard = { account: 'owner', path: '/owner' };
 const openHours = ({ page, t }) => getButton(page, t('owner.editHours')).click();
 const openListing = ({ page, t }) => getButton(page, t('owner.editListing')).click();
-const openAnswered = ({ page, t }) => page.getByRole('tab', { name: t('owner.tab.answered') }).click();
+const openAnswered = ({ page, t }) =>
+  page.getByRole('tab', { name: t('owner.tab.answered'), exact: true }).click();
 
 module.exports = [
   {
     name: 'claim',
     account: 'new',
-    path: getPlacePath('Sample Injera House', 'claim'),
+    path: getPlacePath('Sample Injera House', '/claim'),
     request: /^\/places\/[^/]+$/,
     locate: ({ page, t }) => getButton(page, t('claim.send')),
   },
   {
     name: 'claim-invalid',
     account: 'new',
-    path: getPlacePath('Sample Injera House', 'claim'),
+    path: getPlacePath('Sample Injera House', '/claim'),
     open: ({ page, t }) => getButton(page, t('claim.send')).click(),
-    locate: ({ page, t }) => getText(page, t('claim.documentRequired')),
+    locate: locateText('claim.documentRequired'),
   },
   ...[
     ['submitted', 'member', 'Sample Piassa Pastry'],
@@ -31,8 +30,8 @@ module.exports = [
   ].map(([outcome, account, placeName]) => ({
     name: `claim-${outcome}`,
     account,
-    path: getPlacePath(placeName, 'claim'),
-    locate: ({ page, t }) => getText(page, t(`claim.outcome.${outcome}.title`)),
+    path: getPlacePath(placeName, '/claim'),
+    locate: locateText(`claim.outcome.${outcome}.title`),
   })),
   {
     name: 'owner-dashboard',
@@ -44,7 +43,14 @@ module.exports = [
     name: 'owner-no-places',
     account: 'new',
     path: '/owner',
-    locate: ({ page, t }) => getText(page, t('owner.empty.noPlaces.title')),
+    locate: locateText('owner.empty.noPlaces.title'),
+  },
+  {
+    name: 'owner-no-reviews',
+    account: 'new',
+    path: '/owner',
+    prepare: async ({ account }) => Object.assign(account, (await createOwnedPlace()).owner),
+    locate: locateText('owner.empty.noReviews.title'),
   },
   {
     name: 'owner-answered',
@@ -65,7 +71,7 @@ module.exports = [
     name: 'owner-listing',
     ...dashboard,
     open: openListing,
-    locate: ({ page, t }) => getText(page, t('owner.field.nameEn')),
+    locate: locateText('owner.field.nameEn'),
   },
   {
     name: 'owner-listing-photos',
@@ -74,7 +80,7 @@ module.exports = [
       await openListing({ page, t });
       await page.getByRole('radio').last().scrollIntoViewIfNeeded();
     },
-    locate: ({ page, t }) => getText(page, t('owner.field.cover')),
+    locate: locateText('owner.field.cover'),
   },
   {
     name: 'owner-discard',
@@ -84,13 +90,13 @@ module.exports = [
       await page.getByRole('textbox', { name: t('owner.field.description') }).fill('');
       await getButton(page, t('common.back')).click();
     },
-    locate: ({ page, t }) => getText(page, t('common.discard.title')),
+    locate: locateText('common.discard.title'),
   },
   {
     name: 'owner-hours',
     ...dashboard,
     open: openHours,
-    locate: ({ page, t }) => getText(page, t('owner.hours.hint')),
+    locate: locateText('owner.hours.hint'),
   },
   {
     name: 'owner-hours-day',
@@ -100,7 +106,7 @@ module.exports = [
       await openMondayHours({ page, t });
       await getButton(page, t('owner.hours.addShift')).click();
     },
-    locate: ({ page, t }) => getText(page, t('owner.hours.closesNextDay')),
+    locate: locateText('owner.hours.closesNextDay'),
   },
   {
     name: 'owner-hours-time',
@@ -110,6 +116,6 @@ module.exports = [
       await openMondayHours({ page, t });
       await getButton(page, t('owner.hours.opens')).click();
     },
-    locate: ({ page, t }) => getText(page, t('owner.hours.minutes')),
+    locate: locateText('owner.hours.minutes'),
   },
 ];

@@ -1,14 +1,7 @@
 const { callApi, createAccount, signIn } = require('../support/api');
 const { getButton, getText } = require('../support/app');
-
-const locateText =
-  (key) =>
-  ({ page, t }) =>
-    getText(page, t(key));
-const pressButton =
-  (key) =>
-  ({ page, t }) =>
-    getButton(page, t(key)).click();
+const { signInModerator } = require('../support/moderation');
+const { locateText, pressButton, stubServerError } = require('../support/scene-steps');
 
 /** Replaces `account` with the session of the sample reviewer `number`. */
 const signInAsReviewer =
@@ -18,6 +11,12 @@ const signInAsReviewer =
   };
 const signInAsAsker = signInAsReviewer(5);
 const signInAsAnswerer = signInAsReviewer(2);
+
+const suspendAccount = async ({ account }) =>
+  callApi('PUT', `/moderation/suspensions/${account.user.id}`, {
+    account: await signInModerator(),
+    body: { reasonCode: 'advertising' },
+  });
 
 const blockUsers = async ({ account }) => {
   for (const name of ['Test Advertiser', 'ናሙና ተጠቃሚ']) {
@@ -59,6 +58,24 @@ const MEMBER_SCENES = [
     path: '/profile',
     prepare: signInAsAsker,
     locate: ({ page }) => getButton(page, /^\d/),
+  },
+  {
+    name: 'profile-error',
+    path: '/profile',
+    prepare: (context) => stubServerError(context, /^\/me$/),
+    locate: locateText('profile.loadFailed'),
+  },
+  {
+    name: 'profile-suspended',
+    path: '/profile',
+    prepare: suspendAccount,
+    locate: locateText('profile.suspended.title'),
+  },
+  {
+    name: 'profile-expired',
+    path: '/profile',
+    prepare: ({ account }) => callApi('DELETE', '/auth/session', { account }),
+    locate: locateText('profile.visitor.expired.title'),
   },
   {
     name: 'profile-name',

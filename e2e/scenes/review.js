@@ -7,6 +7,7 @@ const {
   fillReview,
   postReview,
 } = require('../support/reviews');
+const { getPlacePath, locateText, pressButton, stubResponse } = require('../support/scene-steps');
 
 const TEXTS = {
   en: 'The tej comes in a proper berele flask, and the azmari plays after eight.',
@@ -14,19 +15,9 @@ const TEXTS = {
 };
 const REFUSALS = { en: "Your account is suspended, so you can't post.", am: 'መለያዎ ስለታገደ መለጠፍ አይችሉም።' };
 
-const getPlacePath =
-  (nameEn, suffix = '') =>
-  async () =>
-    `/place/${(await findPlace(nameEn)).id}${suffix}`;
-
 const composer = { account: 'new', path: getPlacePath('Sample Tej House', '/review') };
 
-const locateText =
-  (key) =>
-  ({ page, t }) =>
-    getText(page, t(key));
-
-const pressButton = ({ page, t }, key) => getButton(page, t(key), { exact: true }).click();
+const pressPost = pressButton('review.post');
 
 const writeText = (context) => fillReview(context, { rating: 4, text: TEXTS[context.language] });
 
@@ -46,7 +37,7 @@ module.exports = [
   {
     ...composer,
     name: 'composer-invalid',
-    open: (context) => pressButton(context, 'review.post'),
+    open: pressPost,
     locate: locateText('review.rating.required'),
   },
   {
@@ -81,7 +72,7 @@ module.exports = [
         matchApi(/^\/media$/),
         (route) => (uploadCount += 1) === 1 && route.fallback(),
       );
-      await pressButton(context, 'review.post');
+      await pressPost(context);
     },
     locate: ({ page, t }) => page.getByRole('progressbar', { name: t('review.photo.uploading') }),
   },
@@ -90,14 +81,9 @@ module.exports = [
     name: 'composer-refused',
     open: async (context) => {
       await writeText(context);
-      await context.page.route(matchApi(/^\/reviews$/), (route) =>
-        route.fulfill({
-          status: 403,
-          headers: { 'Access-Control-Allow-Origin': '*' },
-          json: { code: 'account_suspended', message: REFUSALS[context.language], fields: {} },
-        }),
-      );
-      await pressButton(context, 'review.post');
+      const refusal = { code: 'account_suspended', message: REFUSALS[context.language], fields: {} };
+      await stubResponse(context.page, /^\/reviews$/, refusal, 403);
+      await pressPost(context);
     },
     locate: ({ page, language }) => getText(page, REFUSALS[language]),
   },
@@ -106,19 +92,30 @@ module.exports = [
     name: 'composer-discard',
     open: async (context) => {
       await writeText(context);
-      await pressButton(context, 'review.discard.open');
+      await pressButton('review.discard.open')(context);
     },
     locate: locateText('review.discard.title'),
+  },
+  {
+    ...composer,
+    name: 'outbox-draft',
+    path: getPlacePath('Sample Tej House'),
+    open: async (context) => {
+      await pressButton('review.write')(context);
+      await writeText(context);
+      await pressButton('common.back')(context);
+    },
+    locate: locateText('review.outbox.message.draft'),
   },
   {
     ...composer,
     name: 'outbox-waiting',
     path: getPlacePath('Sample Tej House'),
     open: async (context) => {
-      await pressButton(context, 'review.write');
+      await pressButton('review.write')(context);
       await writeText(context);
       await disconnect(context.page);
-      await pressButton(context, 'review.post');
+      await pressPost(context);
     },
     locate: locateText('review.outbox.message.offline'),
   },
