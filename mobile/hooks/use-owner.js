@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
 import { useApiClient } from './use-runtime';
@@ -10,6 +10,7 @@ import {
   fetchOwnerReviews,
   setOwnerReply,
 } from '../services/owner-service';
+import { invalidateKeys } from '../services/query-client';
 
 const REPLY_QUERY_KEYS = [['place'], ['feed'], ['me']];
 
@@ -30,6 +31,16 @@ export const useOwnerReviews = (placeId, isAnswered) => {
     fetchPage: (options) => fetchOwnerReviews(apiClient, placeId, isAnswered, options),
     staleTime: 0,
   });
+};
+
+/** Returns a function that reloads all that the dashboard shows of `placeId`. */
+export const useDashboardRefresh = (placeId) => {
+  const queryClient = useQueryClient();
+  return () =>
+    invalidateKeys(queryClient, [
+      ['me', 'places'],
+      ['place', placeId],
+    ]);
 };
 
 export const useSetOwnerReply = (reviewId) =>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HomeGreeting } from './home-greeting';
 import { HomeTile } from './home-tile';
 import { CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/use-connection';
 import { useRequireAccount } from '../../hooks/use-session';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
@@ -17,6 +18,7 @@ export const HomeHeader = () => {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const requireAccount = useRequireAccount();
   return (
     <View>
@@ -51,7 +53,7 @@ export const HomeHeader = () => {
         title={t('feed.title')}
         action={{
           label: t('feed.ask'),
-          requiresConnection: true,
+          isDisabled: isOffline,
           onPress: () => requireAccount(() => navigation.navigate('AskQuestion')),
         }}
       />
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   searchLabel: { flex: 1 },
-  tiles: { flexDirection: 'row', gap: SPACING.md },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
 });

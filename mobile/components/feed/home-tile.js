@@ -25,6 +25,6 @@ export const HomeTile = ({ icon, title, subtitle, hasPattern = false, onPress })
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   borderless: { borderWidth: 0 },
-  content: { gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  content: { gap: 2, padding: SPACING.md },
   icon: { marginBottom: 2 },
 });

@@ -5,6 +5,7 @@ import INPUT_LIMITS from '../../constants/input-limits.json';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/use-connection';
 import { useDraft } from '../../hooks/use-draft';
+import { useLocationRequest } from '../../hooks/use-location-request';
 import { useTranslation } from '../../hooks/use-translation';
 import { validateLength } from '../../utils/text';
 import { Chip } from '../ui/chip';
@@ -14,12 +15,18 @@ import { Input } from '../ui/input';
 
 const LIMITS = INPUT_LIMITS.GuideQuestion;
 
-export const GuideComposer = ({ isBusy, hasSuggestions, onAsk }) => {
+export const GuideComposer = ({ isBusy, messages, onAsk }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const { isGranted, requestLocation } = useLocationRequest();
   const [text = '', setText] = useDraft('guide');
   const canAsk = !isBusy && !isOffline;
   const canSend = canAsk && !validateLength(text, LIMITS, t);
+  const suggestions = GUIDE_SUGGESTIONS.map(({ name }) => t(`guide.suggestions.${name}`)).filter(
+    (suggestion) => !messages.some(({ question }) => question === suggestion),
+  );
+  // Before the first message, GuideWelcome lists the suggestions.
+  const hasChips = messages.length > 0 && (suggestions.length > 0 || !isGranted);
 
   const sendText = () => {
     if (!canSend) return;
@@ -30,9 +37,12 @@ export const GuideComposer = ({ isBusy, hasSuggestions, onAsk }) => {
 
   return (
     <>
-      {hasSuggestions && text === '' && !isOffline && (
+      {hasChips && text === '' && !isOffline && (
         <HorizontalScroll style={styles.suggestions}>
-          {GUIDE_SUGGESTIONS.map(({ name }) => t(`guide.suggestions.${name}`)).map((question) => (
+          {!isGranted && (
+            <Chip icon="navigate-outline" label={t('guide.useLocation')} onPress={requestLocation} />
+          )}
+          {suggestions.map((question) => (
             <Chip key={question} label={question} disabled={!canAsk} onPress={() => onAsk(question)} />
           ))}
         </HorizontalScroll>

@@ -5,11 +5,13 @@ import { GuideExchange } from './guide-exchange';
 import { GuideWelcome } from './guide-welcome';
 import { PendingExchange } from './pending-exchange';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/use-announcement';
 
 /** The messages so far. It scrolls to the start of the newest, so that an answer is read from its first line. */
 export const GuideConversation = ({ messages, ask }) => {
   const scrollRef = useRef(null);
   const hasPending = ask.isPending || ask.isError;
+  useAnnouncement(ask.data?.answer);
   const scrollToStart = ({ nativeEvent }) =>
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.md });
 

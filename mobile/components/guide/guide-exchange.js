@@ -26,20 +26,22 @@ export const GuideExchange = memo(({ message }) => {
           </Text>
         )}
       </GuideTurn>
-      <View style={styles.cards}>
-        {message.places.map((place) => (
-          <Card key={place.id} isFlush>
-            <PlaceRow place={place} style={styles.placeRow} />
-          </Card>
-        ))}
-        <View style={styles.footer}>
-          <Icon name="shield-checkmark-outline" size={15} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={styles.note}>
-            {t('guide.groundingNote')}
-          </Text>
-          <ContentMenu targetType="guide_answer" targetId={message.id} />
+      {hasPlaces && (
+        <View style={styles.cards}>
+          {message.places.map((place) => (
+            <Card key={place.id} isFlush>
+              <PlaceRow place={place} style={styles.placeRow} />
+            </Card>
+          ))}
+          <View style={styles.footer}>
+            <Icon name="shield-checkmark-outline" size={15} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={styles.note}>
+              {t('guide.groundingNote')}
+            </Text>
+            <ContentMenu targetType="guide_answer" targetId={message.id} style={styles.menu} />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 });
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   placeRow: { paddingLeft: SPACING.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -SPACING.sm },
   note: { flex: 1 },
+  menu: { marginRight: -SPACING.sm },
 });

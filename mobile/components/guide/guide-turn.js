@@ -5,7 +5,7 @@ import { ToneIcon } from '../ui/tone-icon';
 
 /** The guide's emblem beside what it says. */
 export const GuideTurn = ({ children }) => (
-  <View aria-live="polite" style={styles.turn}>
+  <View style={styles.turn}>
     <ToneIcon icon="sparkles" />
     <View style={styles.content}>{children}</View>
   </View>

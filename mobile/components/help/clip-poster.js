@@ -11,13 +11,14 @@ export const ClipPoster = ({ clip, contentFit = 'cover', style }) => {
   const { colors } = useTheme();
   return (
     <View style={[styles.poster, style]}>
-      <Pattern />
-      {clip.posterKey && (
+      {clip.posterKey ? (
         <Photo
           mediaKey={clip.posterKey}
           contentFit={contentFit}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.transparent }]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.black }]}
         />
+      ) : (
+        <Pattern />
       )}
       <View style={[styles.symbol, { backgroundColor: colors.scrim }]}>
         <Icon name="play" size={30} color="onCover" style={styles.icon} />

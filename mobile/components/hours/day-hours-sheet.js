@@ -19,6 +19,7 @@ import { Notice } from '../ui/notice';
 import { OptionRow } from '../ui/option-row';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Sheet } from '../ui/sheet';
+import { SheetGuard } from '../ui/sheet-guard';
 
 const MODES = ['open', 'allDay', 'closed'];
 
@@ -37,6 +38,8 @@ export const DayHoursSheet = ({ hours, day, onChange, onClose }) => {
   );
   const [isCopied, setIsCopied] = useState(false);
   const shifts = { open: timedShifts, allDay: [ALL_DAY_SHIFT], closed: [] }[mode];
+  const [initialShifts] = useState(shifts);
+  const isEdited = JSON.stringify(shifts) !== JSON.stringify(initialShifts);
 
   const applyShifts = () => {
     onChange(setShifts(hours, isCopied ? DAY_INDEXES : [day], shifts));
@@ -65,6 +68,7 @@ export const DayHoursSheet = ({ hours, day, onChange, onClose }) => {
           onChange={setMode}
         />
         {mode === 'open' && <ShiftList shifts={timedShifts} onChange={setTimedShifts} />}
+        <SheetGuard hasUnsentText={isEdited} />
       </View>
     </Sheet>
   );

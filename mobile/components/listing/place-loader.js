@@ -1,3 +1,4 @@
+import { FormSkeleton } from './form-skeleton';
 import { usePlace } from '../../hooks/use-places';
 import { QueryView } from '../ui/query-view';
 import { Screen } from '../ui/screen';
@@ -8,7 +9,7 @@ export const PlaceLoader = ({ placeId, title, children }) => {
   if (query.data) return children(query.data);
   return (
     <Screen title={title}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 };

@@ -44,13 +44,17 @@ export const ActionRow = ({ item: action }) => {
             {line}
           </Text>
         ))}
-        <Text variant="caption" color="textSecondary" isVerbatim>
-          {joinDetails(
-            getAuthorName(action.moderator, t),
-            formatDate(time, language),
-            formatTime(time.getHours() * 60 + time.getMinutes(), language),
-          )}
-        </Text>
+        <View style={styles.byline}>
+          <Text variant="captionStrong" color="textSecondary" isVerbatim>
+            {getAuthorName(action.moderator, t)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              formatDate(time, language),
+              formatTime(time.getHours() * 60 + time.getMinutes(), language),
+            )}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -65,4 +69,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
   },
   texts: { flex: 1, gap: 2 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { useTranslation } from '../../hooks/use-translation';
 import { SheetGuard } from '../ui/sheet-guard';
 
 /** Asks a moderator for a standard reason, their own words or both, and sends them with `mutation`. */
-export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone }) => {
+export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone, children }) => {
   const { t } = useTranslation();
   const [reasonCode, setReasonCode] = useState();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { reason: '' } });
@@ -24,6 +24,7 @@ export const ReasonForm = ({ message, reasonCodes, submitLabel, mutation, onDone
         onPress: handleSubmit(({ reason }) => mutation.mutate({ reasonCode, reason }, { onSuccess: onDone })),
       }}
     >
+      {children}
       <ChoiceList
         options={reasonCodes.map((value) => ({ value, title: t(`moderation.reasonCode.${value}`) }))}
         value={reasonCode}

@@ -7,7 +7,10 @@ import { SheetForm } from './sheet-form';
 import { REPORT_REASONS } from '../../constants/moderation';
 import { useReport } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
+import { ListRow } from '../ui/list-row';
+import { RowCard } from '../ui/row-card';
 import { SheetGuard } from '../ui/sheet-guard';
+import { Text } from '../ui/text';
 
 /** Reports one item of content, from inside a Sheet. */
 export const ReportForm = ({ target, onDone }) => {
@@ -30,7 +33,23 @@ export const ReportForm = ({ target, onDone }) => {
         onPress: handleSubmit(({ note }) => report.mutate({ reason, note }, { onSuccess: onDone })),
       }}
     >
-      <ChoiceList options={options} value={reason} onChange={setReason} />
+      {reason ? (
+        // Only the chosen reason stays, so that the note and the button fit on a small phone.
+        <RowCard>
+          <ListRow
+            icon="flag-outline"
+            title={t(`moderation.report.reason.${reason}`)}
+            trailing={
+              <Text variant="detailStrong" color="primaryText">
+                {t('moderation.report.changeReason')}
+              </Text>
+            }
+            onPress={() => setReason(undefined)}
+          />
+        </RowCard>
+      ) : (
+        <ChoiceList options={options} onChange={setReason} />
+      )}
       {reason && <NoteField control={control} name="note" label={t('moderation.report.note')} />}
       <SheetGuard hasUnsentText={formState.isDirty} />
     </SheetForm>

@@ -12,7 +12,11 @@ export const SheetForm = ({ message, error, submit, children }) => {
   const { t } = useTranslation();
   return (
     <View style={styles.form}>
-      {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+      {Boolean(message) && (
+        <Text variant="detail" color="textSecondary">
+          {message}
+        </Text>
+      )}
       {children}
       {error && <Notice tone="error" message={getErrorMessage(error, t)} />}
       <Button requiresConnection {...submit} />
@@ -21,5 +25,5 @@ export const SheetForm = ({ message, error, submit, children }) => {
 };
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  form: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

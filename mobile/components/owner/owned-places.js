@@ -6,8 +6,10 @@ import { usePlace } from '../../hooks/use-places';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName, joinDetails } from '../../utils/names';
 import { Chip } from '../ui/chip';
+import { Divider } from '../ui/divider';
 import { HorizontalScroll } from '../ui/horizontal-scroll';
 import { QueryView } from '../ui/query-view';
+import { SkeletonMenu } from '../ui/skeleton-menu';
 
 /** The dashboard of one of `ownedPlaces`, below a chip for each if there are several. */
 export const OwnedPlaces = ({ ownedPlaces, selectedId, onSelect }) => {
@@ -18,18 +20,21 @@ export const OwnedPlaces = ({ ownedPlaces, selectedId, onSelect }) => {
   return (
     <>
       {ownedPlaces.length > 1 && (
-        <HorizontalScroll style={styles.chips}>
-          {ownedPlaces.map(({ place, unansweredCount }) => (
-            <Chip
-              key={place.id}
-              label={joinDetails(getName(place, language), unansweredCount)}
-              isSelected={place.id === selected.place.id}
-              onPress={() => onSelect(place.id)}
-            />
-          ))}
-        </HorizontalScroll>
+        <>
+          <HorizontalScroll style={styles.chips}>
+            {ownedPlaces.map(({ place, unansweredCount }) => (
+              <Chip
+                key={place.id}
+                label={joinDetails(getName(place, language), unansweredCount)}
+                isSelected={place.id === selected.place.id}
+                onPress={() => onSelect(place.id)}
+              />
+            ))}
+          </HorizontalScroll>
+          <Divider />
+        </>
       )}
-      <QueryView query={placeQuery}>
+      <QueryView query={placeQuery} skeleton={<SkeletonMenu />}>
         {(place) => (
           <PlaceDashboard key={place.id} place={place} unansweredCount={selected.unansweredCount} />
         )}
@@ -39,5 +44,5 @@ export const OwnedPlaces = ({ ownedPlaces, selectedId, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  chips: { marginTop: SPACING.sm },
+  chips: { marginVertical: SPACING.xs },
 });

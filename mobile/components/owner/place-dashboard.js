@@ -5,13 +5,13 @@ import { ListingCard } from './listing-card';
 import { OwnerReviewCard } from './owner-review-card';
 import { ReplySheet } from './reply-sheet';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { useOwnerReviews } from '../../hooks/use-owner';
+import { useDashboardRefresh, useOwnerReviews } from '../../hooks/use-owner';
 import { usePlaceActions } from '../../hooks/use-place-actions';
 import { useTranslation } from '../../hooks/use-translation';
 import { RatingSummary } from '../review/rating-summary';
 import { PagedList } from '../ui/paged-list';
 import { QueryView } from '../ui/query-view';
-import { SkeletonRows } from '../ui/skeleton-rows';
+import { SkeletonPosts } from '../ui/skeleton-posts';
 import { StateView } from '../ui/state-view';
 import { UnderlineTabs } from '../ui/underline-tabs';
 
@@ -21,6 +21,7 @@ export const PlaceDashboard = ({ place, unansweredCount }) => {
   const [tab, setTab] = useState('unanswered');
   const [answeredReview, setAnsweredReview] = useState(null);
   const query = useOwnerReviews(place.id, tab === 'answered');
+  const refetch = useDashboardRefresh(place.id);
   const { sharePlace } = usePlaceActions(place);
   const hasReviews = place.reviewCount > 0;
   const emptyState = hasReviews ? tab : 'noReviews';
@@ -39,7 +40,7 @@ export const PlaceDashboard = ({ place, unansweredCount }) => {
     </>
   );
   const emptyList = (
-    <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
+    <QueryView query={query} skeleton={<SkeletonPosts postCount={2} />}>
       {() => (
         <StateView
           icon="chatbubbles-outline"
@@ -53,7 +54,7 @@ export const PlaceDashboard = ({ place, unansweredCount }) => {
   return (
     <>
       <PagedList
-        query={query}
+        query={{ ...query, refetch }}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyList}
         renderItem={({ item }) => (

@@ -1,13 +1,17 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import INPUT_LIMITS from '../../constants/input-limits.json';
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useDraft } from '../../hooks/use-draft';
 import { useSetOwnerReply } from '../../hooks/use-owner';
 import { useTranslation } from '../../hooks/use-translation';
+import { getErrorMessage } from '../../services/api-error';
 import { Quote } from '../moderation/quote';
-import { SheetForm } from '../moderation/sheet-form';
+import { Button } from '../ui/button';
 import { FormField } from '../ui/form-field';
+import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
 import { Stars } from '../ui/stars';
 import { Text } from '../ui/text';
@@ -37,20 +41,25 @@ export const ReplySheet = ({ review, onClose }) => {
   };
   const sendReply = ({ text }) => mutation.mutate(text, { onSuccess: finishReply });
 
+  const footer = (
+    <>
+      {mutation.error && <Notice tone="error" message={getErrorMessage(mutation.error, t)} />}
+      <Button
+        requiresConnection
+        label={t('owner.reply.send')}
+        isLoading={mutation.isPending}
+        onPress={handleSubmit(sendReply)}
+      />
+    </>
+  );
   return (
     <Sheet
       isVisible
       title={t(review.ownerReply ? 'owner.reply.edit' : 'owner.reply.write')}
+      footer={footer}
       onClose={onClose}
     >
-      <SheetForm
-        error={mutation.error}
-        submit={{
-          label: t('owner.reply.send'),
-          isLoading: mutation.isPending,
-          onPress: handleSubmit(sendReply),
-        }}
-      >
+      <View style={styles.form}>
         <Quote>
           <Stars rating={review.rating} />
           <Text variant="detail" numberOfLines={3} isVerbatim>
@@ -65,8 +74,14 @@ export const ReplySheet = ({ review, onClose }) => {
           limits={INPUT_LIMITS.ReplyText}
           label={t('owner.reply.label')}
           hint={t('owner.reply.hint')}
+          inputStyle={styles.input}
         />
-      </SheetForm>
+      </View>
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  input: { minHeight: 96 },
+});

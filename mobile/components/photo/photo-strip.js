@@ -30,6 +30,6 @@ export const PhotoStrip = ({ photoKeys, isPrivate = false }) => {
 
 const styles = StyleSheet.create({
   strip: { gap: SPACING.sm },
-  thumbnail: { width: 132, height: 132, borderRadius: RADIUS.control },
-  wide: { width: 200 },
+  thumbnail: { width: 120, height: 120, borderRadius: RADIUS.control },
+  wide: { width: 184 },
 });

@@ -17,7 +17,7 @@ export const ProgressBar = ({ fraction, style }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, { backgroundColor: colors.border }, style]}
+      style={[styles.track, { backgroundColor: colors.borderStrong }, style]}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
     </View>

@@ -8,6 +8,7 @@ import { useOwnPosts } from '../../hooks/use-profile';
 import { useTranslation } from '../../hooks/use-translation';
 import { ReviewCard } from '../review/review-card';
 import { QueryList } from '../ui/query-list';
+import { SkeletonPosts } from '../ui/skeleton-posts';
 
 /** `emptyRoute` is the arguments of `navigate` for the empty state's button. */
 const POST_TYPES = {
@@ -36,6 +37,7 @@ export const OwnPostList = ({ postType }) => {
 
   return (
     <QueryList
+      skeleton={<SkeletonPosts />}
       query={query}
       renderItem={({ item }) => (
         <View key={item.id} style={styles.item}>

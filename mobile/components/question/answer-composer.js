@@ -1,20 +1,26 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import INPUT_LIMITS from '../../constants/input-limits.json';
-import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/use-connection';
 import { usePostForm } from '../../hooks/use-post-form';
 import { useCreateAnswer } from '../../hooks/use-questions';
 import { useRequireAccount, useUser } from '../../hooks/use-session';
+import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';
-import { TextField } from '../ui/text-field';
+import { IconButton } from '../ui/icon-button';
+import { Input } from '../ui/input';
+import { Text } from '../ui/text';
 
 const LIMITS = INPUT_LIMITS.AnswerText;
 
 /** The footer of a thread: a button that opens into the answer form. A stored draft opens it at once. */
 export const AnswerComposer = ({ question, onPosted }) => {
+  const { colors } = useTheme();
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const isSignedIn = Boolean(useUser()?.hasAcceptedRules);
   const requireAccount = useRequireAccount();
   const [isOpened, setIsOpened] = useState(false);
@@ -39,31 +45,50 @@ export const AnswerComposer = ({ question, onPosted }) => {
       />
     );
   }
+  // One row, so that the question stays in view above the keyboard of a small phone.
+  const problem = isOffline ? t('common.offline.title') : form.error;
   return (
-    <View style={styles.form}>
-      <TextField
-        multiline
-        autoFocus={isOpened}
-        label={t('question.answer.label')}
-        value={form.text}
-        error={form.error}
-        counterLimit={LIMITS.maxLength}
-        readOnly={form.isSubmitting}
-        inputStyle={styles.input}
-        onFocus={() => setIsOpened(true)}
-        onChangeText={form.setText}
-      />
-      <Button
-        label={t('question.answer.submit')}
-        requiresConnection
-        isLoading={form.isSubmitting}
-        onPress={form.submitPost}
-      />
-    </View>
+    <>
+      {Boolean(problem) && (
+        <Text variant="detail" color="errorText" role="alert">
+          {problem}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <Input
+          multiline
+          autoFocus={isOpened}
+          aria-label={t('question.answer.label')}
+          placeholder={t('question.answer.label')}
+          value={form.text}
+          hasError={Boolean(form.error)}
+          readOnly={form.isSubmitting}
+          style={styles.box}
+          inputStyle={styles.input}
+          onFocus={() => setIsOpened(true)}
+          onChangeText={form.setText}
+        />
+        <View style={styles.submit}>
+          {form.isSubmitting ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          ) : (
+            <IconButton
+              icon="arrow-up"
+              variant="primary"
+              label={t('question.answer.submit')}
+              isDisabled={isOffline}
+              onPress={form.submitPost}
+            />
+          )}
+        </View>
+      </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  box: { flex: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.sheet },
   input: { minHeight: CONTROL_HEIGHT, maxHeight: 112 },
+  submit: { width: MIN_TOUCH_SIZE, height: CONTROL_HEIGHT, justifyContent: 'center' },
 });

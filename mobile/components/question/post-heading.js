@@ -6,22 +6,22 @@ import { ContentMenu } from '../moderation/content-menu';
 import { Avatar } from '../ui/avatar';
 import { Text } from '../ui/text';
 
-/** The author, age and menu of a question or an answer. `badge` follows the name. */
+/** The author, age and menu of a question or an answer. `badge` precedes the age. */
 export const PostHeading = ({ targetType, post, badge, onDelete }) => {
   const { authorName, age } = useByline(post);
   return (
     <View style={styles.heading}>
       <Avatar name={post.author?.displayName} size={36} />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
-          <Text variant="detailStrong" numberOfLines={1} isVerbatim style={styles.name}>
-            {authorName}
-          </Text>
-          {badge}
-        </View>
-        <Text variant="caption" color="textSecondary">
-          {age}
+        <Text variant="detailStrong" numberOfLines={1} isVerbatim>
+          {authorName}
         </Text>
+        <View style={styles.details}>
+          {badge}
+          <Text variant="caption" color="textSecondary">
+            {age}
+          </Text>
+        </View>
       </View>
       <ContentMenu
         key={post.id}
@@ -37,6 +37,5 @@ export const PostHeading = ({ targetType, post, badge, onDelete }) => {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginRight: -SPACING.md },
   texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

@@ -39,7 +39,7 @@ export const ReviewCard = ({ review, style, children }) => {
             <Avatar name={author?.displayName} />
           )}
           <View style={styles.titles}>
-            <Text variant="bodyStrong" numberOfLines={1} isVerbatim={!place && Boolean(author)}>
+            <Text variant="bodyStrong" numberOfLines={2} isVerbatim={!place && Boolean(author)}>
               {place ? getName(place, language) : getAuthorName(author, t)}
             </Text>
             <View style={styles.details}>

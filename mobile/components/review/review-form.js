@@ -51,9 +51,13 @@ export const ReviewForm = ({ place, onClose }) => {
 
   // A review that has to wait is the outbox's from here on, and its place shows its state.
   const isWaiting = hasQueued && (state === 'offline' || state === 'retrying');
+  const leaveToOutbox = useEffectEvent(() => {
+    showToast(t('review.outbox.queued'));
+    onClose();
+  });
   useEffect(() => {
-    if (isWaiting) onClose();
-  }, [isWaiting, onClose]);
+    if (isWaiting) leaveToOutbox();
+  }, [isWaiting]);
 
   const queueReview = (values) => {
     Keyboard.dismiss();

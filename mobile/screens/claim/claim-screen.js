@@ -35,7 +35,7 @@ export const ClaimScreen = ({ navigation, route }) => {
     };
     const reportPlace = {
       variant: 'outline',
-      label: t('place.suggestEdit'),
+      label: t('claim.report'),
       onPress: () => navigation.replace('ReportPlace', { placeId }),
     };
     const close = { label: t('claim.done'), onPress: () => navigation.goBack() };

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { GuideComposer } from '../../components/guide/guide-composer';
 import { GuideConversation } from '../../components/guide/guide-conversation';
 import { GuideLimit } from '../../components/guide/guide-limit';
+import { GuideSkeleton } from '../../components/guide/guide-skeleton';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
-import { SkeletonRows } from '../../components/ui/skeleton-rows';
 import { Text } from '../../components/ui/text';
 import { useAskGuide, useGuideHistory } from '../../hooks/use-guide';
 import { useTranslation } from '../../hooks/use-translation';
@@ -18,7 +18,7 @@ export const GuideScreen = () => {
 
   const renderFooter = () =>
     history.remainingCount > 0 ? (
-      <GuideComposer isBusy={ask.isPending} hasSuggestions={history.messages.length > 0} onAsk={ask.mutate} />
+      <GuideComposer isBusy={ask.isPending} messages={history.messages} onAsk={ask.mutate} />
     ) : (
       <GuideLimit />
     );
@@ -30,11 +30,7 @@ export const GuideScreen = () => {
 
   return (
     <Screen title={t('guide.title')} trailing={remaining} footer={history && renderFooter()}>
-      <QueryView
-        query={query}
-        skeleton={<SkeletonRows rowCount={3} />}
-        offline={{ message: t('guide.offlineMessage') }}
-      >
+      <QueryView query={query} skeleton={<GuideSkeleton />} offline={{ message: t('guide.offlineMessage') }}>
         {({ messages }) => <GuideConversation messages={messages} ask={ask} />}
       </QueryView>
     </Screen>
@@ -42,5 +38,5 @@ export const GuideScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  remaining: { maxWidth: '50%' },
+  remaining: { maxWidth: '60%' },
 });

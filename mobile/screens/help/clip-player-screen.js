@@ -1,8 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { ClipPlayer } from '../../components/help/clip-player';
+import { ClipSkeleton } from '../../components/help/clip-skeleton';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
-import { SkeletonRows } from '../../components/ui/skeleton-rows';
 import { StateView } from '../../components/ui/state-view';
+import { SCREEN_MARGIN } from '../../constants/theme';
 import { useClips } from '../../hooks/use-clips';
 import { useTranslation } from '../../hooks/use-translation';
 import { getClipTitle } from '../../utils/clips';
@@ -13,7 +16,7 @@ export const ClipPlayerScreen = ({ route }) => {
   const clip = query.data?.find(({ id }) => id === route.params.clipId);
   return (
     <Screen title={clip ? getClipTitle(clip, language) : t('help.title')}>
-      <QueryView query={query} skeleton={<SkeletonRows rowCount={1} />}>
+      <QueryView query={query} skeleton={<ClipSkeleton style={styles.skeleton} />}>
         {() =>
           clip ? (
             <ClipPlayer clip={clip} />
@@ -25,3 +28,7 @@ export const ClipPlayerScreen = ({ route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: { padding: SCREEN_MARGIN },
+});

@@ -1,4 +1,5 @@
 import { ClipCard } from '../../components/help/clip-card';
+import { ClipSkeleton } from '../../components/help/clip-skeleton';
 import { ClipTitleSheet } from '../../components/help/clip-title-sheet';
 import { RemoveClipSheet } from '../../components/help/remove-clip-sheet';
 import { Button } from '../../components/ui/button';
@@ -6,7 +7,6 @@ import { ListRow } from '../../components/ui/list-row';
 import { QueryView } from '../../components/ui/query-view';
 import { RowCard } from '../../components/ui/row-card';
 import { Screen } from '../../components/ui/screen';
-import { SkeletonRows } from '../../components/ui/skeleton-rows';
 import { StateView } from '../../components/ui/state-view';
 import { Text } from '../../components/ui/text';
 import { useClipEditor } from '../../hooks/use-clip-editor';
@@ -46,7 +46,7 @@ export const HelpScreen = ({ navigation }) => {
       footer={isModerator && <Button icon="add" label={t('help.add')} requiresConnection onPress={addClip} />}
     >
       <Text color="textSecondary">{t('help.introduction')}</Text>
-      <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
+      <QueryView query={query} skeleton={<ClipSkeleton />}>
         {renderClips}
       </QueryView>
       <RowCard>

@@ -2,6 +2,7 @@ import { ModeratorGate } from '../../components/moderation/moderator-gate';
 import { PlaceTools } from '../../components/moderation/place-tools';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
+import { SkeletonMenu } from '../../components/ui/skeleton-menu';
 import { usePlace } from '../../hooks/use-places';
 import { useTranslation } from '../../hooks/use-translation';
 
@@ -11,7 +12,9 @@ export const ManagePlaceScreen = ({ route }) => {
   return (
     <Screen title={t('moderation.manage.title')}>
       <ModeratorGate>
-        <QueryView query={query}>{(place) => <PlaceTools place={place} />}</QueryView>
+        <QueryView query={query} skeleton={<SkeletonMenu />}>
+          {(place) => <PlaceTools place={place} />}
+        </QueryView>
       </ModeratorGate>
     </Screen>
   );

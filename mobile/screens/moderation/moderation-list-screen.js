@@ -10,6 +10,7 @@ import { SuspensionCard } from '../../components/moderation/suspension-card';
 import { CountBadge } from '../../components/ui/count-badge';
 import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
+import { SkeletonPosts } from '../../components/ui/skeleton-posts';
 import { MODERATION_LISTS } from '../../constants/moderation';
 import { useModerationList, useQueueCounts } from '../../hooks/use-moderation';
 import { useTranslation } from '../../hooks/use-translation';
@@ -40,6 +41,7 @@ export const ModerationListScreen = ({ route }) => {
   return (
     <Screen title={t(`moderation.list.${list}.title`)} trailing={<CountBadge count={count} />}>
       <QueryList
+        skeleton={<SkeletonPosts />}
         query={query}
         renderItem={renderItem}
         empty={{

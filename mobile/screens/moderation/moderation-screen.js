@@ -7,6 +7,7 @@ import { ModeratorGate } from '../../components/moderation/moderator-gate';
 import { QueueSummary } from '../../components/moderation/queue-summary';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
+import { SkeletonMenu } from '../../components/ui/skeleton-menu';
 import { MODERATION_LISTS } from '../../constants/moderation';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useQueueCounts } from '../../hooks/use-moderation';
@@ -45,7 +46,7 @@ export const ModerationScreen = ({ navigation }) => {
   return (
     <Screen title={t('moderation.title')}>
       <ModeratorGate>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<SkeletonMenu />}>
           {({ total }) => (
             <ScrollView contentContainerStyle={styles.content}>
               <QueueSummary total={total} />

@@ -2,6 +2,7 @@ import { AccountGate } from '../../components/account/account-gate';
 import { OwnedPlaces } from '../../components/owner/owned-places';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
+import { SkeletonMenu } from '../../components/ui/skeleton-menu';
 import { StateView } from '../../components/ui/state-view';
 import { useOwnedPlaces } from '../../hooks/use-owner';
 import { useTranslation } from '../../hooks/use-translation';
@@ -33,7 +34,9 @@ export const OwnerDashboardScreen = ({ navigation, route }) => {
   return (
     <Screen title={t('owner.title')}>
       <AccountGate>
-        <QueryView query={query}>{renderPlaces}</QueryView>
+        <QueryView query={query} skeleton={<SkeletonMenu />}>
+          {renderPlaces}
+        </QueryView>
       </AccountGate>
     </Screen>
   );

@@ -21,6 +21,9 @@ export const ProfileScreen = () => {
         {user?.hasAcceptedRules && (
           <LinkRow icon="add-circle-outline" title={t('profile.addPlace')} routeName="AddPlace" />
         )}
+        {user?.hasAcceptedRules && (
+          <LinkRow icon="location-outline" title={t('claim.suggestions.title')} routeName="MySuggestions" />
+        )}
         <LinkRow icon="help-circle-outline" title={t('help.title')} routeName="Help" />
         <LinkRow icon="people-outline" title={t('account.rules.title')} routeName="Rules" />
         <LinkRow icon="information-circle-outline" title={t('profile.about.title')} routeName="About" />

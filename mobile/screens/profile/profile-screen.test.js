@@ -51,6 +51,14 @@ describe('ProfileScreen', () => {
     expect(screen.getByText('Owner dashboard')).toBeOnTheScreen();
   });
 
+  it('leads to the places that the member added', async () => {
+    await openProfile({ handlers: { 'GET /me/suggestions': { items: [] } } });
+
+    await pressButton('Places you added');
+
+    expect(await screen.findByText("You haven't added a place")).toBeOnTheScreen();
+  });
+
   it('explains a suspension', async () => {
     await openProfile({ user: buildUser({ isSuspended: true }) });
 

@@ -6,6 +6,7 @@ import { ThreadHeader } from '../../components/question/thread-header';
 import { PagedList } from '../../components/ui/paged-list';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
+import { SkeletonPosts } from '../../components/ui/skeleton-posts';
 import { StateView } from '../../components/ui/state-view';
 import { useThread } from '../../hooks/use-questions';
 import { useTranslation } from '../../hooks/use-translation';
@@ -27,7 +28,7 @@ export const QuestionScreen = ({ route }) => {
         data && <AnswerComposer question={data.question} onPosted={() => listRef.current?.scrollToEnd()} />
       }
     >
-      <QueryView query={{ ...thread, data }}>
+      <QueryView query={{ ...thread, data }} skeleton={<SkeletonPosts />}>
         {({ question, answers }) => (
           <PagedList
             ref={listRef}

@@ -23,7 +23,7 @@ const typeAnswer = async (text) => {
   fireEvent.changeText(screen.getByLabelText('Your answer'), text);
 };
 
-const submitAnswer = () => fireEvent.press(screen.getByText('Post answer'));
+const submitAnswer = () => fireEvent.press(screen.getByRole('button', { name: 'Post answer' }));
 
 describe('answering', () => {
   it('sends no answer of fewer than 5 characters', async () => {

@@ -2,15 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { RatingSummary } from '../../components/review/rating-summary';
 import { ReviewCard } from '../../components/review/review-card';
-import { PagedList } from '../../components/ui/paged-list';
-import { QueryView } from '../../components/ui/query-view';
+import { WriteReviewButton } from '../../components/review/write-review-button';
+import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
-import { StateView } from '../../components/ui/state-view';
+import { SkeletonPosts } from '../../components/ui/skeleton-posts';
 import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { usePlace } from '../../hooks/use-places';
 import { usePlaceReviews } from '../../hooks/use-reviews';
 import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
+import { canReviewPlace } from '../../utils/review-content';
 
 // The key keeps a recycled cell from showing the scroll position or the translation of another review.
 const renderReview = ({ item }) => <ReviewCard key={item.id} review={item} style={styles.review} />;
@@ -21,21 +22,25 @@ export const PlaceReviewsScreen = ({ route }) => {
   const { t, language } = useTranslation();
   const place = usePlace(placeId).data;
   const reviewsQuery = usePlaceReviews(placeId);
+  const canReview = Boolean(place) && canReviewPlace(place);
   return (
-    <Screen title={place ? getName(place, language) : t('review.listTitle')}>
-      <QueryView query={reviewsQuery}>
-        {() => (
-          <PagedList
-            query={reviewsQuery}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={place?.reviewCount > 0 ? <RatingSummary place={place} /> : null}
-            ListEmptyComponent={
-              <StateView icon="star-outline" tone="warning" title={t('review.empty.title')} />
-            }
-            renderItem={renderReview}
-          />
-        )}
-      </QueryView>
+    <Screen
+      title={place ? getName(place, language) : t('review.listTitle')}
+      footer={canReview && <WriteReviewButton place={place} />}
+    >
+      <QueryList
+        skeleton={<SkeletonPosts />}
+        query={reviewsQuery}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={place?.reviewCount > 0 ? <RatingSummary place={place} /> : null}
+        renderItem={renderReview}
+        empty={{
+          icon: 'star-outline',
+          tone: 'warning',
+          title: t('review.empty.title'),
+          message: canReview && t('review.empty.message'),
+        }}
+      />
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
+import { FormSkeleton } from '../../components/listing/form-skeleton';
 import { ReviewForm } from '../../components/review/review-form';
 import { QueryView } from '../../components/ui/query-view';
 import { Screen } from '../../components/ui/screen';
@@ -48,7 +49,7 @@ export const ReviewComposerScreen = ({ navigation, route }) => {
   if (!place) {
     return (
       <Screen title={t('review.write')}>
-        <QueryView query={placeQuery} />
+        <QueryView query={placeQuery} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
