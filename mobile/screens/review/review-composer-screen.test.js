@@ -139,6 +139,16 @@ it('closes and leaves the review queued when the request gets no response', asyn
   expect(runtime.stores.outbox.getState().items).toMatchObject([{ status: 'queued', text: TEXT }]);
 });
 
+it('confirms that a review which got no response is kept', async () => {
+  const { server } = await openComposer();
+  await fillForm();
+  server.isReachable = false;
+
+  await pressButton('Post review');
+
+  expect(await screen.findByText(/Saved on this phone/)).toBeOnTheScreen();
+});
+
 it("edits the user's posted review", async () => {
   const review = buildReview({ rating: 2 });
   const { server } = await openComposer({ review });
