@@ -1,7 +1,10 @@
-/** The guide's example questions. `name` is a key of `guide.suggestions`, and `category` gives the icon. */
+/**
+ * The guide's example questions. `name` is a key of `guide.suggestions`, and `category` gives the icon.
+ * With `usesPosition` the answer changes as the user moves, so the question is offered again.
+ */
 export const GUIDE_SUGGESTIONS = [
   { name: 'injera', category: 'restaurant' },
-  { name: 'pharmacy', category: 'pharmacy' },
+  { name: 'pharmacy', category: 'pharmacy', usesPosition: true },
   { name: 'gondar', category: 'landmark' },
   { name: 'hotel', category: 'hotel' },
 ];

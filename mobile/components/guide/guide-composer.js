@@ -22,11 +22,13 @@ export const GuideComposer = ({ isBusy, messages, onAsk }) => {
   const [text = '', setText] = useDraft('guide');
   const canAsk = !isBusy && !isOffline;
   const canSend = canAsk && !validateLength(text, LIMITS, t);
-  const suggestions = GUIDE_SUGGESTIONS.map(({ name }) => t(`guide.suggestions.${name}`)).filter(
-    (suggestion) => !messages.some(({ question }) => question === suggestion),
+  const getQuestion = ({ name }) => t(`guide.suggestions.${name}`);
+  const wasAsked = (suggestion) => messages.some(({ question }) => question === getQuestion(suggestion));
+  const suggestions = GUIDE_SUGGESTIONS.filter(
+    (suggestion) => suggestion.usesPosition || !wasAsked(suggestion),
   );
   // Before the first message, GuideWelcome lists the suggestions.
-  const hasChips = messages.length > 0 && (suggestions.length > 0 || !isGranted);
+  const hasChips = messages.length > 0 && text === '' && !isOffline;
 
   const sendText = () => {
     if (!canSend) return;
@@ -37,12 +39,12 @@ export const GuideComposer = ({ isBusy, messages, onAsk }) => {
 
   return (
     <>
-      {hasChips && text === '' && !isOffline && (
+      {hasChips && (
         <HorizontalScroll style={styles.suggestions}>
           {!isGranted && (
             <Chip icon="navigate-outline" label={t('guide.useLocation')} onPress={requestLocation} />
           )}
-          {suggestions.map((question) => (
+          {suggestions.map(getQuestion).map((question) => (
             <Chip key={question} label={question} disabled={!canAsk} onPress={() => onAsk(question)} />
           ))}
         </HorizontalScroll>

@@ -15,7 +15,7 @@ export const ClipPoster = ({ clip, contentFit = 'cover', style }) => {
         <Photo
           mediaKey={clip.posterKey}
           contentFit={contentFit}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.black }]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.brandDeep }]}
         />
       ) : (
         <Pattern />

@@ -35,6 +35,12 @@ describe('GuideScreen', () => {
     expect(screen.queryByRole('button', { name: MESSAGE.question })).toBeNull();
   });
 
+  it('suggests a question about nearby places again', async () => {
+    await renderGuide([{ ...MESSAGE, question: 'Pharmacy near me' }]);
+
+    expect(await screen.findByRole('button', { name: 'Pharmacy near me' })).toBeOnTheScreen();
+  });
+
   it('offers to turn on location', async () => {
     await renderGuide([MESSAGE]);
 
