@@ -1,5 +1,7 @@
 // Starts the dev server, the phone bundler and the browser preview. One Ctrl-C stops all three.
 import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -22,10 +24,31 @@ const waitForResponse = async (url) => {
   while (!(await fetch(url).catch(() => null))?.ok) await sleep(POLL_INTERVAL_MS);
 };
 
+const isPortInUse = async (port) => {
+  const server = createServer().listen(port);
+  try {
+    await once(server, 'listening');
+    await once(server.close(), 'close');
+    return false;
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') throw error;
+    return true;
+  }
+};
+
 if (spawnSync('go', ['version']).error) {
-  console.error('Go is not on PATH. Install Go 1.26 or later.');
+  console.error('Go is not on PATH. README.md names the version to install.');
   process.exit(1);
 }
+for (const port of [serverPort, bundlerPort, previewPort]) {
+  if (await isPortInUse(port)) {
+    console.error(`Port ${port} is in use. Set PORT to the first of three free ports.`);
+    process.exit(1);
+  }
+}
+console.log(
+  'Starting. The first start compiles the server and imports the places, and then prints a QR code.',
+);
 
 const lanAddress = process.env.LAN_ADDRESS ?? findLanAddress();
 const expoEnvironment = {

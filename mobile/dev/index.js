@@ -5,6 +5,7 @@ import { createApp } from '../App';
 import { browserFileStore } from './browser-file-store';
 import { browserTokenStore } from './browser-token-store';
 import { previewMap } from './map';
+import { isWiderThanPhone, showPhoneFrame } from './phone-frame';
 
 const DEFAULT_API_PORT = '8080';
 
@@ -18,12 +19,15 @@ const style = document.createElement('style');
 style.textContent = 'input, textarea { outline: none; }';
 document.head.append(style);
 
-const { App } = createApp({
-  apiUrl: `http://${window.location.hostname}:${apiPort}`,
-  crashReporter: { report: console.error },
-  fileStore: browserFileStore,
-  map: previewMap,
-  tokenStore: browserTokenStore,
-});
-
-registerRootComponent(App);
+if (isWiderThanPhone()) {
+  showPhoneFrame();
+} else {
+  const { App } = createApp({
+    apiUrl: `http://${window.location.hostname}:${apiPort}`,
+    crashReporter: { report: console.error },
+    fileStore: browserFileStore,
+    map: previewMap,
+    tokenStore: browserTokenStore,
+  });
+  registerRootComponent(App);
+}
