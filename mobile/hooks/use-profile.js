@@ -6,15 +6,8 @@ import { usePagedQuery } from './use-paged-query';
 import { useApiClient, useAppStore, useRuntime } from './use-runtime';
 import { useUser } from './use-session';
 import { CONTENT_QUERY_KEYS } from './use-write';
-import {
-  deleteAccount,
-  fetchOwnPosts,
-  fetchProfile,
-  revokeSession,
-  updateProfile,
-} from '../services/account-service';
+import { fetchOwnPosts, fetchProfile, updateProfile } from '../services/account-service';
 import { invalidateKeys } from '../services/query-client';
-import { signOut } from '../services/sign-out';
 
 export const PROFILE_KEY = ['me', 'profile'];
 const UNREAD_POLL_INTERVAL_MS = 60_000;
@@ -71,31 +64,5 @@ export const useOwnPosts = (postType) => {
     queryKey: ['me', postType],
     fetchPage: (options) => fetchOwnPosts(client, postType, options),
     staleTime: 0,
-  });
-};
-
-/** Returns a function that signs out without waiting for the server, so that it works offline too. */
-export const useRevokeAndSignOut = () => {
-  const runtime = useRuntime();
-  const { mutate: revoke } = useMutation({
-    mutationFn: (token) => revokeSession(runtime.apiClient, token),
-    networkMode: 'online',
-  });
-  return () => {
-    const { token } = runtime.stores.session.getState();
-    if (token) revoke(token);
-    return signOut(runtime);
-  };
-};
-
-/** `mutate` takes whether to delete the user's posts too. */
-export const useDeleteAccount = ({ onSuccess }) => {
-  const runtime = useRuntime();
-  return useMutation({
-    mutationFn: (deletePosts) => deleteAccount(runtime.apiClient, deletePosts),
-    onSuccess: () => {
-      onSuccess();
-      return signOut(runtime);
-    },
   });
 };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Linking, Modal } from 'react-native';
 
 import { TRANSLATORS } from '../locales';
+import { Refusal } from '../test/fake-server';
 import { createPopulatedServer, MODERATOR, PLACE } from '../test/populated-server';
 import { renderApp } from '../test/render-app';
 
@@ -126,6 +127,16 @@ describe('a link', () => {
 
     const actual = runtime.navigationRef.getRootState().routes.map(({ name }) => name);
     expect(actual).toEqual(['Tabs', 'ReviewComposer']);
+  });
+
+  it('with a truncated id says that it is incomplete', async () => {
+    const { server } = await openApp();
+    server.handlers['GET /places/:id'] = () =>
+      Promise.reject(new Refusal(422, { fields: { id: 'Invalid.' } }));
+
+    await followLink(`sefer://place/${PLACE.id.slice(0, 20)}`);
+
+    expect(await screen.findByText(t('common.error.incompleteLink'))).toBeOnTheScreen();
   });
 
   it('to a tab closes the screens above the tabs', async () => {

@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 /**
  * The geometry of a photo that is moved and zoomed behind a fixed frame.
  * At zoom 1 the photo just covers the frame. An offset is the distance between their centres, in points.
@@ -9,11 +11,6 @@
 const MAX_ZOOM = 5;
 
 export const IDENTITY_TRANSFORM = { zoom: 1, x: 0, y: 0 };
-
-const clampValue = (value, minimum, maximum) => {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-};
 
 /** Returns the largest size with `aspectRatio` inside `bounds`. */
 export const fitSize = (aspectRatio, bounds) => {
@@ -36,20 +33,20 @@ export const getCoverSize = (aspectRatio, frame) => {
  */
 export const clampTransform = (transform, content, frame) => {
   'worklet';
-  const zoom = clampValue(transform.zoom, 1, MAX_ZOOM);
+  const zoom = clamp(transform.zoom, 1, MAX_ZOOM);
   const maxX = Math.max(0, (content.width * zoom - frame.width) / 2);
   const maxY = Math.max(0, (content.height * zoom - frame.height) / 2);
   return {
     zoom,
-    x: clampValue(transform.x, -maxX, maxX),
-    y: clampValue(transform.y, -maxY, maxY),
+    x: clamp(transform.x, -maxX, maxX),
+    y: clamp(transform.y, -maxY, maxY),
   };
 };
 
 /** Multiplies the zoom of `transform` by `factor`, around the centre of the frame. */
 export const scaleTransform = (transform, factor) => {
   'worklet';
-  const zoom = clampValue(transform.zoom * factor, 1, MAX_ZOOM);
+  const zoom = clamp(transform.zoom * factor, 1, MAX_ZOOM);
   const appliedFactor = zoom / transform.zoom;
   return { zoom, x: transform.x * appliedFactor, y: transform.y * appliedFactor };
 };
@@ -63,9 +60,9 @@ export const scaleTransform = (transform, factor) => {
 export const getCropRectangle = (photo, frame, { zoom, x, y }) => {
   const pixelsPerPoint = photo.width / (getCoverSize(photo.width / photo.height, frame).width * zoom);
   const getSpan = (photoLength, frameLength, offset) => {
-    const length = clampValue(Math.round(frameLength * pixelsPerPoint), 1, photoLength);
+    const length = clamp(Math.round(frameLength * pixelsPerPoint), 1, photoLength);
     const origin = Math.round((photoLength - length) / 2 - offset * pixelsPerPoint);
-    return [clampValue(origin, 0, photoLength - length), length];
+    return [clamp(origin, 0, photoLength - length), length];
   };
   const [originX, width] = getSpan(photo.width, frame.width, x);
   const [originY, height] = getSpan(photo.height, frame.height, y);

@@ -1,9 +1,9 @@
 import { CalendarDate, EthiopicCalendar, toCalendar } from '@internationalized/date';
 
 import { TRANSLATORS } from '../locales';
+import { MINUTES_PER_DAY } from './opening-hours';
 
 const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MAX_RELATIVE_DAYS = 7;
 // The Ethiopian clock counts from dawn: 07:00 is 1 o'clock.
 const ETHIOPIAN_CLOCK_OFFSET_HOURS = 6;

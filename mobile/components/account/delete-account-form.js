@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useDeleteAccount } from '../../hooks/use-profile';
+import { useDeleteAccount } from '../../hooks/use-sign-out';
 import { useToast } from '../../hooks/use-toast';
 import { useTranslation } from '../../hooks/use-translation';
 import { Button } from '../ui/button';

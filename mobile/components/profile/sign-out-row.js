@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useDraftCount } from '../../hooks/use-draft';
 import { useOutboxItems } from '../../hooks/use-outbox';
-import { useRevokeAndSignOut } from '../../hooks/use-profile';
 import { useUnsentSaveCount } from '../../hooks/use-saved-places';
+import { useSignOut } from '../../hooks/use-sign-out';
 import { useTranslation } from '../../hooks/use-translation';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { ListRow } from '../ui/list-row';
@@ -17,7 +17,7 @@ export const SignOutRow = () => {
     drafts: useDraftCount(),
     saves: useUnsentSaveCount(),
   };
-  const signOut = useRevokeAndSignOut();
+  const signOut = useSignOut();
   return (
     <>
       <ListRow

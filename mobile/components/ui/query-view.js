@@ -37,6 +37,10 @@ export const QueryView = ({ query, skeleton = <SkeletonRows />, offline, notFoun
       />
     );
   }
+  // Only a link can hold a malformed id.
+  if (query.error?.fields?.id) {
+    return <StateView tone="neutral" icon="help-circle-outline" title={t('common.error.incompleteLink')} />;
+  }
   if (query.isError && !query.isFetching) {
     return (
       <StateView
