@@ -90,7 +90,7 @@ func getSilentLetterCost(word string, index int) int {
 		return 0
 	case index == len(word)-1 && strings.IndexByte("aou", letter) >= 0:
 		return costConsonant
-	case letter == 'e' || letter == 'i':
+	case letter == 'e' || letter == 'i' || index > 0 && strings.HasPrefix(word[index-1:], "igh"):
 		return costMinor
 	case isVowel(rune(letter)) || index > 0 && (letter == 'y' || letter == 'w'):
 		return costVowel

@@ -66,6 +66,7 @@ func TestToAmharicMatchesTitleToGenderOfSaint(t *testing.T) {
 func TestToAmharicTransliteratesEthiopianWords(t *testing.T) {
 	assertConversions(t, untrained.ToAmharic, map[string]string{
 		"Girma": "ግርማ", "Agegnehu": "አገኘሁ", "Gerbi": "ገርቢ", "Abebe": "አበበ", "Shone": "ሾኔ", "K'orar": "ቆራር",
+		"Bilate": "ቢላቴ",
 	})
 }
 
@@ -165,6 +166,7 @@ func TestToEnglishSeparatesAffixesOfKnownWords(t *testing.T) {
 	assertConversions(t, untrained.ToEnglish, map[string]string{
 		"የጎንደር ሆቴልና ሪዞርት": "Gondar Hotel and Resort",
 		"የካ ጣና ሆቴል":       "Yeka Tana Hotel",
+		"ጴጥሮስ ወ ጳውሎስ":     "Petros and Paulos",
 	})
 }
 
@@ -174,6 +176,10 @@ func TestToEnglishDoesNotTranslateDedicationOfChurch(t *testing.T) {
 
 func TestToEnglishOmitsFoundingYear(t *testing.T) {
 	assert.Equal(t, "St. Mary Church", untrained.ToEnglish("ቅድስት ማርያም ቤተ ክርስቲያን በ፲፱፻፶ ዓ.ም ተመሠረተ"))
+}
+
+func TestToEnglishPutsNoSpaceBeforeComma(t *testing.T) {
+	assert.Equal(t, "Tana, Bole", untrained.ToEnglish("ጣና ፣ ቦሌ"))
 }
 
 func TestToEnglishReadsAcronymsAndOrdinals(t *testing.T) {

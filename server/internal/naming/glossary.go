@@ -19,11 +19,6 @@ import (
 //go:embed glossary
 var glossaryFiles embed.FS
 
-const (
-	properWordFiles = "glossary/proper/*.txt"
-	loanwordFiles   = "glossary/loanwords/*.txt"
-)
-
 // glossarySources lists the files in order of precedence.
 var glossarySources = []struct {
 	pattern string
@@ -32,8 +27,8 @@ var glossarySources = []struct {
 	{"glossary/organizations.txt", kindProper},
 	{"glossary/nouns.txt", kindNoun},
 	{"glossary/terms.txt", kindTerm},
-	{properWordFiles, kindProper},
-	{loanwordFiles, kindProper},
+	{"glossary/proper/*.txt", kindProper},
+	{"glossary/loanwords/*.txt", kindProper},
 }
 
 // senseSources lists the files that take precedence in a name with one of the trigger words, first match first.

@@ -41,6 +41,10 @@ func trainLetterModel(spellings []Pair) letterModel {
 	examples := map[byte][]example{}
 	for _, spelling := range spellings {
 		readings := alignLetters(spelling.En, listPhonemes(spelling.Am)).readings
+		hasSilentEnd := strings.HasSuffix(spelling.En, "e") && readings[len(readings)-1] == ""
+		if hasSilentEnd && detectOrthography(spelling.En) == ethiopianOrthography {
+			continue // An English word that looks Ethiopian (lime) would silence the last letter of Bilate.
+		}
 		for index, context := range listLetterContexts(spelling.En) {
 			letter := spelling.En[index]
 			examples[letter] = append(examples[letter], example{context.features, readings[index]})

@@ -1,10 +1,6 @@
 package naming
 
-import (
-	"regexp"
-	"slices"
-	"sync"
-)
+import "regexp"
 
 // orthography is one way of spelling words in Latin letters.
 type orthography struct {
@@ -34,44 +30,8 @@ var (
 	nonSomaliPattern = regexp.MustCompile(`[pvz]|c[hklrt]|th|^[^aeiou][lrt]|(ce|tion|ing)s?$`)
 	// These spellings occur in English words and not in romanized Ethiopian ones.
 	englishPattern = regexp.MustCompile(
-		`^th|th$|ph|ght|wh|chr|str|ee|oo|ea[cdfklmnprtv]|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|[ts]ion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
+		`^th|th$|ph|ght|wh|chr|str|ee|oo|ea[cdfklmnprtv]|x|c([^h]|$)|^s[ptkl]|ou[nrst]|ow(n|er|$)|tion|[^t]sion|ture|(ing|ment|ness|ive|ous|ism|land|ers)$|[^aeiou]y$`)
 )
-
-// minEnglishProbability is above one half, because the glossary has more English words than the directory.
-const minEnglishProbability = 0.75
-
-// loadEnglishClassifier tells the glossary's loanwords from its Ethiopian words.
-var loadEnglishClassifier = sync.OnceValue(func() *classifier {
-	var examples []example
-	for _, source := range [][2]string{{loanwordFiles, englishOrthography.name}, {properWordFiles, ethiopianOrthography.name}} {
-		for _, line := range mustReadGlossary(source[0]) {
-			for _, word := range listLatinWords(line.english[0]) {
-				examples = append(examples, example{listLetterGroups(word), source[1]})
-			}
-		}
-	}
-	return trainClassifier(examples)
-})
-
-// listLetterGroups returns the substrings of word of up to three letters, counting its two ends as letters.
-func listLetterGroups(word string) []string {
-	groups := []string{""}
-	padded := "#" + word + "#"
-	for start := range padded {
-		for end := start + 1; end <= min(start+3, len(padded)); end++ {
-			groups = append(groups, padded[start:end])
-		}
-	}
-	return groups
-}
-
-func isEnglishWord(word string) bool {
-	if englishPattern.MatchString(word) {
-		return true
-	}
-	trained := loadEnglishClassifier()
-	return trained.predict(listLetterGroups(word))[slices.Index(trained.classes, englishOrthography.name)] >= minEnglishProbability
-}
 
 func isSomaliSpelling(word string) bool {
 	return somaliPattern.MatchString(word) && !nonSomaliPattern.MatchString(word)
@@ -84,7 +44,7 @@ func detectOrthography(word string) *orthography {
 		return oromoOrthography
 	case gazetteerPattern.MatchString(word):
 		return gazetteerOrthography
-	case isEnglishWord(word):
+	case englishPattern.MatchString(word):
 		return englishOrthography
 	}
 	return ethiopianOrthography

@@ -35,7 +35,7 @@ func (g *Generator) ToEnglish(name string) string {
 // splitAffixes separates the prefixes, and the suffix ና ("and"), from a stem that is a known word.
 func (g *Generator) splitAffixes(word token) []token {
 	switch word.text {
-	case "ና":
+	case "ና", "ወ":
 		word.text = "and"
 	case genitiveMarker:
 		return nil

@@ -35,6 +35,7 @@ var (
 		"’", "'", "‘", "'", "`", "'", "´", "'", "ʼ", "'", "ʻ", "'", "ʽ", "'", "_", " ",
 		"፡", " ", "።", " ", "፣", ",", "፤", ",", "፥", ",", "፦", ",", "፧", "?", "፨", " ", "፠", " ", "&", " and ",
 	)
+	spacingReplacer = strings.NewReplacer(" ,", ",", " ፣", "፣")
 )
 
 // splitName returns the tokens of name, with their separators.
@@ -73,7 +74,7 @@ func joinTokens(tokens []token) string {
 			name.WriteString(current.text + current.separator)
 		}
 	}
-	return strings.Join(strings.Fields(name.String()), " ")
+	return spacingReplacer.Replace(strings.Join(strings.Fields(name.String()), " "))
 }
 
 func isLatinLetter(character rune) bool {

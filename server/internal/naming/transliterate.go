@@ -18,7 +18,9 @@ const (
 
 var (
 	// These accents mark the fifth order in gazetteer, French and Italian spellings.
-	accentReplacer   = strings.NewReplacer("ē", "ie", "é", "ie", "è", "ie", "ê", "ie", "ä", "e", "ø", "o", "ß", "s", "ı", "i")
+	accentReplacer = strings.NewReplacer("ē", "ie", "é", "ie", "è", "ie", "ê", "ie", "ä", "e", "ø", "o", "ß", "s", "ı", "i")
+	// glideReplacer spells the vowels of Sofia as Amharic does, where the model leaves them apart.
+	glideReplacer    = strings.NewReplacer("iʔa", "iya", "iʔo", "iyo")
 	nonLetterPattern = regexp.MustCompile(`[^a-z']`)
 )
 
@@ -43,7 +45,7 @@ func (g *Generator) transliterateWord(word string) string {
 		return best
 	}
 	for _, current := range g.loadLetterModel().listCandidates(word) {
-		spelling, score := composeSyllables(current.phonemes), current.logProbability
+		spelling, score := composeSyllables(glideReplacer.Replace(current.phonemes)), current.logProbability
 		if known, ok := g.amharicWords[buildWordKey(spelling)]; ok && utf8.RuneCountInString(spelling) >= minKnownWordLength {
 			spelling, score = known.text, score+knownWordBonus+countWeight*math.Log(float64(known.count))
 		}
