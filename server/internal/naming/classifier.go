@@ -9,6 +9,8 @@ import (
 const (
 	epochCount   = 4
 	learningRate = 0.05
+	// minWeight is the largest weight of a feature that is dropped after training, to save memory.
+	minWeight = 0.02
 )
 
 // example is one input of a classifier, with its correct class.
@@ -38,7 +40,18 @@ func trainClassifier(examples []example) *classifier {
 			trained.update(examples[index])
 		}
 	}
+	trained.dropWeakFeatures()
 	return trained
+}
+
+func (c *classifier) dropWeakFeatures() {
+	kept := map[string][]float32{}
+	for feature, weights := range c.weights {
+		if slices.Max(weights) > minWeight {
+			kept[feature] = weights
+		}
+	}
+	c.weights = kept
 }
 
 func (c *classifier) update(current example) {

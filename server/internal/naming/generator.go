@@ -8,8 +8,6 @@ import (
 	"maps"
 	"slices"
 	"sync"
-
-	"sefer/internal/amharic"
 )
 
 const somaliRegionID = "ET05"
@@ -46,9 +44,7 @@ func (v Vocabulary) BuildGenerator() *Generator {
 	amharicVotes := voteCounts{}
 	for _, counts := range []map[string]int{v.WordCounts, glossary.vocabulary.WordCounts} {
 		for word, count := range counts {
-			if amharic.HasEthiopic(word) {
-				amharicVotes.addVotes(buildWordKey(word), word, count)
-			}
+			amharicVotes.addVotes(buildWordKey(word), word, count)
 		}
 	}
 	spellings := slices.Concat(glossary.vocabulary.listSpellings(), v.listSpellings())

@@ -14,24 +14,24 @@ import (
 type Vocabulary struct {
 	// Spellings counts, for each Latin word, the Ethiopic words of the same sound in its bilingual names.
 	Spellings map[string]map[string]int `json:"spellings"`
-	// WordCounts counts the names in which each word occurs, in either script.
+	// WordCounts counts the occurrences of each Ethiopic word.
 	WordCounts map[string]int `json:"wordCounts"`
 }
 
-// Learn returns the vocabulary of names. One side of a pair may be empty. A repeated pair counts once.
+// Learn returns the vocabulary of names. A name with only Am adds to WordCounts. A repeated pair counts once.
 func Learn(names []Pair) Vocabulary {
 	spellings, wordCounts := voteCounts{}, map[string]int{}
 	isSeen := map[Pair]bool{}
 	for _, name := range names {
-		if isSeen[name] {
+		if name.Am == "" || isSeen[name] {
 			continue
 		}
 		isSeen[name] = true
-		latinWords, amharicWords := listLatinWords(name.En), listAmharicWords(name.Am)
-		for _, word := range slices.Concat(latinWords, amharicWords) {
+		amharicWords := listAmharicWords(name.Am)
+		for _, word := range amharicWords {
 			wordCounts[word]++
 		}
-		for _, latinWord := range latinWords {
+		for _, latinWord := range listLatinWords(name.En) {
 			if amharicWord, ok := findSameSound(latinWord, amharicWords); ok {
 				spellings.addVotes(latinWord, amharicWord, 1)
 			}
