@@ -3,6 +3,7 @@ package naming
 import (
 	"slices"
 	"strings"
+	"sync"
 )
 
 // genitiveMarker stands for "of" between translation and reordering.
@@ -15,6 +16,14 @@ const (
 
 // femaleSaints holds the names that take the feminine title.
 var femaleSaints = []string{"ማርያም", "አርሴማ", "ልደታ", "ሥላሴ", "ኪዳነ ምሕረት", "ኪዳነ", "ሐና", "ሃና", "ሀና", "ቴሬዛ", "ድንግል", "በዓታ"}
+
+var loadReligiousNames = sync.OnceValue(func() map[string]bool {
+	names := map[string]bool{}
+	for _, line := range mustReadGlossary("glossary/proper/religion.txt") {
+		names[line.amharic[0]] = true
+	}
+	return names
+})
 
 // applyAmharicGrammar reorders and inflects each part of a translated name, between its punctuation marks.
 func applyAmharicGrammar(tokens []token) []token {
@@ -35,11 +44,15 @@ func applyAmharicGrammar(tokens []token) []token {
 // omitDenomination drops "Orthodox" from "St. Gabriel Orthodox Church". In Amharic the dedication implies it.
 func omitDenomination(part []token) []token {
 	for index := 1; index < len(part)-1; index++ {
-		if part[index].text == "ኦርቶዶክስ" && part[index+1].text == "ቤተ ክርስቲያን" && part[index-1].kind == kindProper {
+		if part[index].text == "ኦርቶዶክስ" && part[index+1].text == "ቤተ ክርስቲያን" && slices.ContainsFunc(part[:index], isDedication) {
 			return slices.Concat(part[:index], part[index+1:])
 		}
 	}
 	return part
+}
+
+func isDedication(current token) bool {
+	return current.text == maleSaintTitle || loadReligiousNames()[current.text]
 }
 
 // attachConjunctions writes "and" after a translated word as the suffix ና: ባርና ሬስቶራንት.
