@@ -78,6 +78,15 @@ func TestGuideFindsWordThatOnlyReviewContains(t *testing.T) {
 	assert.Equal(t, []string{"Sample Corner"}, listCitedNames(askGuide(server.NewVisitor(), "a cafe with chessboards")))
 }
 
+func TestGuideDoesNotReadOneLetterWordsAsInitials(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	createGuidePlace(server, "I.A. Hotel", model.CategoryHotel)
+	createGuidePlace(server, "Sample Pharmacy", model.CategoryPharmacy)
+
+	assert.Equal(t, []string{"Sample Pharmacy"}, listCitedNames(askGuide(server.NewVisitor(), "I have a headache")))
+}
+
 func TestGuideAnswersTripPlanWithLandmarks(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

@@ -10,8 +10,8 @@ const (
 	bestPhrases    = "best, top, top rated, best rated, highest rated, ምርጥ, ምርጡ, የተሻለ, የተሻለው"
 )
 
-// fillerPhrases carry no request.
-const fillerPhrases = "hi, hello, selam, thanks, thank you, im, id, am, was, be, it, its, this, that, these, here, has, have, " +
+// fillerPhrases carry no request. Search ignores "i" and "a" too, but would read the two together as initials.
+const fillerPhrases = "i, a, hi, hello, selam, thanks, thank you, im, id, am, was, be, it, its, this, that, these, here, has, have, " +
 	"does, should, could, would, will, like, love, how, who, when, about, tell, know, give, list, suggest, help, " +
 	"wheres, whats, something, somewhere, anywhere, anything, go, going, try, take, serve, serves, serving, sell, sells, " +
 	"from, our, us, your, very, really, most, more, one, two, three, few, day, days, night, nights, tonight, tomorrow, " +
