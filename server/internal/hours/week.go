@@ -5,7 +5,7 @@ import "time"
 
 const minutesPerDay = 24 * 60
 
-// MinutesPerWeek is the end of Sunday in the unit of MinuteOfWeek.
+// MinutesPerWeek is the end of Sunday in the unit of GetMinuteOfWeek.
 const MinutesPerWeek = 7 * minutesPerDay
 
 // AddisAbaba is Ethiopia's time zone, which has no daylight saving time.
@@ -22,8 +22,8 @@ type Interval struct {
 // Week is a weekly schedule. Nil means unknown.
 type Week []Interval
 
-// MinuteOfWeek returns the minutes from Monday 00:00 in Addis Ababa to instant.
-func MinuteOfWeek(instant time.Time) int {
+// GetMinuteOfWeek returns the minutes from Monday 00:00 in Addis Ababa to instant.
+func GetMinuteOfWeek(instant time.Time) int {
 	local := instant.In(AddisAbaba)
 	dayIndex := (int(local.Weekday()) + 6) % 7
 	return dayIndex*minutesPerDay + local.Hour()*60 + local.Minute()
@@ -31,7 +31,7 @@ func MinuteOfWeek(instant time.Time) int {
 
 // IsOpenAt reports whether an interval contains instant.
 func (w Week) IsOpenAt(instant time.Time) bool {
-	minute := MinuteOfWeek(instant)
+	minute := GetMinuteOfWeek(instant)
 	for _, interval := range w {
 		start := interval.Day*minutesPerDay + interval.Open
 		elapsed := (minute - start + MinutesPerWeek) % MinutesPerWeek

@@ -102,7 +102,7 @@ func (k pageKey) isFirstPage() bool {
 func newPageKey(request Request, now time.Time) (pageKey, error) {
 	key := pageKey{Criteria: request.Criteria, limit: cmp.Or(request.Page.Limit, page.DefaultLimit)}
 	if request.OpenNow {
-		key.minuteOfWeek = hours.MinuteOfWeek(now)
+		key.minuteOfWeek = hours.GetMinuteOfWeek(now)
 	}
 	if request.Page.Cursor != "" {
 		err := page.DecodeCursor(request.Page.Cursor, &key.cursor)
