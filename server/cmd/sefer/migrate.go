@@ -1,7 +1,7 @@
 package main
 
 import (
-	"sefer/internal/database"
+	"sefer/internal/app"
 
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"
@@ -10,10 +10,10 @@ import (
 func newMigrateCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "migrate",
-		Short: "Apply the pending database migrations",
+		Short: "Apply the pending database migrations and update the search index",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return runWithDatabase(func(db *gorm.DB) error { return database.Migrate(command.Context(), db) })
+			return runWithDatabase(func(db *gorm.DB) error { return app.Migrate(command.Context(), db) })
 		},
 	}
 }

@@ -19,7 +19,6 @@ import (
 	"sefer/dev/sampledata"
 	"sefer/internal/app"
 	"sefer/internal/config"
-	"sefer/internal/database"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/johannesboyne/gofakes3/backend/s3bolt"
@@ -80,7 +79,7 @@ func run(ctx context.Context) (err error) {
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
 
-	if err := database.Migrate(ctx, server.DB); err != nil {
+	if err := app.Migrate(ctx, server.DB); err != nil {
 		return err
 	}
 	if err := seedDatabase(ctx, server, dev); err != nil {

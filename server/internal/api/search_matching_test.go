@@ -56,6 +56,11 @@ func TestSearchFindsName(t *testing.T) {
 		{"words in another order", "grand sheraton", "Sheraton Grand Palace"},
 		{"category in the other language", "habesha restaurant", "ሐበሻ ምግብ ቤት"},
 		{"one word that the name lacks", "sheraton luxury", "Sheraton Grand Palace"},
+		{"English pronunciation", "ፎርቹን", "Fortune Lodge"},
+		{"suffix that the name lacks", "developmental", "Development Lodge"},
+		{"translated phrase", "Covenant of Mercy", "ኪዳነ ምሕረት"},
+		{"word of the glossary", "butchery", "ሥጋ ቤት አምባ"},
+		{"Ethiopic abbreviation", "Goro Secondary", "ጎሮ 2ኛ ደረጃ"},
 		{"name of category words", "The Bank Cafe", "The Bank Cafe"},
 		{"name of another area", "Gondar Hotel", "Gondar Hotel"},
 	}

@@ -15,6 +15,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 const deleteInactiveEntriesSQL = `
@@ -23,9 +24,10 @@ const deleteInactiveEntriesSQL = `
 
 const upsertEntriesSQL = `
 	INSERT INTO search_entries AS stored (place_id, lat, lng, avg_rating, review_count, category,
-		region_id, zone_id, city_id, sub_city_id, neighbourhood_id, open_minutes, names, terms)
+		region_id, zone_id, city_id, sub_city_id, neighbourhood_id, open_minutes, names, terms, is_notable)
 	SELECT id, lat, lng, avg_rating, review_count, category,
-		region_id, zone_id, city_id, sub_city_id, neighbourhood_id, open_minutes::int4multirange, names, string_to_array(terms, ' ')
+		region_id, zone_id, city_id, sub_city_id, neighbourhood_id, open_minutes::int4multirange, names, string_to_array(terms, ' '),
+		source = 'curated'
 	FROM unnest(@ids::uuid[], @openMinutes::text[], @names::text[], @terms::text[]) AS entry (id, open_minutes, names, terms)
 	JOIN places USING (id)
 	WHERE status = 'active'
@@ -34,10 +36,10 @@ const upsertEntriesSQL = `
 		lat = excluded.lat, lng = excluded.lng, category = excluded.category,
 		region_id = excluded.region_id, zone_id = excluded.zone_id, city_id = excluded.city_id,
 		sub_city_id = excluded.sub_city_id, neighbourhood_id = excluded.neighbourhood_id,
-		open_minutes = excluded.open_minutes, names = excluded.names, terms = excluded.terms
-	WHERE (stored.lat, stored.lng, stored.category, stored.names, stored.terms,
+		open_minutes = excluded.open_minutes, names = excluded.names, terms = excluded.terms, is_notable = excluded.is_notable
+	WHERE (stored.lat, stored.lng, stored.category, stored.names, stored.terms, stored.is_notable,
 			stored.region_id, stored.zone_id, stored.city_id, stored.sub_city_id, stored.neighbourhood_id)
-		IS DISTINCT FROM (excluded.lat, excluded.lng, excluded.category, excluded.names, excluded.terms,
+		IS DISTINCT FROM (excluded.lat, excluded.lng, excluded.category, excluded.names, excluded.terms, excluded.is_notable,
 			excluded.region_id, excluded.zone_id, excluded.city_id, excluded.sub_city_id, excluded.neighbourhood_id)`
 
 const updateOpenMinutesSQL = `
@@ -85,6 +87,17 @@ func IndexPlaces(tx *gorm.DB, places []model.Place) error {
 		return err
 	}
 	return area.IncrementVersion(tx)
+}
+
+// IndexAllPlaces brings every entry up to date with the word lists of this release. It writes only those that differ.
+func IndexAllPlaces(db *gorm.DB) error {
+	const batchSize = 5000
+	var places []model.Place
+	return db.Transaction(func(tx *gorm.DB) error {
+		// The lock keeps an owner's rename from being indexed under the former name.
+		return tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
+			FindInBatches(&places, batchSize, func(*gorm.DB, int) error { return IndexPlaces(tx, places) }).Error
+	})
 }
 
 // executeStatements returns the number of rows that statements changed.

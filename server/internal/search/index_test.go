@@ -48,3 +48,25 @@ func TestCachedPageFollowsHours(t *testing.T) {
 
 	assert.Len(t, mustSearch(t, service, request).Places, 1)
 }
+
+func TestIndexAllPlacesRewritesOutdatedTerms(t *testing.T) {
+	t.Parallel()
+	db := databasetest.New(t)
+	hotels := createHotels(t, db, 1)
+	require.NoError(t, db.Exec("UPDATE search_entries SET names = 'outdated', terms = '{outdated}'").Error)
+
+	require.NoError(t, search.IndexAllPlaces(db))
+
+	assert.Len(t, mustSearch(t, newService(db), newRequest(hotels[0].NameEn, 0)).Places, 1)
+}
+
+func TestIndexAllPlacesKeepsDirectoryVersionOfCurrentIndex(t *testing.T) {
+	t.Parallel()
+	db := databasetest.New(t)
+	createHotels(t, db, 1)
+	expected := readDirectoryVersion(t, db)
+
+	require.NoError(t, search.IndexAllPlaces(db))
+
+	assert.Equal(t, expected, readDirectoryVersion(t, db))
+}

@@ -49,17 +49,19 @@ func newFilter(key pageKey, areas *area.Catalog) (filter, bool) {
 }
 
 // selectPlaces returns the places that pass explicit and answer parsed, which is the reading of text.
-func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Query, explicit filter) (selection, error) {
+func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Query, vocabulary *term.Vocabulary, explicit filter) (selection, error) {
 	// Punctuation alone, such as "%", is a query that no name contains.
 	if strings.TrimSpace(text) != "" && len(term.Split(text)) == 0 {
 		return selection{}, nil
 	}
-	candidates, err := s.findCandidates(ctx, parsed, explicit)
+	matches, err := rank.Find(parsed, vocabulary, func(terms []string) ([]rank.Candidate, error) {
+		return s.findCandidates(ctx, terms, parsed.Area, explicit)
+	})
 	if err != nil {
 		return selection{}, fmt.Errorf("find candidates: %w", err)
 	}
 	selected := selection{topics: parsed.Topics}
-	for _, match := range rank.Assign(parsed, candidates) {
+	for _, match := range matches {
 		selected.namedIDs = append(selected.namedIDs, match.ID)
 		selected.namedBuckets = append(selected.namedBuckets, int32(match.Bucket))
 	}
@@ -75,18 +77,17 @@ func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Q
 	return selected, nil
 }
 
-func (s *Service) findCandidates(ctx context.Context, parsed *query.Query, explicit filter) ([]rank.Candidate, error) {
-	terms := rank.ListQueryTerms(parsed)
+func (s *Service) findCandidates(ctx context.Context, terms []string, named *model.Area, explicit filter) ([]rank.Candidate, error) {
 	if len(terms) == 0 {
 		return nil, nil
 	}
 	var built statement
 	// IS TRUE keeps the planner from preferring the index of a filter to that of the terms.
 	text := fmt.Sprintf(`
-		SELECT place_id, names, category, (%s) IS TRUE FROM search_entries WHERE terms && %s AND (%s) IS TRUE`,
-		built.formatIsInArea(parsed.Area), built.bind(terms, "text[]"), built.formatFilter(explicit))
+		SELECT place_id, names, category, is_notable, (%s) IS TRUE FROM search_entries WHERE terms && %s AND (%s) IS TRUE`,
+		built.formatIsInArea(named), built.bind(terms, "text[]"), built.formatFilter(explicit))
 	return queryRows(ctx, s.DB, text, built.arguments, func(row *rank.Candidate) []any {
-		return []any{(*[16]byte)(&row.ID), &row.Names, (*string)(&row.Category), &row.IsInArea}
+		return []any{(*[16]byte)(&row.ID), &row.Names, (*string)(&row.Category), &row.IsNotable, &row.IsInArea}
 	})
 }
 

@@ -26,6 +26,7 @@ var (
 	// Phrases holds the phrases of categories and topics, for matching incomplete and mistyped words.
 	Phrases          = buildPhrases()
 	phrasesByMeaning = groupPhrases()
+	qualifiers       = buildQualifiers()
 )
 
 func splitPhrases(list string) [][]string {
@@ -63,6 +64,19 @@ func buildPhrases() *term.Vocabulary {
 		}
 	}
 	return term.NewVocabulary(frequencies)
+}
+
+func buildQualifiers() map[string]bool {
+	built := map[string]bool{}
+	for _, word := range term.Split(qualifierWords) {
+		built[word] = true
+	}
+	return built
+}
+
+// IsQualifier reports whether word is a part of a name that people add or omit freely, such as "Saint".
+func IsQualifier(word string) bool {
+	return qualifiers[word]
 }
 
 // Get returns the meaning of a joined phrase in exactly this form.

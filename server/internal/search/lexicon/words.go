@@ -10,7 +10,7 @@ var categoryPhrases = map[model.Category]string{
 		"ምግብ ቤት, ምግብ, ሬስቶራንት, ሪስቶራንት, ረስቶራንት, ምሳ, እራት, ቤት ብልዒ",
 	model.CategoryCafe: "cafe, caffe, cafeteria, coffee, coffee shop, coffee house, buna, bunna, buna bet, tea, shai, " +
 		"ካፌ, ካፍቴሪያ, ካፊቴሪያ, ኮፊ, ቡና, ቡና ቤት, ሻይ, ሻይ ቤት",
-	model.CategoryHotel: "hotel, lodging, accommodation, stay, sleep, hoteela, ሆቴል, ማረፊያ, መኝታ, አልጋ, አልቤርጎ",
+	model.CategoryHotel: "hotel, lodging, accommodation, bedroom, stay, sleep, hoteela, ሆቴል, ማረፊያ, መኝታ, አልጋ, አልቤርጎ",
 	model.CategoryHospital: "hospital, doctor, emergency, clinic, hakim bet, hospitaala, " +
 		"ሆስፒታል, ሐኪም, ሐኪም ቤት, ሕክምና, ክሊኒክ",
 	model.CategoryPharmacy: "pharmacy, drug, drug store, drug shop, drug vendor, chemist, medicine, medhanit bet, " +
@@ -18,7 +18,7 @@ var categoryPhrases = map[model.Category]string{
 	model.CategoryBank:   "bank, atm, cash, baankii, ባንክ, ኤቲኤም",
 	model.CategorySchool: "school, timhirt bet, mana barumsaa, ትምህርት ቤት, ት/ቤት, ስኩል, ቤት ትምህርቲ",
 	model.CategoryMarket: "market, marketplace, shop, shopping, gebeya, gabaa, suk, ገበያ, ማርኬት, ሱቅ",
-	model.CategoryFuel: "fuel, fuel station, gas, gas station, petrol, petrol station, filling station, diesel, benzene, " +
+	model.CategoryFuel: "fuel, fuel station, gas, gas station, petrol, petrol station, filling station, petroleum, diesel, benzene, " +
 		"madeya, nedaj, ማደያ, ነዳጅ, ነዳጅ ማደያ, ቤንዚን, ናፍጣ",
 	model.CategoryLandmark: "landmark, attraction, tourist attraction, sight, sightseeing, things to, to see, to visit, " +
 		"የሚጎበኙ, መስህብ, የቱሪስት መስህብ, ታሪካዊ ቦታ, ቅርስ",
@@ -45,7 +45,8 @@ var topicPhrases = map[model.Category][]string{
 	},
 	model.CategoryMarket: {"supermarket, grocery, ሱፐር ማርኬት, ግሮሰሪ", "mall, shopping center, shopping centre, ሞል, የገበያ ማዕከል"},
 	model.CategoryLandmark: {
-		"church, cathedral, bete kristiyan, ቤተ ክርስቲያን, ቤተ ክርስትያን, ቤ/ክ, ቤ/ክርስቲያን, ቤ/ክርስትያን, ቸርች, ካቴድራል", "mosque, masjid, mesgid, መስጊድ, መስጂድ",
+		"church, cathedral, bete kristiyan, ቤተ ክርስቲያን, ቤተ ክርስትያን, ቤ/ክ, ቤ/ክርስቲያን, ቤ/ክርስትያን, ቸርች, ካቴድራል",
+		"mosque, masjid, mesjid, mesgid, መስጊድ, መስጂድ, መስጅድ",
 		"monastery, gedam, ገዳም", "museum, ሙዚየም, ሙዝየም, ቤተ መዘክር", "park, ፓርክ, መናፈሻ", "monument, statue, ሐውልት",
 		"palace, castle, ቤተ መንግሥት", "waterfall, falls, ፏፏቴ",
 	},
@@ -60,3 +61,8 @@ const fillerPhrases = "a, an, the, and, or, of, for, to, with, on, is, are, ther
 	"top, cheap, nearby, nearest, closest, open, now, today, town, city, sub city, area, region, zone, house, bet, " +
 	"branch, plc, sc, እና, ና, ወይም, የት, የትኛው, ምን, አለ, አሉ, ነው, ናቸው, ይገኛል, አገኛለሁ, እፈልጋለሁ, ማግኘት, እችላለሁ, እባክዎ, ጥሩ, ምርጥ, " +
 	"ርካሽ, ቅርብ, በአቅራቢያ, ያለ, ያሉ, ክፍት, አሁን, ቦታ, ቦታዎች, ከተማ, ክፍለ ከተማ, ክልል, ዞን, ቤት, ቅርንጫፍ, ቅ/ፍ, ኤንድ, እንዳ, ሀውስ"
+
+// qualifierWords are parts of a name that people add or omit freely.
+const qualifierWords = "saint, saints, st, holy, kidus, kidist, qidus, qidist, ቅዱስ, ቅድስት, ቅ, orthodox, ኦርቶዶክስ, tewahedo, ተዋሕዶ, " +
+	"bete, ቤተ, enda, ethiopian, international, ኢንተርናሽናል, general, አጠቃላይ, ጠቅላላ, comprehensive, specialized, ስፔሻላይዝድ, " +
+	"referral, ሪፈራል, number, no, ቁጥር, ቁ, main, ዋና, ltd"

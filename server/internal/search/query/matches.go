@@ -13,7 +13,7 @@ import (
 // listWords returns the words of current with their variants, and with their synonyms if it was understood.
 func (p Parser) listWords(current phrase, role Role) []Word {
 	if role == RoleCategory || role == RoleTopic {
-		word := Word{Text: term.Join(current.words), Role: role, IsCommon: true}
+		word := Word{Text: term.Join(current.words), Role: role}
 		word.Matches = p.Names.MatchVariants(word.Text)
 		for _, synonym := range lexicon.ListPhrases(current.meaning) {
 			word.Matches.Add(synonym, term.Variant)
@@ -22,26 +22,30 @@ func (p Parser) listWords(current phrase, role Role) []Word {
 	}
 	var words []Word
 	for _, text := range current.words {
-		words = append(words, Word{Text: text, Role: role, IsCommon: current.isKnown, Matches: p.Names.MatchVariants(text)})
+		words = append(words, Word{Text: text, Role: role, IsQualifier: role == RoleName && (current.isKnown || lexicon.IsQualifier(text)), Matches: p.Names.MatchVariants(text)})
 	}
 	return words
 }
 
 // matchNames adds the matches that are less certain than variants.
 func (p Parser) matchNames(parsed *Query) {
+	hasOtherName := slices.ContainsFunc(parsed.Words, func(word Word) bool {
+		return word.Role == RoleArea || word.Role == RoleName && !word.IsQualifier
+	})
 	for index := range parsed.Words {
 		word := &parsed.Words[index]
-		if word.Role != RoleName && word.Role != RoleArea {
-			continue
-		}
-		if word.Role == RoleName {
+		if word.Role == RoleName || word.Role == RoleArea {
+			word.IsQualifier = word.IsQualifier && hasOtherName
 			p.addTranslations(word.Matches, word.Text)
-			p.Names.AddTypos(word.Matches, word.Text)
+			if word.Role == RoleName {
+				p.Names.AddTypos(word.Matches, word.Text)
+				p.Names.AddStems(word.Matches, word.Text)
+			}
 			p.Names.AddSoundAlikes(word.Matches, word.Text)
 			p.removeOtherAreas(word)
-		}
-		if index+1 == len(parsed.Words) {
-			p.Names.AddCompletions(word.Matches, word.Text)
+			if index+1 == len(parsed.Words) {
+				p.Names.AddCompletions(word.Matches, word.Text)
+			}
 		}
 		if index > 0 {
 			p.matchJoined(&parsed.Words[index-1], word)

@@ -54,23 +54,22 @@ func (p Parser) Parse(text string, options Options) Query {
 		if !hasMeaning {
 			role = RoleName
 		}
-		switch role {
-		case RoleTopic:
+		if role == RoleTopic {
 			parsed.Topics = append(parsed.Topics, current.meaning.Topic)
-		case RoleArea:
-			followsCategory := len(parsed.ListWords(RoleCategory))+len(parsed.Topics) > 0
-			parsed.IsAreaRequired = parsed.IsAreaRequired || current.hasPreposition || followsCategory
 		}
 		parsed.Words = append(parsed.Words, p.listWords(current, role)...)
 	}
 	// "Sheraton Hotel Addis" is a name with a hint, and "hotel Addis" is a listing.
-	if !parsed.IsListing() {
-		parsed.IsAreaRequired = slices.ContainsFunc(phrases, func(candidate phrase) bool {
-			return candidate.area != nil && candidate.hasPreposition
-		})
-	}
+	parsed.IsAreaRequired = parsed.IsListing() && parsed.endsWithAreaAfterCategory() ||
+		slices.ContainsFunc(phrases, func(candidate phrase) bool { return candidate.area != nil && candidate.hasPreposition })
 	p.matchNames(&parsed)
 	return parsed
+}
+
+// endsWithAreaAfterCategory is true for "hotel Gondar", and false for "Gondar Hotel" and "Park Dale Burger".
+func (q *Query) endsWithAreaAfterCategory() bool {
+	words := slices.DeleteFunc(slices.Clone(q.Words), func(word Word) bool { return word.Role == RoleFiller })
+	return q.Category != "" && words[len(words)-1].Role == RoleArea
 }
 
 func (q *Query) getRole(current phrase) Role {

@@ -23,8 +23,8 @@ const (
 type Word struct {
 	Text string
 	Role Role
-	// IsCommon marks a word of the lexicon, also one that was not read, like the first in "cafe and restaurant".
-	IsCommon bool
+	// IsQualifier marks a name word that people add or omit freely, such as "Saint" or "International".
+	IsQualifier bool
 	// Matches are the words of place names that count as this one.
 	Matches term.Matches
 	// MatchCount is the sum of the place counts of Matches, and Frequency is that of the closest ones.

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"sefer/internal/search/lexicon"
 	"sefer/internal/search/query"
 	"sefer/internal/search/term"
 )
@@ -16,8 +17,9 @@ const absent = term.Distant + 1
 type alignment struct {
 	// similarities is parallel to the words of the query.
 	similarities []term.Similarity
-	// extraWordCount counts the distinctive words of the name that the query lacks.
+	// extraWordCount counts the distinctive words of the name that the query lacks, and extraWeight sums their weights.
 	extraWordCount int
+	extraWeight    float64
 	// startsWithExtraWord is true for "Oilibya Hilton" and false for "Hilton Addis", if the query is "Hilton".
 	startsWithExtraWord bool
 	// isExact is true if the query spells a whole displayed name, and isExactAlias for any other whole name.
@@ -26,8 +28,9 @@ type alignment struct {
 
 // aligner compares one query with many names.
 type aligner struct {
-	wholeName string
-	wordCount int
+	vocabulary *term.Vocabulary
+	wholeName  string
+	wordCount  int
 	// hits maps a word of a name to the query words that it matches.
 	hits map[string][]hit
 }
@@ -37,8 +40,8 @@ type hit struct {
 	similarity term.Similarity
 }
 
-func newAligner(parsed *query.Query) aligner {
-	built := aligner{wholeName: parsed.GetWholeName(), wordCount: len(parsed.Words), hits: map[string][]hit{}}
+func newAligner(parsed *query.Query, vocabulary *term.Vocabulary) aligner {
+	built := aligner{vocabulary: vocabulary, wholeName: parsed.GetWholeName(), wordCount: len(parsed.Words), hits: map[string][]hit{}}
 	for wordIndex, word := range parsed.Words {
 		for match, similarity := range word.Matches {
 			built.hits[match] = append(built.hits[match], hit{wordIndex, similarity})
@@ -86,6 +89,7 @@ func (a aligner) align(name []string) alignment {
 		isMatched := slices.ContainsFunc(spans, func(matched span) bool { return matched.start <= index && index < matched.end })
 		if !isMatched && !isCommon(name, index) {
 			result.extraWordCount++
+			result.extraWeight += getNameWeight(name[index], a.vocabulary.GetFrequency(name[index]))
 			result.startsWithExtraWord = result.startsWithExtraWord || index == 0
 		}
 	}
@@ -94,7 +98,7 @@ func (a aligner) align(name []string) alignment {
 
 // isCommon reports whether name[index] is a word of the lexicon or part of one of its phrases.
 func isCommon(name []string, index int) bool {
-	return isKnown(name[index]) ||
+	return isKnown(name[index]) || lexicon.IsQualifier(name[index]) ||
 		index > 0 && isKnown(name[index-1]+name[index]) ||
 		index+1 < len(name) && isKnown(name[index]+name[index+1])
 }

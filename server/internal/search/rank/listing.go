@@ -19,8 +19,7 @@ const (
 	noBucket
 )
 
-func assignInListing(parsed *query.Query, candidates []Candidate) []Match {
-	names := newAligner(parsed)
+func assignInListing(parsed *query.Query, names aligner, candidates []Candidate) []Match {
 	var matches []Match
 	for _, candidate := range candidates {
 		bucket := noBucket
@@ -46,11 +45,11 @@ func getListingBucket(parsed *query.Query, candidate Candidate, aligned alignmen
 		return bucketExactName
 	case aligned.isExactAlias:
 		return bucketSameName
-	case topic == absent, category == absent && !isInCategory, !candidate.IsInArea && (area == absent || parsed.IsAreaRequired):
+	case topic == absent, category == absent && !isInCategory, !candidate.IsInArea && (area > term.Close || parsed.IsAreaRequired):
 		return noBucket
-	case max(category, topic, area) <= term.Variant && aligned.extraWordCount == 0 && len(parsed.Words) > 1 && !parsed.IsAreaRequired:
+	case !parsed.IsAreaRequired && isSameName(parsed, candidate, aligned):
 		return bucketSameName
-	case !candidate.IsInArea && area == term.Prefix:
+	case !candidate.IsInArea && area >= term.Prefix:
 		return bucketPrefix
 	case !candidate.IsInArea:
 		return bucketNamedInOtherArea
@@ -60,4 +59,19 @@ func getListingBucket(parsed *query.Query, candidate Candidate, aligned alignmen
 		return bucketNamed
 	}
 	return noBucket
+}
+
+// isSameName reports whether a listing is also the name of candidate: "Meskel Flower Hotel" is that of the hotel Meskel Flower.
+func isSameName(parsed *query.Query, candidate Candidate, aligned alignment) bool {
+	area := aligned.getWorst(parsed, query.RoleArea)
+	switch {
+	case len(parsed.Words) == 1:
+		return parsed.Area != nil && candidate.IsInArea && area <= term.Variant && (aligned.extraWordCount == 0 || candidate.IsNotable)
+	case aligned.extraWordCount > 0, aligned.getWorst(parsed, query.RoleTopic) > term.Variant:
+		return false
+	case parsed.Area == nil:
+		return aligned.getWorst(parsed, query.RoleCategory) <= term.Variant
+	}
+	// The position confirms a less usual spelling of the area.
+	return area <= term.Variant || area <= term.Close && candidate.IsInArea
 }

@@ -16,8 +16,6 @@ const (
 	WholeNameMarker = "="
 	// aliasMarker starts a name that is not displayed.
 	aliasMarker = "~"
-	// maxExtraCandidateCount bounds the places that are read in case a name lacks the rarest word.
-	maxExtraCandidateCount = 200
 )
 
 // ListNames returns every normalized name under which place is found.
@@ -58,40 +56,36 @@ func ListEntryTerms(names []string) []string {
 	return slices.Compact(terms)
 }
 
-// ListQueryTerms returns terms of which every place that Assign can accept has at least one.
-func ListQueryTerms(parsed *query.Query) []string {
+// listQueryTerms returns the terms whose places are the candidates of parsed.
+func listQueryTerms(parsed *query.Query, maxCandidateCount int) []string {
 	var terms []string
 	if wholeName := parsed.GetWholeName(); wholeName != "" {
 		terms = append(terms, WholeNameMarker+wholeName)
 	}
-	for _, word := range listSelectiveWords(parsed) {
+	for _, word := range listSelectiveWords(parsed, maxCandidateCount) {
 		terms = slices.AppendSeq(terms, maps.Keys(word.Matches))
 	}
 	return terms
 }
 
-// listSelectiveWords returns the rarest word that any name has, and further rare ones, because a name may lack words.
-func listSelectiveWords(parsed *query.Query) []query.Word {
-	nameWords := sortByMatchCount(parsed.ListWords(query.RoleName))
-	hints := parsed.ListWords(query.RoleTopic)
-	if areaWords := sortByMatchCount(parsed.ListWords(query.RoleArea)); len(areaWords) > 0 && !parsed.IsAreaRequired {
-		hints = append(hints, areaWords[0])
+// listSelectiveWords returns the rarest name word that any name has. Because a name may lack that word, it adds
+// further rare words, up to maxCandidateCount places.
+func listSelectiveWords(parsed *query.Query, maxCandidateCount int) []query.Word {
+	words := slices.Concat(parsed.ListWords(query.RoleName), parsed.ListWords(query.RoleTopic))
+	if !parsed.IsAreaRequired {
+		words = append(words, parsed.ListWords(query.RoleArea)...)
 	}
+	slices.SortStableFunc(words, func(a, b query.Word) int { return a.MatchCount - b.MatchCount })
 	var selective []query.Word
-	candidateCount, hasKnownWord := 0, false
-	for _, word := range slices.Concat(nameWords, sortByMatchCount(hints)) {
-		if candidateCount += word.MatchCount; hasKnownWord && candidateCount > maxExtraCandidateCount {
-			break
+	candidateCount, hasKnownName := 0, false
+	for _, word := range words {
+		candidateCount += word.MatchCount
+		if candidateCount <= maxCandidateCount || parsed.IsListing() || word.Role == query.RoleName && !hasKnownName {
+			selective = append(selective, word)
+			hasKnownName = hasKnownName || word.Role == query.RoleName && word.HasMatch(term.Prefix)
 		}
-		selective = append(selective, word)
-		hasKnownWord = hasKnownWord || word.Role == query.RoleName && word.HasMatch(term.Prefix)
 	}
 	return selective
-}
-
-func sortByMatchCount(words []query.Word) []query.Word {
-	slices.SortStableFunc(words, func(a, b query.Word) int { return a.MatchCount - b.MatchCount })
-	return words
 }
 
 func isKnown(word string) bool {

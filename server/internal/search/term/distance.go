@@ -9,21 +9,34 @@ const (
 	otherEditCost = 4
 )
 
+var insertionCosts, substitutionCosts = buildCostTables()
+
+func buildCostTables() (insertion [256]uint8, substitution [256][256]uint8) {
+	for first := range insertion {
+		insertion[first] = getInsertionCost(byte(first))
+		for second := range insertion {
+			substitution[first][second] = getSubstitutionCost(byte(first), byte(second))
+		}
+	}
+	return insertion, substitution
+}
+
 // getSoundDistance returns the edit distance of two sounds, in which the edits that transliteration causes are cheap.
 func getSoundDistance(first, second string) int {
-	row := make([]int, len(second)+1)
+	const usualLength = 32 // A constant capacity keeps row on the stack.
+	row := make([]int, 1, usualLength)
 	for column := range len(second) {
-		row[column+1] = row[column] + getInsertionCost(second[column])
+		row = append(row, row[column]+int(insertionCosts[second[column]]))
 	}
 	for index := range len(first) {
-		deletionCost := getInsertionCost(first[index])
+		deletionCost := int(insertionCosts[first[index]])
 		diagonal := row[0]
 		row[0] += deletionCost
 		for column := range len(second) {
 			cost := min(
-				diagonal+getSubstitutionCost(first[index], second[column]),
+				diagonal+int(substitutionCosts[first[index]][second[column]]),
 				row[column+1]+deletionCost,
-				row[column]+getInsertionCost(second[column]),
+				row[column]+int(insertionCosts[second[column]]),
 			)
 			diagonal, row[column+1] = row[column+1], cost
 		}
@@ -31,7 +44,7 @@ func getSoundDistance(first, second string) int {
 	return row[len(second)]
 }
 
-func getInsertionCost(letter byte) int {
+func getInsertionCost(letter byte) uint8 {
 	switch {
 	case letter == 'i' || letter == 'e' || letter == 'y':
 		return minorEditCost
@@ -41,7 +54,7 @@ func getInsertionCost(letter byte) int {
 	return otherEditCost
 }
 
-func getSubstitutionCost(first, second byte) int {
+func getSubstitutionCost(first, second byte) uint8 {
 	if first == second {
 		return 0
 	}

@@ -1,6 +1,7 @@
 package term
 
 import (
+	"slices"
 	"strings"
 
 	"sefer/internal/amharic"
@@ -35,6 +36,21 @@ func getSound(word string) string {
 		}
 	}
 	return string(sound)
+}
+
+// englishReplacer respells the letters that English reads differently from romanized Amharic. $ ends the word.
+var englishReplacer = strings.NewReplacer(
+	"ture", "cher", "tune", "chun", "sion", "zhin", "tial", "shal", "cial", "shal", "que$", "k", "gue$", "g", "th", "z", "kn", "n", "wr", "r",
+	"ime$", "aim", "ine$", "ain", "ite$", "ait", "ife$", "aif", "ike$", "aik", "ile$", "ail", "ise$", "aiz", "ice$", "ais", "ide$", "aid",
+	"ive$", "aiv", "ce$", "s", "ge$", "j", "le$", "l", "ee", "i", "ea", "i", "oo", "u", "oa", "o", "au", "o", "ou", "aw", "ay", "ey", "e$", "", "$", "",
+)
+
+// listSounds returns the pronunciations of word. A word in Latin letters can be romanized Amharic or English.
+func listSounds(word string) []string {
+	if amharic.HasEthiopic(word) || len(word) < minNearSoundLength {
+		return []string{getSound(word)}
+	}
+	return slices.Compact([]string{getSound(word), getSound(englishReplacer.Replace(word + "$"))})
 }
 
 // GetVariantKey returns the key that all usual spellings of word share, in both scripts:

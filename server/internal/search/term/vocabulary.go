@@ -11,9 +11,6 @@ import (
 // MinTypoLetterCount is the length from which a word may contain one typo.
 const MinTypoLetterCount = 5
 
-// minNearSoundLength is the length below which one vowel makes another word.
-const minNearSoundLength = 4
-
 // Similarity tells how a word of the Vocabulary resembles a typed word. A lower value is closer.
 type Similarity int
 
@@ -60,10 +57,13 @@ func NewVocabulary(frequencies map[string]int) *Vocabulary {
 		v.sortedReversed = append(v.sortedReversed, reverse(word))
 		withoutGenitive, _ := cutAnyPrefix(word, genitivePrefix)
 		for _, form := range slices.Compact([]string{word, withoutGenitive, GetSingular(withoutGenitive)}) {
-			sound := getSound(form)
-			key, skeleton := getVariantKeyOfSound(sound), getSkeleton(sound)
+			sounds := listSounds(form)
+			key := getVariantKeyOfSound(sounds[0])
 			v.byVariantKey[key] = append(v.byVariantKey[key], word)
-			v.bySkeleton[skeleton] = append(v.bySkeleton[skeleton], soundEntry{word, sound})
+			for _, sound := range sounds {
+				skeleton := getSkeleton(sound)
+				v.bySkeleton[skeleton] = append(v.bySkeleton[skeleton], soundEntry{word, sound})
+			}
 		}
 	}
 	slices.Sort(v.sorted)
@@ -148,20 +148,17 @@ func (v *Vocabulary) AddTypos(matches Matches, typed string) {
 	}
 }
 
-// AddSoundAlikes adds the words that sound like typed. A short word matches only in the other script.
-func (v *Vocabulary) AddSoundAlikes(matches Matches, typed string) {
-	sound, isEthiopic := getSound(typed), amharic.HasEthiopic(typed)
-	for _, entry := range v.bySkeleton[getSkeleton(sound)] {
-		if len(sound) < MinTypoLetterCount && amharic.HasEthiopic(entry.word) == isEthiopic {
-			continue
-		}
-		switch distance := getSoundDistance(sound, entry.sound); {
-		case distance <= minorEditCost && len(sound) >= minNearSoundLength:
-			matches.Add(entry.word, Near)
-		case distance <= (len(sound)+1)/3:
-			matches.Add(entry.word, Close)
-		case distance <= min(len(sound), len(entry.sound))*2/3:
-			matches.Add(entry.word, Distant)
+// AddStems adds the words that typed extends by a suffix: "developmental" matches Development, and በርገርን matches በርገር.
+func (v *Vocabulary) AddStems(matches Matches, typed string) {
+	letters := []rune(typed)
+	minLength, maxSuffixLength := MinTypoLetterCount, 3
+	if amharic.HasEthiopic(typed) {
+		// An Ethiopic letter is a whole syllable.
+		minLength, maxSuffixLength = 3, 2
+	}
+	for length := max(minLength, len(letters)-maxSuffixLength); length < len(letters); length++ {
+		if stem := string(letters[:length]); v.frequencies[stem] > 0 {
+			matches.Add(stem, Close)
 		}
 	}
 }
