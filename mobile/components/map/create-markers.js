@@ -1,12 +1,12 @@
 import { CategoryPin } from './category-pin';
 import { ClusterBubble } from './cluster-bubble';
-import { LABELLED_PIN_ANCHOR, LabelledPin } from './labelled-pin';
+import { LABELLED_PIN_ANCHORS, LabelledPin } from './labelled-pin';
 import { MapLabel } from './map-label';
 import { PositionDot } from './position-dot';
 import { formatNumber } from '../../utils/format-number';
 import { countPlaces, sortByPlaceCount } from '../../utils/map/atlas';
 import { getDegreesPerPoint } from '../../utils/map/camera';
-import { dropOverlappingLabels, selectLabelledPins } from '../../utils/map/labels';
+import { chooseLabelSides, dropOverlappingLabels } from '../../utils/map/labels';
 import { getName, joinDetails } from '../../utils/names';
 
 // Each function returns MapMarkers. `style` is { t, language, isDark }, on which a marker's view depends.
@@ -58,11 +58,11 @@ const createPin = (place, { t, language }) => ({
   view: <CategoryPin category={place.category} />,
 });
 
-const addLabel = (pin, { isDark }) => ({
+const addLabel = (pin, side, { isDark }) => ({
   ...pin,
-  key: [pin.key, pin.name, isDark].join(),
-  anchor: LABELLED_PIN_ANCHOR,
-  view: <LabelledPin category={pin.category} name={pin.name} />,
+  key: [pin.key, pin.name, side, isDark].join(),
+  anchor: LABELLED_PIN_ANCHORS[side],
+  view: <LabelledPin category={pin.category} name={pin.name} side={side} />,
 });
 
 /** With `hasLabels`, each pin that has room shows its place's name. */
@@ -75,6 +75,6 @@ export const createPlaceMarkers = ({ markers, camera, category, hasLabels, onPre
     lng: marker.lng,
     onPress: () => onPress(marker),
   }));
-  const labelledPins = hasLabels ? selectLabelledPins(pins, camera, style.language) : [];
-  return pins.map((pin) => (labelledPins.includes(pin) ? addLabel(pin, style) : pin));
+  const sides = hasLabels ? chooseLabelSides(pins, camera, style.language) : [];
+  return pins.map((pin, index) => (sides[index] ? addLabel(pin, sides[index], style) : pin));
 };

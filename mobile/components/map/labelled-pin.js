@@ -3,26 +3,31 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryPin } from './category-pin';
 import { MapLabel } from './map-label';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { LABEL_HEIGHT } from '../../utils/map/labels';
+import { LABEL_LINE_HEIGHT, PIN_LABEL_WIDTH } from '../../utils/map/labels';
 
 /** The label covers the transparent margin of the pin's touch target. */
 const LABEL_OVERLAP = 6;
-const HEIGHT = MIN_TOUCH_SIZE - LABEL_OVERLAP + LABEL_HEIGHT;
+const LINE_COUNT = 2;
+const HEIGHT = MIN_TOUCH_SIZE - LABEL_OVERLAP + LINE_COUNT * LABEL_LINE_HEIGHT;
 
-/** The MapMarker anchor that puts the pin, and not the whole view, on its position. */
-export const LABELLED_PIN_ANCHOR = { top: MIN_TOUCH_SIZE / 2, height: HEIGHT };
+/** For each side of the label, the MapMarker anchor that puts the pin's center on its position. */
+export const LABELLED_PIN_ANCHORS = {
+  below: { top: MIN_TOUCH_SIZE / 2, height: HEIGHT },
+  above: { top: HEIGHT - MIN_TOUCH_SIZE / 2, height: HEIGHT },
+};
 
-/** A pin with its place's name. They are one marker, so a name adds no native view to the map. */
-export const LabelledPin = ({ category, name }) => (
-  <View collapsable={false} style={styles.marker}>
+/** A pin with its place's name on one `side`. They are one marker, so a name adds no native view to the map. */
+export const LabelledPin = ({ category, name, side }) => (
+  <View collapsable={false} style={[styles.marker, side === 'above' && styles.reversed]}>
     <CategoryPin category={category} />
     <View style={styles.label}>
-      <MapLabel text={name} isCompact />
+      <MapLabel text={name} isCompact lineCount={LINE_COUNT} />
     </View>
   </View>
 );
 
 const styles = StyleSheet.create({
   marker: { height: HEIGHT, alignItems: 'center' },
-  label: { marginTop: -LABEL_OVERLAP },
+  reversed: { flexDirection: 'column-reverse' },
+  label: { maxWidth: PIN_LABEL_WIDTH, marginVertical: -LABEL_OVERLAP },
 });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { addOpacity } from '../../utils/color';
-import { LABEL_HEIGHT, MAX_LABEL_WIDTH } from '../../utils/map/labels';
+import { LABEL_LINE_HEIGHT } from '../../utils/map/labels';
 import { Text } from '../ui/text';
 
 /** A name on the map. `isCompact` fits several side by side. */
-export const MapLabel = ({ text, isCompact = false }) => {
+export const MapLabel = ({ text, isCompact = false, lineCount = 1 }) => {
   const { colors } = useTheme();
   const backgroundColor = isCompact ? addOpacity(colors.surface, 0.88) : colors.inverse;
   return (
@@ -16,7 +16,8 @@ export const MapLabel = ({ text, isCompact = false }) => {
         variant="captionStrong"
         color={isCompact ? 'text' : 'onInverse'}
         allowFontScaling={false}
-        numberOfLines={1}
+        numberOfLines={lineCount}
+        align="center"
         style={isCompact && styles.compactText}
       >
         {text}
@@ -27,6 +28,6 @@ export const MapLabel = ({ text, isCompact = false }) => {
 
 const styles = StyleSheet.create({
   label: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADIUS.pill },
-  compact: { maxWidth: MAX_LABEL_WIDTH, paddingHorizontal: 5, paddingVertical: 0 },
-  compactText: { fontSize: 11, lineHeight: LABEL_HEIGHT },
+  compact: { paddingHorizontal: 4, paddingVertical: 0, borderRadius: RADIUS.small },
+  compactText: { fontSize: 11, lineHeight: LABEL_LINE_HEIGHT },
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { NoMatches } from './no-matches';
 import { SPACING } from '../../constants/theme';
@@ -21,18 +21,27 @@ export const OfflineResults = ({ search }) => {
   const places = sortSavedPlaces(searchSavedPlaces(savedPlaces, search.text, search.filters), search.params);
   const origin = search.params.sort === 'distance' ? position : undefined;
 
-  if (savedPlaces.length === 0) {
+  if (places.length === 0) {
     return (
-      <StateView
-        tone="warning"
-        icon="cloud-offline-outline"
-        title={t('search.offline.emptyTitle')}
-        message={t('search.offline.emptyMessage')}
-        action={{ label: t('common.retry'), icon: 'refresh', variant: 'tint', onPress: probeConnection }}
-      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.empty}
+      >
+        {savedPlaces.length > 0 ? (
+          <NoMatches search={search} message={t('search.offline.note')} />
+        ) : (
+          <StateView
+            tone="warning"
+            icon="cloud-offline-outline"
+            title={t('search.offline.emptyTitle')}
+            message={t('search.offline.emptyMessage')}
+            action={{ label: t('common.retry'), icon: 'refresh', variant: 'tint', onPress: probeConnection }}
+          />
+        )}
+      </ScrollView>
     );
   }
-  if (places.length === 0) return <NoMatches search={search} message={t('search.offline.note')} />;
   return (
     <FlashList
       data={places}
@@ -53,5 +62,6 @@ export const OfflineResults = ({ search }) => {
 };
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   header: { paddingVertical: SPACING.sm },
 });

@@ -1,16 +1,17 @@
-import { getDegreesPerPoint, toRadians } from './camera';
+import { clamp, getDegreesPerPoint, toRadians } from './camera';
 
 // Sizes of a compact MapLabel, in points. Its width is an estimate.
-export const LABEL_HEIGHT = 16;
-export const MAX_LABEL_WIDTH = 136;
+export const LABEL_LINE_HEIGHT = 15;
+/** A pin's name wraps to a second line at this width. */
+export const PIN_LABEL_WIDTH = 88;
 const LABEL_PADDING = 8;
 const CHARACTER_WIDTH = { en: 6, am: 8 };
-const PIN_RADIUS = 17;
+const PIN_RADIUS = 16;
+const PIN_EXTENT = { halfWidth: PIN_RADIUS, above: PIN_RADIUS, below: PIN_RADIUS };
 /** From the camera to its target, in points, for a 30° field of view on a phone's height. */
 const CAMERA_DISTANCE = 1400;
 
-const getLabelWidth = (text, language) =>
-  Math.min(text.length * CHARACTER_WIDTH[language] + LABEL_PADDING, MAX_LABEL_WIDTH);
+const getLabelWidth = (text, language) => text.length * CHARACTER_WIDTH[language] + LABEL_PADDING;
 
 /** Returns the box, in points on the screen, that extends by the given distances from a position. */
 const createBox = ({ lat, lng }, camera, { halfWidth, above, below }) => {
@@ -34,8 +35,8 @@ export const dropOverlappingLabels = (labels, camera, language) => {
   const getBox = (label) =>
     createBox(label, camera, {
       halfWidth: getLabelWidth(label.text, language) / 2,
-      above: LABEL_HEIGHT / 2,
-      below: LABEL_HEIGHT / 2,
+      above: LABEL_LINE_HEIGHT / 2,
+      below: LABEL_LINE_HEIGHT / 2,
     });
   return labels.reduce(
     (kept, label) =>
@@ -44,25 +45,30 @@ export const dropOverlappingLabels = (labels, camera, language) => {
   );
 };
 
+/** The extent includes the pin, since a native marker takes the taps on its whole rectangle. */
+const getLabelledPinExtent = (name, side, language) => {
+  const width = getLabelWidth(name, language);
+  const lineCount = width > PIN_LABEL_WIDTH ? 2 : 1;
+  return {
+    ...PIN_EXTENT,
+    halfWidth: clamp(width / 2, PIN_RADIUS, PIN_LABEL_WIDTH / 2),
+    [side]: PIN_RADIUS + lineCount * LABEL_LINE_HEIGHT,
+  };
+};
+
 /**
- * Returns the `pins` ({ lat, lng, name }) that have room for their name below them under `camera`.
- * A pin without `name` is a cluster, which only takes room. Earlier pins have priority.
+ * Returns for each of `pins` ({ lat, lng, name }) the side that has room for its name under `camera`:
+ * 'below', 'above' or undefined. A pin without `name` only takes room. Earlier pins have priority.
  */
-export const selectLabelledPins = (pins, camera, language) => {
-  const pinExtent = { halfWidth: PIN_RADIUS, above: PIN_RADIUS, below: PIN_RADIUS };
-  const boxes = pins.map((pin) => createBox(pin, camera, pinExtent));
-  const labelledPins = [];
-  pins.forEach((pin, index) => {
-    if (!pin.name) return;
-    // The box includes the pin, since a native marker takes the taps on its whole rectangle.
-    const box = createBox(pin, camera, {
-      halfWidth: Math.max(getLabelWidth(pin.name, language) / 2, PIN_RADIUS),
-      above: PIN_RADIUS,
-      below: PIN_RADIUS + LABEL_HEIGHT,
-    });
-    if (boxes.some((other, otherIndex) => otherIndex !== index && doBoxesOverlap(box, other))) return;
-    boxes[index] = box;
-    labelledPins.push(pin);
+export const chooseLabelSides = (pins, camera, language) => {
+  const boxes = pins.map((pin) => createBox(pin, camera, PIN_EXTENT));
+  return pins.map((pin, index) => {
+    if (!pin.name) return undefined;
+    const getBox = (side) => createBox(pin, camera, getLabelledPinExtent(pin.name, side, language));
+    const isFree = (box) =>
+      boxes.every((other, otherIndex) => otherIndex === index || !doBoxesOverlap(box, other));
+    const freeSide = ['below', 'above'].find((side) => isFree(getBox(side)));
+    if (freeSide) boxes[index] = getBox(freeSide);
+    return freeSide;
   });
-  return labelledPins;
 };
