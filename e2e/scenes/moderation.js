@@ -139,7 +139,7 @@ module.exports = [
     account: 'new',
     path: '/add-place',
     open: pressButton('moderation.correction.send'),
-    locate: locateText('owner.form.invalid'),
+    locate: locateText('owner.field.categoryRequired'),
   },
   {
     name: 'add-place-duplicate',

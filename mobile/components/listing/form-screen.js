@@ -1,14 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useRequireAccount } from '../../hooks/use-session';
+import { useToast } from '../../hooks/use-toast';
 import { useTranslation } from '../../hooks/use-translation';
 import { getErrorMessage } from '../../services/api-error';
 import { Button } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
+
+// The only field array is that of the phone numbers.
+const isTextInputError = (error) => Array.isArray(error) || Boolean(error.ref?.focus);
 
 /**
  * A screen with one react-hook-form `form` that `mutation` sends. It shows a failed attempt above the button,
@@ -17,8 +22,9 @@ import { Screen } from '../ui/screen';
 export const FormScreen = ({ title, trailing, form, mutation, submitLabel, onSubmit, onSaved, children }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const { showToast } = useToast();
   const requireAccount = useRequireAccount();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
   const { isSuccess, isPending, error } = mutation;
 
@@ -28,16 +34,22 @@ export const FormScreen = ({ title, trailing, form, mutation, submitLabel, onSub
     if (isSuccess) finish();
   }, [isSuccess, finish]);
 
-  const errorMessage =
-    Object.keys(errors).length > 0 ? t('owner.form.invalid') : error && getErrorMessage(error, t);
+  // An invalid text input gets the focus. Another field cannot, and may have scrolled out of view.
+  const reportErrors = (errors) => {
+    const fieldErrors = Object.values(errors);
+    if (fieldErrors.some(isTextInputError)) return;
+    Keyboard.dismiss();
+    showToast(fieldErrors[0].message, 'error');
+  };
+
   const footer = (
     <>
-      {Boolean(errorMessage) && <Notice tone="error" message={errorMessage} />}
+      {error && <Notice tone="error" message={getErrorMessage(error, t)} />}
       <Button
         requiresConnection
         label={submitLabel}
         isLoading={isPending}
-        onPress={form.handleSubmit((values) => requireAccount(() => onSubmit(values)))}
+        onPress={form.handleSubmit((values) => requireAccount(() => onSubmit(values)), reportErrors)}
       />
     </>
   );

@@ -14,6 +14,7 @@ export const BlockForm = ({ author, onDone }) => {
     <SheetForm
       message={t('moderation.block.message')}
       error={block.error}
+      onCancel={onDone}
       submit={{
         variant: 'danger',
         label: t('moderation.block.confirm'),

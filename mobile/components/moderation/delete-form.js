@@ -10,6 +10,7 @@ export const DeleteForm = ({ onDelete, onDone }) => {
     <SheetForm
       message={t('moderation.delete.message')}
       error={deletion.error}
+      onCancel={onDone}
       submit={{
         variant: 'danger',
         label: t('moderation.menu.delete'),

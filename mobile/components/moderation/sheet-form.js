@@ -8,7 +8,7 @@ import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
 
 /** The end of a step inside a Sheet: its `children`, a failed attempt's `error`, and the `submit` Button. */
-export const SheetForm = ({ message, error, submit, children }) => {
+export const SheetForm = ({ message, error, submit, onCancel, children }) => {
   const { t } = useTranslation();
   return (
     <View style={styles.form}>
@@ -19,11 +19,15 @@ export const SheetForm = ({ message, error, submit, children }) => {
       )}
       {children}
       {error && <Notice tone="error" message={getErrorMessage(error, t)} />}
-      <Button requiresConnection {...submit} />
+      <View style={styles.buttons}>
+        <Button requiresConnection {...submit} />
+        {onCancel && <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm },
   form: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { LinkRow } from './link-row';
 import { ProfileCard } from './profile-card';
 import { RecentClaims } from './recent-claims';
 import { Section } from './section';
+import { SPACING } from '../../constants/theme';
 import { useQueueCounts } from '../../hooks/use-moderation';
 import { useProfile, useProfileRefreshOnFocus } from '../../hooks/use-profile';
 import { useTranslation } from '../../hooks/use-translation';
@@ -28,6 +30,7 @@ export const MemberOverview = ({ user }) => {
             size="small"
             label={t('common.retry')}
             isLoading={isFetching}
+            style={styles.retry}
             onPress={() => refetch()}
           />
         </Notice>
@@ -62,3 +65,7 @@ export const MemberOverview = ({ user }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  retry: { alignSelf: 'flex-start', marginTop: SPACING.sm },
+});

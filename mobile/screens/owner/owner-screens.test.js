@@ -51,6 +51,24 @@ describe('OwnerDashboardScreen', () => {
   });
 });
 
+describe('ClaimScreen', () => {
+  it('names a missing document in a toast, since its field may be out of view', async () => {
+    await renderApp({
+      user: buildUser(),
+      route: ['Claim', { placeId: PLACE.id }],
+      handlers: { 'GET /places/:id': buildPlaceDetail({ id: PLACE.id }) },
+    });
+    const phoneInput = await screen.findByLabelText('Phone number');
+    await act(async () => fireEvent.changeText(phoneInput, '0911223344'));
+
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send claim' })));
+
+    const [fieldError, toast] = await screen.findAllByText('Add a photo of a document.');
+    expect(fieldError).toBeOnTheScreen();
+    expect(toast).toBeOnTheScreen();
+  });
+});
+
 describe('EditHoursScreen', () => {
   it("asks before it drops a day's changed hours", async () => {
     await renderOwnerScreen(['EditHours', { placeId: PLACE.id }]);

@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/screen';
 import { SkeletonPosts } from '../../components/ui/skeleton-posts';
 import { StateView } from '../../components/ui/state-view';
 import { useThread } from '../../hooks/use-questions';
+import { useUser } from '../../hooks/use-session';
 import { useTranslation } from '../../hooks/use-translation';
 import { memoByValue } from '../../utils/memo-by-value';
 
@@ -16,6 +17,7 @@ const MemoizedAnswerCard = memoByValue(AnswerCard);
 
 export const QuestionScreen = ({ route }) => {
   const { t } = useTranslation();
+  const user = useUser();
   const thread = useThread(route.params.questionId);
   const listRef = useRef(null);
   // A question that was deleted, hidden or blocked since it loaded must not stay on screen.
@@ -40,7 +42,11 @@ export const QuestionScreen = ({ route }) => {
               <StateView
                 icon="chatbubbles-outline"
                 title={t('question.noAnswers')}
-                message={t('question.noAnswersMessage')}
+                message={t(
+                  user && question.author?.id === user.id
+                    ? 'question.awaitingAnswers'
+                    : 'question.noAnswersMessage',
+                )}
               />
             }
           />

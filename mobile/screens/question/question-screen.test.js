@@ -36,6 +36,12 @@ describe('answering', () => {
     expect(server.getRequests('POST /answers')).toEqual([]);
   });
 
+  it('tells the asker where answers will appear', async () => {
+    await renderThread({ user: buildUser(AMHARIC_QUESTION.author) });
+
+    expect(await screen.findByText(/When someone answers/)).toBeOnTheScreen();
+  });
+
   it('retries a failed answer with the same id and text', async () => {
     const { server } = await renderThread({ handlers: { 'POST /answers': refuseRequest } });
     await typeAnswer(ANSWER_TEXT);
