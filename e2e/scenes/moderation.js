@@ -132,6 +132,10 @@ module.exports = [
     name: 'add-place',
     account: 'new',
     path: '/add-place',
+    prepare: (context) => {
+      context.zonesResponse = context.page.waitForResponse(/\/zones(\?|$)/);
+    },
+    open: ({ zonesResponse }) => zonesResponse,
     locate: locateText('claim.add.nameHint'),
   },
   {

@@ -25,10 +25,10 @@ export const usePlaceSearch = (params) => {
 };
 
 /** Loads a place. A saved place shows its snapshot at once, until the server answers. */
-export const usePlace = (placeId) => {
+export const usePlace = (placeId, options) => {
   const client = useApiClient();
   const snapshot = useSnapshot(placeId);
-  const query = useQuery(getPlaceQueryOptions(client, placeId));
+  const query = useQuery({ ...getPlaceQueryOptions(client, placeId), ...options });
   const isRemoved = query.error?.status === 404;
   return { ...query, data: isRemoved ? undefined : (query.data ?? snapshot?.place) };
 };

@@ -25,6 +25,7 @@ export const ClaimForm = ({ place, mutation }) => {
       onSubmit={mutation.mutate}
     >
       <ClaimBenefits place={place} />
+      {place.viewer.review && <Notice tone="warning" icon="eye-off-outline" message={t('claim.ownReview')} />}
       <FieldGroup label={t('claim.roleLabel')}>
         <SegmentedControl
           options={ROLES.map((value) => ({ value, label: t(`claim.role.${value}`) }))}

@@ -15,7 +15,8 @@ import { SkeletonMenu } from '../ui/skeleton-menu';
 export const OwnedPlaces = ({ ownedPlaces, selectedId, onSelect }) => {
   const { language } = useTranslation();
   const selected = ownedPlaces.find(({ place }) => place.id === selectedId) ?? ownedPlaces[0];
-  const placeQuery = usePlace(selected.place.id);
+  // The rating must be as recent as the reviews below it.
+  const placeQuery = usePlace(selected.place.id, { staleTime: 0 });
 
   return (
     <>

@@ -16,7 +16,7 @@ export const OwnerReviewCard = ({ review, onReply }) => {
   const { t } = useTranslation();
   const [isRemoving, setIsRemoving] = useState(false);
   const removal = useDeleteOwnerReply(review.id);
-  // The reply is drawn here, because ReviewCard's would offer the owner to report it.
+  // The reply is drawn here, with the owner's own label and actions.
   const { ownerReply, ...reviewWithoutReply } = review;
 
   return (

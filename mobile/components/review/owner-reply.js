@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatRelativeTime } from '../../utils/format-date';
@@ -9,7 +9,7 @@ import { ContentMenu } from '../moderation/content-menu';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
-export const OwnerReply = ({ review }) => {
+export const OwnerReply = ({ review, isOwn }) => {
   const { colors } = useTheme();
   const { t, language } = useTranslation();
   return (
@@ -19,7 +19,7 @@ export const OwnerReply = ({ review }) => {
         <Text variant="captionStrong" color="primaryText" style={styles.title}>
           {joinDetails(t('review.ownerReply'), formatRelativeTime(review.ownerRepliedAt, language))}
         </Text>
-        <ContentMenu targetType="owner_reply" targetId={review.id} />
+        {!isOwn && <ContentMenu targetType="owner_reply" targetId={review.id} />}
       </View>
       <Text variant="detail" isVerbatim style={styles.text}>
         {review.ownerReply}
@@ -30,7 +30,7 @@ export const OwnerReply = ({ review }) => {
 
 const styles = StyleSheet.create({
   reply: { paddingLeft: SPACING.md, paddingBottom: SPACING.md, borderRadius: RADIUS.control },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
   title: { flex: 1 },
   text: { marginTop: -SPACING.xs, paddingRight: SPACING.md },
 });

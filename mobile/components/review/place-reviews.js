@@ -50,7 +50,7 @@ export const PlaceReviews = ({ place }) => {
         </Text>
       )}
       {otherReviews.map((review) => (
-        <MemoizedReviewCard key={review.id} review={review} />
+        <MemoizedReviewCard key={review.id} review={review} isViewerOwner={place.viewer?.isOwner} />
       ))}
       {Boolean(place.reviews.nextCursor) && (
         <Button

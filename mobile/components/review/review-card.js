@@ -22,7 +22,7 @@ import { Touchable } from '../ui/touchable';
  * `children` go at its end.
  * @param {{ review: import('../../types/api').components['schemas']['Review'] }} props
  */
-export const ReviewCard = ({ review, style, children }) => {
+export const ReviewCard = ({ review, isViewerOwner, style, children }) => {
   const navigation = useNavigation();
   const { t, language } = useTranslation();
   const { author, place, status } = review;
@@ -71,7 +71,7 @@ export const ReviewCard = ({ review, style, children }) => {
       )}
       <TranslatableText sourceType="review" source={review} />
       <PhotoStrip photoKeys={review.photoKeys} isPrivate={status !== 'visible'} />
-      {Boolean(review.ownerReply) && <OwnerReply review={review} />}
+      {Boolean(review.ownerReply) && <OwnerReply review={review} isOwn={isViewerOwner} />}
       {children}
     </Card>
   );

@@ -40,6 +40,16 @@ describe('OwnerDashboardScreen', () => {
     expect(screen.getByDisplayValue(REPLY_TEXT)).toBeOnTheScreen();
   });
 
+  it('reloads a rating that the Place screen had cached', async () => {
+    const { runtime, server } = await renderOwnerScreen(['Place', { placeId: PLACE.id }]);
+    await screen.findByTestId('rating-summary');
+    server.handlers['GET /places/:id'] = { ...PLACE, avgRating: 4 };
+
+    await act(async () => runtime.navigationRef.navigate('OwnerDashboard'));
+
+    expect(await screen.findByText('4.0')).toBeOnTheScreen();
+  });
+
   it('updates the count of unanswered reviews when the list is pulled', async () => {
     const { server } = await renderOwnerScreen(['OwnerDashboard']);
     await screen.findByText('Unanswered (1)');
@@ -52,12 +62,23 @@ describe('OwnerDashboardScreen', () => {
 });
 
 describe('ClaimScreen', () => {
-  it('names a missing document in a toast, since its field may be out of view', async () => {
-    await renderApp({
+  const renderClaim = (review) =>
+    renderApp({
       user: buildUser(),
       route: ['Claim', { placeId: PLACE.id }],
-      handlers: { 'GET /places/:id': buildPlaceDetail({ id: PLACE.id }) },
+      handlers: {
+        'GET /places/:id': { ...PLACE, viewer: { isOwner: false, hasSubmittedClaim: false, review } },
+      },
     });
+
+  it("warns that approval hides the claimant's review", async () => {
+    await renderClaim(buildReview());
+
+    expect(await screen.findByText(/your review will be hidden/)).toBeOnTheScreen();
+  });
+
+  it('names a missing document in a toast, since its field may be out of view', async () => {
+    await renderClaim();
     const phoneInput = await screen.findByLabelText('Phone number');
     await act(async () => fireEvent.changeText(phoneInput, '0911223344'));
 

@@ -37,7 +37,11 @@ export const PhotoViewerScreen = ({ navigation, route }) => {
   return (
     <View style={[styles.fill, { backgroundColor: colors.black, paddingBottom: insets.bottom }]}>
       <PhotoToolbar
-        title={t('review.photo.position', { position: index + 1, total: photoKeys.length })}
+        title={
+          photoKeys.length > 1
+            ? t('review.photo.position', { position: index + 1, total: photoKeys.length })
+            : t('review.photo.single')
+        }
         onClose={() => navigation.goBack()}
       />
       <View style={styles.pages} onLayout={measurePages}>

@@ -13,9 +13,6 @@ import { useTranslation } from '../../hooks/use-translation';
 import { getName } from '../../utils/names';
 import { canReviewPlace } from '../../utils/review-content';
 
-// The key keeps a recycled cell from showing the scroll position or the translation of another review.
-const renderReview = ({ item }) => <ReviewCard key={item.id} review={item} style={styles.review} />;
-
 /** All reviews of a place, a page at a time. */
 export const PlaceReviewsScreen = ({ route }) => {
   const { placeId } = route.params;
@@ -23,6 +20,11 @@ export const PlaceReviewsScreen = ({ route }) => {
   const place = usePlace(placeId).data;
   const reviewsQuery = usePlaceReviews(placeId);
   const canReview = Boolean(place) && canReviewPlace(place);
+
+  // The key keeps a recycled cell from showing the scroll position or the translation of another review.
+  const renderReview = ({ item }) => (
+    <ReviewCard key={item.id} review={item} isViewerOwner={place?.viewer?.isOwner} style={styles.review} />
+  );
   return (
     <Screen
       title={place ? getName(place, language) : t('review.listTitle')}
