@@ -1,13 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { findAreaAt, getArea, getZone } from '../utils/map/atlas';
-import {
-  getAreaCamera,
-  getClusterCamera,
-  getLayout,
-  getStreetZoom,
-  getStreetCamera,
-} from '../utils/map/layout';
+import { getAreaCamera, getClusterCamera, getLayout, getStreetZoom } from '../utils/map/layout';
 
 /**
  * Holds what the user selected on the map, and derives the cameras and the layout from it.
@@ -50,11 +44,11 @@ export const useMapSelection = (atlas, stage) => {
     layout: getLayout(stage, { area, isExpanded }),
     setIsExpanded,
     followCamera,
-    /** Without `nextArea`, returns to the whole country. With `position`, flies to its streets. */
-    selectArea: (nextArea, position) => {
+    /** Without `nextArea`, returns to the whole country. `streetCamera` shows a part of it instead of all. */
+    selectArea: (nextArea, streetCamera) => {
       setAreaId(nextArea?.id);
-      setFocus(position ? { camera: getStreetCamera(position) } : { area: nextArea });
-      setIsExpanded(!position);
+      setFocus({ area: nextArea, camera: streetCamera });
+      setIsExpanded(!streetCamera);
     },
     zoomToCluster: ({ bounds }) => {
       setFocus({ camera: getClusterCamera(stage, area, bounds, currentCamera.zoom) });

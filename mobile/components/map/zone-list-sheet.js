@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ZoneRows } from './zone-rows';
 import { useTranslation } from '../../hooks/use-translation';
+import { getTownCamera } from '../../utils/map/layout';
 import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
 
@@ -10,7 +11,7 @@ export const ZoneListSheet = ({ atlas, category, onSelect, onClose }) => {
   const [query, setQuery] = useState('');
   const selectArea = (area, town) => {
     onClose();
-    onSelect(area, town);
+    onSelect(area, town && getTownCamera(town));
   };
   return (
     <Sheet

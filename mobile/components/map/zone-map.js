@@ -17,6 +17,7 @@ import { useTranslation } from '../../hooks/use-translation';
 import { findAreaAt } from '../../utils/map/atlas';
 import { getMarkerViewport } from '../../utils/map/camera';
 import { findColumnZone } from '../../utils/map/columns';
+import { getUserCamera } from '../../utils/map/layout';
 import { PlaceRow } from '../place/place-row';
 import { Sheet } from '../ui/sheet';
 
@@ -81,7 +82,7 @@ export const ZoneMap = ({ atlas, category, selection, height }) => {
         isSchematic={atlas.isSchematic}
         markersQuery={markersQuery}
         bottom={layout.padding.bottom}
-        onLocate={userZone && (() => selectArea(userZone, userPosition))}
+        onLocate={userZone && (() => selectArea(userZone, getUserCamera(userPosition)))}
       />
       <Sheet
         isVisible={sharedPlaces.length > 0}

@@ -101,6 +101,7 @@ export const PreviewMapView = ({
       testID="map"
       aria-busy={isMoving}
       style={[styles.map, { height, backgroundColor: colors.ground }]}
+      onWheel={zoomByWheel}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <canvas
@@ -109,7 +110,6 @@ export const PreviewMapView = ({
         onPointerDown={startDrag}
         onPointerMove={continueDrag}
         onPointerUp={endDrag}
-        onWheel={zoomByWheel}
       />
       {markers.map(renderMarker)}
     </View>

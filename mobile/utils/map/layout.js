@@ -4,7 +4,7 @@ import { clamp, fitCamera, getDegreesPerPoint, getMaxPitch, MAX_ZOOM } from './c
 /** Leaves room in the north for the tallest column and its label. */
 const COUNTRY_BOUNDS = { ...ETHIOPIA_BOUNDS, north: 19 };
 const CHIP_ROW_HEIGHT = 52;
-const COLLAPSED_SHEET_HEIGHT = 84;
+const COLLAPSED_SHEET_HEIGHT = 82;
 const COUNTRY_SHEET_HEIGHT = 172;
 const AREA_SHEET_HEIGHT = 368;
 /** A sheet may take this share of the height, and more while MIN_MAP_HEIGHT remains above it. */
@@ -15,7 +15,8 @@ const AREA_MARGIN = 30;
 const CLUSTER_MARGIN = 56;
 const MAX_AREA_ZOOM = 13;
 const CLUSTER_ZOOM = 17;
-const TOWN_ZOOM = 15;
+const TOWN_ZOOM = 14.5;
+const USER_ZOOM = 17;
 const MIN_STREET_ZOOM = 10;
 const WALL_HEIGHT = 15;
 
@@ -60,20 +61,18 @@ export const getAreaCamera = (stage, area) => {
   return fitCamera(area?.bounds ?? COUNTRY_BOUNDS, frame, MAX_AREA_ZOOM);
 };
 
+const getCameraAt = ({ lat, lng }, zoom) => ({ lat, lng, zoom, pitch: getMaxPitch(zoom) });
+
 /** Returns the camera that spreads a cluster's places above the collapsed sheet, at least one level closer. */
 export const getClusterCamera = (stage, area, bounds, currentZoom) => {
   const frame = getInsetFrame(stage, { area, isExpanded: false }, CLUSTER_MARGIN);
   const camera = fitCamera(bounds, frame, CLUSTER_ZOOM);
-  const zoom = clamp(camera.zoom, currentZoom + 1, MAX_ZOOM);
-  return { ...camera, zoom, pitch: getMaxPitch(zoom) };
+  return getCameraAt(camera, clamp(camera.zoom, currentZoom + 1, MAX_ZOOM));
 };
 
-export const getStreetCamera = ({ lat, lng }) => ({
-  lat,
-  lng,
-  zoom: TOWN_ZOOM,
-  pitch: getMaxPitch(TOWN_ZOOM),
-});
+export const getTownCamera = (town) => getCameraAt(town, TOWN_ZOOM);
+
+export const getUserCamera = (position) => getCameraAt(position, USER_ZOOM);
 
 /** From this zoom level the user is inside a town, and the fills give way to its streets. */
 export const getStreetZoom = (areaCamera) =>
