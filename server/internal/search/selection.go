@@ -49,12 +49,12 @@ func newFilter(key pageKey, areas *area.Catalog) (filter, bool) {
 }
 
 // selectPlaces returns the places that pass explicit and answer parsed, which is the reading of text.
-func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Query, vocabulary *term.Vocabulary, explicit filter) (selection, error) {
+func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Query, explicit filter) (selection, error) {
 	// Punctuation alone, such as "%", is a query that no name contains.
 	if strings.TrimSpace(text) != "" && len(term.Split(text)) == 0 {
 		return selection{}, nil
 	}
-	matches, err := rank.Find(parsed, vocabulary, func(terms []string) ([]rank.Candidate, error) {
+	matches, err := rank.Find(parsed, func(terms []string) ([]rank.Candidate, error) {
 		return s.findCandidates(ctx, terms, parsed.Area, explicit)
 	})
 	if err != nil {

@@ -107,7 +107,7 @@ func (s *Service) buildPage(ctx context.Context, parser query.Parser, key pageKe
 	parsed := parser.Parse(key.Text, query.Options{
 		SkipCategory: key.SkipCategory, SkipArea: key.SkipArea, Category: explicit.category, Areas: explicit.areas,
 	})
-	selected, err := s.selectPlaces(ctx, key.Text, &parsed, parser.Names, explicit)
+	selected, err := s.selectPlaces(ctx, key.Text, &parsed, explicit)
 	if err != nil {
 		return nil, err
 	}

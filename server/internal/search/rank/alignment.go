@@ -17,9 +17,8 @@ const absent = term.Distant + 1
 type alignment struct {
 	// similarities is parallel to the words of the query.
 	similarities []term.Similarity
-	// extraWordCount counts the distinctive words of the name that the query lacks, and extraWeight sums their weights.
+	// extraWordCount counts the distinctive words of the name that the query lacks.
 	extraWordCount int
-	extraWeight    float64
 	// startsWithExtraWord is true for "Oilibya Hilton" and false for "Hilton Addis", if the query is "Hilton".
 	startsWithExtraWord bool
 	// isExact is true if the query spells a whole displayed name, and isExactAlias for any other whole name.
@@ -28,9 +27,8 @@ type alignment struct {
 
 // aligner compares one query with many names.
 type aligner struct {
-	vocabulary *term.Vocabulary
-	wholeName  string
-	wordCount  int
+	wholeName string
+	wordCount int
 	// hits maps a word of a name to the query words that it matches.
 	hits map[string][]hit
 }
@@ -40,8 +38,8 @@ type hit struct {
 	similarity term.Similarity
 }
 
-func newAligner(parsed *query.Query, vocabulary *term.Vocabulary) aligner {
-	built := aligner{vocabulary: vocabulary, wholeName: parsed.GetWholeName(), wordCount: len(parsed.Words), hits: map[string][]hit{}}
+func newAligner(parsed *query.Query) aligner {
+	built := aligner{wholeName: parsed.GetWholeName(), wordCount: len(parsed.Words), hits: map[string][]hit{}}
 	for wordIndex, word := range parsed.Words {
 		for match, similarity := range word.Matches {
 			built.hits[match] = append(built.hits[match], hit{wordIndex, similarity})
@@ -89,7 +87,6 @@ func (a aligner) align(name []string) alignment {
 		isMatched := slices.ContainsFunc(spans, func(matched span) bool { return matched.start <= index && index < matched.end })
 		if !isMatched && !isCommon(name, index) {
 			result.extraWordCount++
-			result.extraWeight += getNameWeight(name[index], a.vocabulary.GetFrequency(name[index]))
 			result.startsWithExtraWord = result.startsWithExtraWord || index == 0
 		}
 	}

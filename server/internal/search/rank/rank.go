@@ -6,7 +6,6 @@ import (
 
 	"sefer/internal/model"
 	"sefer/internal/search/query"
-	"sefer/internal/search/term"
 
 	"github.com/google/uuid"
 )
@@ -44,8 +43,8 @@ type Match struct {
 type CandidateReader func(terms []string) ([]Candidate, error)
 
 // Find returns the places that answer parsed, with their buckets. For a listing it omits those of BucketListed.
-func Find(parsed *query.Query, vocabulary *term.Vocabulary, readCandidates CandidateReader) ([]Match, error) {
-	names := newAligner(parsed, vocabulary)
+func Find(parsed *query.Query, readCandidates CandidateReader) ([]Match, error) {
+	names := newAligner(parsed)
 	terms := listQueryTerms(parsed, narrowCandidateCount)
 	candidates, err := readCandidates(terms)
 	if err != nil {

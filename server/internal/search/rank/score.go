@@ -93,7 +93,7 @@ func scoreName(parsed *query.Query, weights []float64, candidate Candidate, alig
 	default:
 		result.certainty = partial
 	}
-	result.penalty = compared.penalty + conflictShare*min(compared.absentWeight, aligned.extraWeight)
+	result.penalty = compared.penalty + conflictShare*min(compared.absentWeight, typicalWeight*float64(aligned.extraWordCount))
 	if !candidate.IsNotable {
 		result.penalty += ordinaryPlacePenalty + extraWordPenalty*math.Sqrt(float64(aligned.extraWordCount))
 	}

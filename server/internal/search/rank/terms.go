@@ -1,7 +1,6 @@
 package rank
 
 import (
-	"maps"
 	"slices"
 	"strings"
 
@@ -63,7 +62,12 @@ func listQueryTerms(parsed *query.Query, maxCandidateCount int) []string {
 		terms = append(terms, WholeNameMarker+wholeName)
 	}
 	for _, word := range listSelectiveWords(parsed, maxCandidateCount) {
-		terms = slices.AppendSeq(terms, maps.Keys(word.Matches))
+		for match, similarity := range word.Matches {
+			// Nothing confirms a distant match of the only word.
+			if similarity < term.Distant || len(parsed.Words) > 1 {
+				terms = append(terms, match)
+			}
+		}
 	}
 	return terms
 }
@@ -75,6 +79,7 @@ func listSelectiveWords(parsed *query.Query, maxCandidateCount int) []query.Word
 	if !parsed.IsAreaRequired {
 		words = append(words, parsed.ListWords(query.RoleArea)...)
 	}
+	words = slices.DeleteFunc(words, func(word query.Word) bool { return word.IsQualifier })
 	slices.SortStableFunc(words, func(a, b query.Word) int { return a.MatchCount - b.MatchCount })
 	var selective []query.Word
 	candidateCount, hasKnownName := 0, false

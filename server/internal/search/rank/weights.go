@@ -11,8 +11,9 @@ import (
 // A name's penalty is the sum, over the query's words, of the word's weight times its share.
 const (
 	// The weight of a name word falls from maxWeight with the logarithm of its frequency.
-	maxWeight = 10
-	minWeight = 4
+	maxWeight     = 10
+	minWeight     = 4
+	typicalWeight = 7
 	// maxWeightPerByte keeps an initial from weighing as much as a word.
 	maxWeightPerByte = 1.6
 	categoryWeight   = 5
