@@ -56,6 +56,7 @@ func TestSearchFindsName(t *testing.T) {
 		{"words in another order", "grand sheraton", "Sheraton Grand Palace"},
 		{"category in the other language", "habesha restaurant", "ሐበሻ ምግብ ቤት"},
 		{"one word that the name lacks", "sheraton luxury", "Sheraton Grand Palace"},
+		{"first word of a long query", "sheraton xqzvw jjkpt", "Sheraton Grand Palace"},
 		{"English pronunciation", "ፎርቹን", "Fortune Lodge"},
 		{"suffix that the name lacks", "developmental", "Development Lodge"},
 		{"translated phrase", "Covenant of Mercy", "ኪዳነ ምሕረት"},
@@ -96,7 +97,7 @@ func TestSearchDoesNotFindDifferentName(t *testing.T) {
 		"consonants of a name":      "qwerty",
 		"nonsense":                  "xqzvw",
 		"nonsense with a category":  "xqzvw hotel",
-		"two words that none has":   "lucy xqzvw jjkpt",
+		"one word among nonsense":   "xqzvw jjkpt lucy",
 		"category in unknown place": "hotel in Atlantis",
 	} {
 		t.Run(kind, func(t *testing.T) {

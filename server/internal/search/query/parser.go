@@ -3,6 +3,7 @@ package query
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"sefer/internal/area"
 	"sefer/internal/model"
@@ -147,6 +148,8 @@ func (p Parser) guessMeaning(word string, endsLongerQuery bool) (lexicon.Meaning
 	for candidate := range matches {
 		candidateFrequency := p.Names.GetFrequency(candidate)
 		isLikely := frequency == 0 || frequency*misspellingRatio < candidateFrequency
+		// "Small" is no typo of "mall".
+		isLikely = isLikely && (term.CountLetters(candidate) >= term.MinTypoLetterCount || !strings.HasSuffix(word, candidate))
 		if isLikely && (best == "" || cmp.Or(p.Names.GetFrequency(best)-candidateFrequency, cmp.Compare(candidate, best)) < 0) {
 			best = candidate
 		}

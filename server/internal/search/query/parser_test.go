@@ -69,6 +69,7 @@ func TestParseReadsCategory(t *testing.T) {
 		"restaurnat":     model.CategoryRestaurant,
 		"ምግብ ቤቶች":        model.CategoryRestaurant,
 		"marked":         "",
+		"small":          "",
 		"meet me at six": "",
 	} {
 		assert.Equal(t, expected, parser.Parse(text, query.Options{}).Category, text)

@@ -21,7 +21,7 @@ const (
 )
 
 // A name that lacks a word of the query must match at least minMatchedWeight. Its penalty may be at most
-// maxPenaltyShare of the query's weight, unless the query has all of its words and its category.
+// maxPenaltyShare of the query's weight, unless the two start alike or the name is a short form of the query.
 const (
 	minMatchedWeight = 4.2
 	maxPenaltyShare  = 0.7
@@ -56,6 +56,8 @@ type comparison struct {
 	isComplete   bool
 	// closest is the best similarity of an identifying word, or 0 if the query has none.
 	closest term.Similarity
+	// leading is the similarity of the first identifying word.
+	leading term.Similarity
 }
 
 // listScores returns the score of the best name of each candidate that answers parsed.
@@ -127,6 +129,9 @@ func compareWords(parsed *query.Query, weights []float64, candidate Candidate, a
 		if isIdentifying || word.Role == query.RoleTopic {
 			compared.matchedWeight += weight * (1 - similarityShares[similarity])
 		}
+		if isIdentifying && compared.leading == 0 {
+			compared.leading = similarity
+		}
 		if isIdentifying && (compared.closest == 0 || similarity < compared.closest) {
 			compared.closest = similarity
 		}
@@ -143,13 +148,17 @@ func isAccepted(parsed *query.Query, candidate Candidate, aligned alignment, com
 		return false
 	case !compared.lacksName:
 		return true
+	case compared.closest == 0 || compared.matchedWeight < minMatchedWeight:
+		return false
 	}
-	return compared.closest > 0 && compared.matchedWeight >= minMatchedWeight &&
-		(compared.penalty <= maxPenaltyShare*compared.totalWeight || aligned.extraWordCount == 0 && candidate.Category == parsed.Category)
+	startsAlike := compared.leading <= term.Near && !aligned.startsWithExtraWord
+	isShortForm := aligned.extraWordCount == 0 && candidate.Category == parsed.Category
+	return startsAlike || isShortForm || compared.penalty <= maxPenaltyShare*compared.totalWeight
 }
 
 // canIdentify reports whether word can identify a name.
 func canIdentify(parsed *query.Query, word *query.Word) bool {
 	const minByteCount = 3
-	return len(word.Text) >= minByteCount && (word.Role == query.RoleName || word.Role == query.RoleArea && !parsed.IsAreaRequired)
+	return len(word.Text) >= minByteCount && !word.IsQualifier &&
+		(word.Role == query.RoleName || word.Role == query.RoleArea && !parsed.IsAreaRequired)
 }

@@ -2,6 +2,7 @@ package rank
 
 import (
 	"math"
+	"slices"
 
 	"sefer/internal/model"
 	"sefer/internal/search/query"
@@ -19,6 +20,8 @@ const (
 	categoryWeight   = 5
 	topicWeight      = 6
 	qualifierWeight  = 1.5
+	// leadingWordFactor applies to the first identifying word, which is usually the proper name.
+	leadingWordFactor = 1.3
 )
 
 // These shares apply to a word that the name lacks, but that is true of the place.
@@ -55,6 +58,9 @@ func listWeights(parsed *query.Query) []float64 {
 		default:
 			weights[index] = getNameWeight(word.Text, word.Frequency)
 		}
+	}
+	if index := slices.IndexFunc(parsed.Words, func(word query.Word) bool { return canIdentify(parsed, &word) }); index >= 0 {
+		weights[index] *= leadingWordFactor
 	}
 	return weights
 }
