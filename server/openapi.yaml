@@ -887,6 +887,7 @@ components:
         nearby: { type: array, description: Empty after the first page., items: { $ref: '#/components/schemas/PlaceSummary' } }
         totalCount: { type: integer }
         nextCursor: { type: string }
+        isApproximate: { type: boolean, description: 'True if no name has every word of `q`, and the results only resemble it. Otherwise absent.' }
         reading: { $ref: '#/components/schemas/QueryReading' }
 
     # Map

@@ -1303,6 +1303,8 @@ export interface components {
             nearby: components["schemas"]["PlaceSummary"][];
             totalCount: number;
             nextCursor?: string;
+            /** @description True if no name has every word of `q`, and the results only resemble it. Otherwise absent. */
+            isApproximate?: boolean;
             reading: components["schemas"]["QueryReading"];
         };
         ZoneCode: string;

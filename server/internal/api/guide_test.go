@@ -87,6 +87,15 @@ func TestGuideDoesNotReadOneLetterWordsAsInitials(t *testing.T) {
 	assert.Equal(t, []string{"Sample Pharmacy"}, listCitedNames(askGuide(server.NewVisitor(), "I have a headache")))
 }
 
+func TestGuideIgnoresSimilarNameOfAnotherCategory(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	createGuidePlace(server, "Drivers Bakery", model.CategoryCafe)
+	createGuidePlace(server, "Sample Fuel", model.CategoryFuel)
+
+	assert.Equal(t, []string{"Sample Fuel"}, listCitedNames(askGuide(server.NewVisitor(), "drivers passing Bole need diesel")))
+}
+
 func TestGuideAnswersTripPlanWithLandmarks(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

@@ -27,6 +27,7 @@ func (h *Handler) SearchPlaces(ctx context.Context, request SearchPlacesRequestO
 		Nearby:           presentAll(result.Nearby, presentPlace),
 		TotalCount:       result.TotalCount,
 		NextCursor:       omitZero(result.NextCursor),
+		IsApproximate:    omitZero(result.IsApproximate),
 		Reading:          QueryReading{Category: omitZero(Category(result.Category)), Area: presentOptional(result.Area, present.presentArea)},
 	}, nil
 }

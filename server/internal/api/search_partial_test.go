@@ -72,3 +72,29 @@ func TestSearchPutsPlaceNamedAsItsAreaFirstOnEveryDate(t *testing.T) {
 		assert.Equal(t, []string{"Gonder", "Taye Hotel"}, server.searchNames("Gondar Hotel", formatDateParameter(day)), "day %d", day)
 	}
 }
+
+func TestSearchSaysWhenResultsOnlyResembleTheQuery(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("Sheraton Grand Palace", model.CategoryHotel)
+
+	for text, expected := range map[string]*bool{"sheraron": new(true), "sheraton luxury": new(true), "sheraton": nil, "hotel": nil, "xqzvw": nil} {
+		assert.Equal(t, expected, server.search(text, "").IsApproximate, text)
+	}
+}
+
+func TestSearchDoesNotMatchAreaAlone(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("Bole Mosque", model.CategoryLandmark)
+
+	assert.Empty(t, server.searchNames("sushi Bole", ""))
+}
+
+func TestSearchDoesNotReadShortWordAsPartOfTheNext(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("ሰላም ሆስፒታል", model.CategoryHospital)
+
+	assert.Empty(t, server.searchNames("eye hospital", ""))
+}

@@ -176,7 +176,9 @@ func (s *Service) searchPlaces(ctx context.Context, request search.Request) (pla
 func (s *Service) searchWithinReach(ctx context.Context, request search.Request) ([]*model.Place, error) {
 	result, err := s.Search.Search(ctx, request)
 	return slices.DeleteFunc(slices.Clone(result.Places), func(place *model.Place) bool {
-		return request.Position != nil && geo.Distance(*request.Position, orb.Point{place.Lng, place.Lat}) > search.NearbyRadiusMeters
+		// A question that asks for a category or an area has other words that resemble some name by chance.
+		isChanceMatch := result.IsApproximate && (result.Category != "" || result.Area != nil) && place.Category != result.Category
+		return isChanceMatch || request.Position != nil && geo.Distance(*request.Position, orb.Point{place.Lng, place.Lat}) > search.NearbyRadiusMeters
 	}), err
 }
 

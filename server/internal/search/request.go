@@ -57,6 +57,8 @@ type Result struct {
 	Nearby           []*model.Place
 	TotalCount       int
 	NextCursor       string
+	// IsApproximate is true if no name has every word of the text, and the places only resemble it.
+	IsApproximate bool
 	// Category and Area were read in the text.
 	Category model.Category
 	Area     *model.Area

@@ -22,6 +22,8 @@ type selection struct {
 	listing *filter
 	// topics lift the listed places whose reviews mention one.
 	topics []string
+	// isApproximate is true if there are places, and each matches approximately.
+	isApproximate bool
 }
 
 func (s selection) isEmpty() bool {
@@ -60,8 +62,9 @@ func (s *Service) selectPlaces(ctx context.Context, text string, parsed *query.Q
 	if err != nil {
 		return selection{}, fmt.Errorf("find candidates: %w", err)
 	}
-	selected := selection{topics: parsed.Topics}
+	selected := selection{topics: parsed.Topics, isApproximate: len(matches) > 0}
 	for _, match := range matches {
+		selected.isApproximate = selected.isApproximate && match.IsApproximate
 		selected.namedIDs = append(selected.namedIDs, match.ID)
 		selected.namedBuckets = append(selected.namedBuckets, int32(match.Bucket))
 	}

@@ -115,7 +115,7 @@ func (s *Service) buildPage(ctx context.Context, parser query.Parser, key pageKe
 	if err != nil {
 		return nil, err
 	}
-	result.Category = parsed.Category
+	result.Category, result.IsApproximate = parsed.Category, selected.isApproximate
 	if parsed.Area != nil {
 		// A copy, so that the cache does not keep an outdated catalog in memory.
 		result.Area = new(*parsed.Area)

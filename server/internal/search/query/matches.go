@@ -22,7 +22,8 @@ func (p Parser) listWords(current phrase, role Role) []Word {
 	}
 	var words []Word
 	for _, text := range current.words {
-		words = append(words, Word{Text: text, Role: role, IsQualifier: role == RoleName && (current.isKnown || lexicon.IsQualifier(text)), Matches: p.Names.MatchVariants(text)})
+		isQualifier := role == RoleName && (current.isKnown || lexicon.IsQualifier(text))
+		words = append(words, Word{Text: text, Role: role, IsQualifier: isQualifier, Matches: p.Names.MatchVariants(text)})
 	}
 	return words
 }
@@ -81,7 +82,7 @@ func (p Parser) matchJoined(first, second *Word) {
 	p.Names.AddSoundAlikes(matches, first.Text+second.Text)
 	for match, similarity := range matches {
 		// "Selam A" sounds like Selam, which does not contain the A.
-		if similarity > term.Close || first.Matches[match] == term.Exact || second.Matches[match] == term.Exact {
+		if similarity > term.Close || first.Matches.Contains(match, similarity) || second.Matches.Contains(match, similarity) {
 			continue
 		}
 		first.Matches.Add(match, similarity)

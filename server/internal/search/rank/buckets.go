@@ -25,7 +25,7 @@ func assignBuckets(scores []score) []Match {
 		case current.isExact:
 			matches = append(matches, Match{ID: current.id, Bucket: bucketExactName})
 		case current.certainty == certain || !isFull && !isNoise:
-			matches = append(matches, Match{ID: current.id, Bucket: index + 1})
+			matches = append(matches, Match{ID: current.id, Bucket: index + 1, IsApproximate: current.certainty != certain})
 		}
 		// Places with equal penalties are listed together, so that the rotation, and no other order, chooses among them.
 		if !isFull {

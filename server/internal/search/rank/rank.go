@@ -37,6 +37,8 @@ type Candidate struct {
 type Match struct {
 	ID     uuid.UUID
 	Bucket int
+	// IsApproximate is true if the name lacks a word of the query, or needs a typo in one.
+	IsApproximate bool
 }
 
 // CandidateReader returns the places that have at least one of terms.

@@ -52,8 +52,9 @@ type comparison struct {
 	matchedWeight float64
 	// absentWeight is the weight of the name words and areas that the place lacks.
 	absentWeight float64
-	lacksName    bool
-	isComplete   bool
+	// lacksName and hasName tell whether the name lacks, and has, any name word of the query.
+	lacksName, hasName bool
+	isComplete         bool
 	// closest is the best similarity of an identifying word, or 0 if the query has none.
 	closest term.Similarity
 	// leading is the similarity of the first identifying word.
@@ -122,6 +123,7 @@ func compareWords(parsed *query.Query, weights []float64, candidate Candidate, a
 		if similarity > term.Prefix && (isName || share > impliedTopicShare) {
 			compared.isComplete = false
 		}
+		compared.hasName = compared.hasName || isName && similarity != absent
 		if share == 1 && (isName || word.Role == query.RoleArea) {
 			compared.absentWeight += weight
 			compared.lacksName = compared.lacksName || isName
@@ -149,6 +151,9 @@ func isAccepted(parsed *query.Query, candidate Candidate, aligned alignment, com
 	case !compared.lacksName:
 		return true
 	case compared.closest == 0 || compared.matchedWeight < minMatchedWeight:
+		return false
+	// An area alone would let "sushi Bole" find Bole Mosque.
+	case !compared.hasName && candidate.Category != parsed.Category:
 		return false
 	}
 	startsAlike := compared.leading <= term.Near && !aligned.startsWithExtraWord

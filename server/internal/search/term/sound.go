@@ -45,7 +45,7 @@ var englishReplacer = strings.NewReplacer(
 	"ive$", "aiv", "ce$", "s", "ge$", "j", "le$", "l", "ee", "i", "ea", "i", "oo", "u", "oa", "o", "au", "o", "ou", "aw", "ay", "ey", "e$", "", "$", "",
 )
 
-// listSounds returns the pronunciations of word. A word in Latin letters can be romanized Amharic or English.
+// listSounds returns the pronunciation of word as Amharic or its romanization, and then as English, if that differs.
 func listSounds(word string) []string {
 	if amharic.HasEthiopic(word) || len(word) < minNearSoundLength {
 		return []string{getSound(word)}

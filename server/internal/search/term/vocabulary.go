@@ -33,12 +33,21 @@ type Matches map[string]Similarity
 
 // Add records word, unless it is already recorded as closer.
 func (m Matches) Add(word string, similarity Similarity) {
-	if recorded, ok := m[word]; !ok || similarity < recorded {
+	if !m.Contains(word, similarity) {
 		m[word] = similarity
 	}
 }
 
-type soundEntry struct{ word, sound string }
+// Contains reports whether word is recorded with similarity or a closer one.
+func (m Matches) Contains(word string, similarity Similarity) bool {
+	recorded, ok := m[word]
+	return ok && recorded <= similarity
+}
+
+type soundEntry struct {
+	word, sound string
+	isEnglish   bool
+}
 
 // Vocabulary is an immutable set of words that can be searched by spelling and by sound.
 type Vocabulary struct {
@@ -60,9 +69,9 @@ func NewVocabulary(frequencies map[string]int) *Vocabulary {
 			sounds := listSounds(form)
 			key := getVariantKeyOfSound(sounds[0])
 			v.byVariantKey[key] = append(v.byVariantKey[key], word)
-			for _, sound := range sounds {
+			for index, sound := range sounds {
 				skeleton := getSkeleton(sound)
-				v.bySkeleton[skeleton] = append(v.bySkeleton[skeleton], soundEntry{word, sound})
+				v.bySkeleton[skeleton] = append(v.bySkeleton[skeleton], soundEntry{word, sound, index > 0})
 			}
 		}
 	}
