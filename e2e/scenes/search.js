@@ -55,6 +55,12 @@ module.exports = [
     locate: ({ page }) => page.getByTestId('place-row'),
   },
   {
+    name: 'search-approximate',
+    path: '/search',
+    open: typeQuery({ en: 'Sample Injera Palazzo', am: 'ናሙና እንጀራ ፓላዞ' }),
+    locate: ({ page, t }) => getText(page, t('search.approximateNote')),
+  },
+  {
     name: 'search-nearby',
     path: '/search',
     prepare: ({ page }) => grantLocation(page),

@@ -37,6 +37,7 @@ export const ResultsHeader = ({ page, search }) => {
   return (
     <>
       <ReadingChips reading={page.reading} onRemove={search.removeReading} />
+      {page.isApproximate && <Notice message={t('search.approximateNote')} style={styles.notice} />}
       {search.filters.openNow && <Notice message={t('search.openNowNote')} style={styles.notice} />}
       {!position && <LocationPrompt search={search} canOffer={hasNearbyRow && isBrowsingCountry} />}
       {hasNearbyRow && (

@@ -46,6 +46,12 @@ describe('the Search screen', () => {
     await expectLastSearch(server, { date: new Date().toISOString().slice(0, 10) });
   });
 
+  it('says when the results only resemble the query', async () => {
+    await renderSearch({ answerSearch: { ...buildPage([buildPlace()]), isApproximate: true } });
+
+    expect(await screen.findByText(/These are the most similar/)).toBeOnTheScreen();
+  });
+
   it('hides the sub-city filter when the city is Gondar', async () => {
     await renderSearch();
 
