@@ -47,7 +47,8 @@ describe('the Search screen', () => {
   });
 
   it('says when the results only resemble the query', async () => {
-    await renderSearch({ answerSearch: { ...buildPage([buildPlace()]), isApproximate: true } });
+    const answerSearch = { ...buildPage([buildPlace()]), isApproximate: true };
+    await renderSearch({ answerSearch, params: { category: 'hotel' } });
 
     expect(await screen.findByText(/These are the most similar/)).toBeOnTheScreen();
   });
