@@ -15,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 )
@@ -24,7 +25,25 @@ const defaultServerURL = "postgres://localhost:5432/postgres"
 // New returns a connection to a new, migrated database that is dropped when the test passes.
 func New(t testing.TB) *gorm.DB {
 	t.Helper()
-	db, err := database.Open(NewURL(t))
+	return openDatabase(t, NewURL(t))
+}
+
+// NewAtVersion is New with only the migrations up to version.
+func NewAtVersion(t testing.TB, version int64) *gorm.DB {
+	t.Helper()
+	db := openDatabase(t, createDatabase(t, pgtestdb.NoopMigrator{}))
+	pool, err := db.DB()
+	require.NoError(t, err)
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
+	require.NoError(t, err)
+	_, err = provider.UpTo(t.Context(), version)
+	require.NoError(t, err)
+	return db
+}
+
+func openDatabase(t testing.TB, url string) *gorm.DB {
+	t.Helper()
+	db, err := database.Open(url)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
 	return db
@@ -32,6 +51,11 @@ func New(t testing.TB) *gorm.DB {
 
 // NewURL returns the address of a new, migrated database on the server at TEST_DATABASE_URL.
 func NewURL(t testing.TB) string {
+	t.Helper()
+	return createDatabase(t, migrator{})
+}
+
+func createDatabase(t testing.TB, schema pgtestdb.Migrator) string {
 	t.Helper()
 	server, err := pgx.ParseConfig(GetServerURL())
 	require.NoError(t, err)
@@ -44,7 +68,7 @@ func NewURL(t testing.TB) string {
 		Database:                  server.Database,
 		Options:                   "sslmode=disable&synchronous_commit=off",
 		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	}, schema).URL()
 }
 
 // GetServerURL returns the address of the PostgreSQL server on which tests create databases.
