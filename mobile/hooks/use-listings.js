@@ -1,10 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import { useDebouncedValue } from './use-debounced-value';
 import { usePagedQuery } from './use-paged-query';
 import { usePhotoUpload } from './use-photo-upload';
+import { useRequestId } from './use-request-id';
 import { useApiClient } from './use-runtime';
 import { useTranslation } from './use-translation';
 import { CONTENT_QUERY_KEYS, useWrite } from './use-write';
@@ -30,22 +29,20 @@ export const useUpdateListing = (placeId) => {
   return { ...mutation, progressById };
 };
 
-/** Every attempt from one screen has the same id, so a retry after a lost response stores nothing twice. */
 export const useSubmitCorrection = (placeId) => {
-  const [id] = useState(randomUUID);
+  const addId = useRequestId();
   return useWrite({
-    send: (client, correction) => createCorrection(client, { id, placeId, ...correction }),
+    send: (client, correction) => createCorrection(client, addId({ placeId, ...correction })),
     staleKeys: [['moderation']],
     successMessage: useTranslation().t('moderation.report.sent'),
   });
 };
 
-/** Retries share an id, as in useSubmitCorrection. */
 export const useSubmitSuggestion = () => {
-  const [id] = useState(randomUUID);
+  const addId = useRequestId();
   return useWrite({
     send: (client, { name, category, position }) =>
-      createSuggestion(client, { id, name, category, ...position }),
+      createSuggestion(client, addId({ name, category, ...position })),
     staleKeys: [['me', 'suggestions'], ['moderation']],
   });
 };
