@@ -57,7 +57,7 @@ module.exports = [
   {
     name: 'search-approximate',
     path: '/search',
-    open: typeQuery({ en: 'Sample Injera Palazzo', am: 'ናሙና እንጀራ ፓላዞ' }),
+    open: typeQuery({ en: 'Sample Injera Palazzo', am: 'ሳምፕል እንጀራ ፓላዞ' }),
     locate: ({ page, t }) => getText(page, t('search.approximateNote')),
   },
   {
