@@ -98,3 +98,43 @@ func TestSearchDoesNotReadShortWordAsPartOfTheNext(t *testing.T) {
 
 	assert.Empty(t, server.searchNames("eye hospital", ""))
 }
+
+func TestSearchFindsTwoLetterNameInArea(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("BP", model.CategoryFuel)
+
+	assert.Equal(t, []string{"BP"}, server.searchNames("BP Bole", ""))
+}
+
+func TestSearchListsBranchesOfNameMadeOfAreaAndQualifier(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("Gondar International Bank", model.CategoryBank)
+	// More branches than the first read of candidates takes.
+	for index := range 200 {
+		server.createNamed(fmt.Sprintf("Gondar International Bank Kebele %d Branch", index), model.CategoryBank)
+	}
+
+	assert.Equal(t, 201, server.search("Gondar International Bank", "").TotalCount)
+}
+
+func TestSearchReadsQualifierAsNameBeforeCategoryAndArea(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("Bole Community School", model.CategorySchool)
+	expected := server.createNamed("Sandford International School", model.CategorySchool).NameEn
+
+	assert.Equal(t, expected, server.searchNames("international school bole", "")[0])
+}
+
+func TestSearchListsCategoryOfLongerPhrase(t *testing.T) {
+	t.Parallel()
+	server := newSearchServer(t)
+	server.createNamed("Mesob", model.CategoryRestaurant)
+	server.createNamed("Medhane Alem", model.CategoryLandmark)
+
+	for text, expected := range map[string]string{"cafe and restaurant Bole": "Mesob", "orthodox church in Bole": "Medhane Alem"} {
+		assert.Equal(t, []string{expected}, server.searchNames(text, ""), text)
+	}
+}

@@ -100,6 +100,14 @@ func Find(phrase string) (Meaning, bool) {
 	return Meaning{}, false
 }
 
+// AreRelated is true for cafes and restaurants, which people and signs do not tell apart.
+func AreRelated(first, second model.Category) bool {
+	servesFood := func(category model.Category) bool {
+		return category == model.CategoryRestaurant || category == model.CategoryCafe
+	}
+	return servesFood(first) && servesFood(second)
+}
+
 // ListPhrases returns the joined phrases that have meaning.
 func ListPhrases(meaning Meaning) []string {
 	return phrasesByMeaning[meaning]

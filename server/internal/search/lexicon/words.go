@@ -45,7 +45,8 @@ var topicPhrases = map[model.Category][]string{
 	},
 	model.CategoryMarket: {"supermarket, grocery, ሱፐር ማርኬት, ግሮሰሪ", "mall, shopping center, shopping centre, ሞል, የገበያ ማዕከል"},
 	model.CategoryLandmark: {
-		"church, cathedral, bete kristiyan, ቤተ ክርስቲያን, ቤተ ክርስትያን, ቤ/ክ, ቤ/ክርስቲያን, ቤ/ክርስትያን, ቸርች, ካቴድራል",
+		"church, cathedral, orthodox church, bete kristiyan, ኦርቶዶክስ ቤተክርስቲያን, " +
+			"ቤተ ክርስቲያን, ቤተ ክርስትያን, ቤ/ክ, ቤ/ክርስቲያን, ቤ/ክርስትያን, ቸርች, ካቴድራል",
 		"mosque, masjid, mesjid, mesgid, መስጊድ, መስጂድ, መስጅድ",
 		"monastery, gedam, ገዳም", "museum, ሙዚየም, ሙዝየም, ቤተ መዘክር", "park, ፓርክ, መናፈሻ", "monument, statue, ሐውልት",
 		"palace, castle, ቤተ መንግሥት", "waterfall, falls, ፏፏቴ",

@@ -30,8 +30,10 @@ func (p Parser) listWords(current phrase, role Role) []Word {
 
 // matchNames adds the matches that are less certain than variants.
 func (p Parser) matchNames(parsed *Query) {
+	// The area is the name in "St. Kirkos Church", and is not in "international school Bole".
+	isAreaName := !parsed.IsAreaRequired && !parsed.endsWithAreaAfterCategory()
 	hasOtherName := slices.ContainsFunc(parsed.Words, func(word Word) bool {
-		return word.Role == RoleArea || word.Role == RoleName && !word.IsQualifier
+		return word.Role == RoleArea && isAreaName || word.Role == RoleName && !word.IsQualifier
 	})
 	for index := range parsed.Words {
 		word := &parsed.Words[index]

@@ -83,7 +83,7 @@ func (q *Query) getRole(current phrase) Role {
 		return RoleFiller
 	case current.meaning.Topic != "" && q.Category != "":
 		return RoleTopic
-	case current.meaning.Category == q.Category:
+	case current.meaning.Category == q.Category || lexicon.AreRelated(current.meaning.Category, q.Category):
 		return RoleCategory
 	}
 	return RoleName

@@ -66,11 +66,17 @@ func listScores(parsed *query.Query, names aligner, candidates []Candidate) []sc
 	weights := listWeights(parsed)
 	var scores []score
 	for _, candidate := range candidates {
-		best := score{penalty: math.Inf(1)}
+		best := score{penalty: math.Inf(1), certainty: speculative}
 		for aligned := range names.alignNames(candidate) {
-			if current, ok := scoreName(parsed, weights, candidate, aligned); ok && (current.isExact || current.penalty < best.penalty) {
+			current, ok := scoreName(parsed, weights, candidate, aligned)
+			if !ok {
+				continue
+			}
+			highestCertainty := min(best.certainty, current.certainty)
+			if current.isExact || current.penalty < best.penalty {
 				best = current
 			}
+			best.certainty = highestCertainty
 		}
 		if best.id == candidate.ID {
 			scores = append(scores, best)
@@ -146,11 +152,11 @@ func isAccepted(parsed *query.Query, candidate Candidate, aligned alignment, com
 	case parsed.IsAreaRequired && !candidate.IsInArea:
 		return false
 	// Consonants alone, with no category to confirm them, would let "qwerty" find Quarit.
-	case compared.closest == absent, compared.closest == term.Distant && candidate.Category != parsed.Category:
+	case compared.closest == term.Distant && candidate.Category != parsed.Category:
 		return false
 	case !compared.lacksName:
 		return true
-	case compared.closest == 0 || compared.matchedWeight < minMatchedWeight:
+	case compared.closest == 0 || compared.closest == absent || compared.matchedWeight < minMatchedWeight:
 		return false
 	// An area alone would let "sushi Bole" find Bole Mosque.
 	case !compared.hasName && candidate.Category != parsed.Category:

@@ -73,19 +73,20 @@ func listQueryTerms(parsed *query.Query, maxCandidateCount int) []string {
 }
 
 // listSelectiveWords returns the rarest name word that any name has. Because a name may lack that word, it adds
-// further rare words, up to maxCandidateCount places.
+// further rare words, up to maxCandidateCount places. Without a name word, it returns every topic and area.
 func listSelectiveWords(parsed *query.Query, maxCandidateCount int) []query.Word {
 	words := slices.Concat(parsed.ListWords(query.RoleName), parsed.ListWords(query.RoleTopic))
 	if !parsed.IsAreaRequired {
 		words = append(words, parsed.ListWords(query.RoleArea)...)
 	}
 	words = slices.DeleteFunc(words, func(word query.Word) bool { return word.IsQualifier })
+	hasNameWord := slices.ContainsFunc(words, func(word query.Word) bool { return word.Role == query.RoleName })
 	slices.SortStableFunc(words, func(a, b query.Word) int { return a.MatchCount - b.MatchCount })
 	var selective []query.Word
 	candidateCount, hasKnownName := 0, false
 	for _, word := range words {
 		candidateCount += word.MatchCount
-		if candidateCount <= maxCandidateCount || parsed.IsListing() || word.Role == query.RoleName && !hasKnownName {
+		if candidateCount <= maxCandidateCount || !hasNameWord || word.Role == query.RoleName && !hasKnownName {
 			selective = append(selective, word)
 			hasKnownName = hasKnownName || word.Role == query.RoleName && word.HasMatch(term.Prefix)
 		}

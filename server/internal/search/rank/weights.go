@@ -4,7 +4,7 @@ import (
 	"math"
 	"slices"
 
-	"sefer/internal/model"
+	"sefer/internal/search/lexicon"
 	"sefer/internal/search/query"
 	"sefer/internal/search/term"
 )
@@ -29,7 +29,7 @@ const (
 	impliedCategoryShare = 0.1
 	impliedAreaShare     = 0.2
 	impliedTopicShare    = 0.4
-	// relatedCategoryShare applies between cafes and restaurants, which people do not tell apart.
+	// relatedCategoryShare applies to a place of a related category.
 	relatedCategoryShare = 0.5
 )
 
@@ -79,12 +79,8 @@ func getShare(parsed *query.Query, role query.Role, candidate Candidate, similar
 		return min(share, impliedCategoryShare)
 	case candidate.Category == parsed.Category:
 		return min(share, impliedTopicShare)
-	case servesFood(candidate.Category) && servesFood(parsed.Category):
+	case lexicon.AreRelated(candidate.Category, parsed.Category):
 		return min(share, relatedCategoryShare)
 	}
 	return share
-}
-
-func servesFood(category model.Category) bool {
-	return category == model.CategoryRestaurant || category == model.CategoryCafe
 }
