@@ -1,5 +1,6 @@
 const { getButton } = require('../support/app');
-const { createOwnedPlace, openMondayHours } = require('../support/moderation');
+const { createOwnedPlace, createPlace, openMondayHours, signInModerator } = require('../support/moderation');
+const { postReview } = require('../support/reviews');
 const { getPlacePath, locateText } = require('../support/scene-steps');
 
 const dashboard = { account: 'owner', path: '/owner' };
@@ -22,6 +23,16 @@ module.exports = [
     path: getPlacePath('Sample Injera House', '/claim'),
     open: ({ page, t }) => getButton(page, t('claim.send')).click(),
     locate: locateText('claim.documentRequired'),
+  },
+  {
+    name: 'claim-reviewed',
+    account: 'new',
+    path: async ({ account }) => {
+      const place = await createPlace(await signInModerator());
+      await postReview(account, place, 'The queue moved quickly this morning.');
+      return `/place/${place.id}/claim`;
+    },
+    locate: locateText('claim.ownReview'),
   },
   ...[
     ['submitted', 'member', 'Sample Piassa Pastry'],
@@ -66,6 +77,13 @@ module.exports = [
     ...dashboard,
     open: ({ page, t }) => getButton(page, t('owner.reply.write')).first().click(),
     locate: ({ page, t }) => getButton(page, t('owner.reply.send')),
+  },
+  {
+    name: 'owner-reply-posted',
+    account: 'owner',
+    path: getPlacePath('Sample Buna', '/reviews'),
+    open: (context) => locateText('review.ownerReply')(context).scrollIntoViewIfNeeded(),
+    locate: locateText('review.ownerReply'),
   },
   {
     name: 'owner-listing',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks/use-translation';
-import { getName, getSecondaryName, joinDetails } from '../../utils/names';
+import { getName, getSecondaryName } from '../../utils/names';
 import { getOpeningStatus } from '../../utils/opening-hours';
 import { PlaceCover } from '../place/place-cover';
 import { Badge } from '../ui/badge';
@@ -47,7 +47,7 @@ export const ListingCard = ({ place }) => {
         title={t('owner.editListing')}
         subtitle={
           missingDetails.length > 0
-            ? t('owner.missing.list', { details: joinDetails(...missingDetails) })
+            ? t('owner.missing.list', { details: missingDetails.join(t('owner.missing.separator')) })
             : t('owner.listingDetails')
         }
         onPress={() => openRoute('EditListing')}
