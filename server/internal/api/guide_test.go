@@ -105,6 +105,27 @@ func TestGuideAnswersTripPlanWithLandmarks(t *testing.T) {
 	assert.Equal(t, []string{"Sample Fort"}, listCitedNames(askGuide(server.NewVisitor(), "Plan two days in Gondar")))
 }
 
+func TestGuideAnswersBothPartsOfQuestion(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	createGuidePlace(server, "Sample Fort", model.CategoryLandmark, apptest.MoveToGondar)
+	createGuidePlace(server, "Sample Inn", model.CategoryHotel, apptest.MoveToGondar)
+	createGuidePlace(server, "Sample Statue", model.CategoryLandmark)
+
+	actual := askGuide(server.NewVisitor(), "Two days in Gondar: what should I see and where can I sleep?")
+
+	assert.Equal(t, []string{"Sample Fort", "Sample Inn"}, listCitedNames(actual))
+}
+
+func TestGuideIgnoresNeedOfQuestionWithOnePart(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	createGuidePlace(server, "Sample Fort", model.CategoryLandmark)
+	createGuidePlace(server, "Sample Care", model.CategoryHospital)
+
+	assert.Equal(t, []string{"Sample Care"}, listCitedNames(askGuide(server.NewVisitor(), "Where can I see a doctor?")))
+}
+
 func TestGuidePutsCuratedLandmarkFirst(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)

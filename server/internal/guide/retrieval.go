@@ -53,7 +53,10 @@ func (s *Service) Retrieve(ctx context.Context, viewer *model.User, text string,
 	} else if asked.isNearMe && parsed.Area == nil {
 		findings.Origin, findings.LacksPosition = position, position == nil
 	}
-	return s.findPlaces(ctx, viewer, asked, findings)
+	if findings, err = s.findPlaces(ctx, viewer, asked, findings); err != nil {
+		return Findings{}, err
+	}
+	return s.addNeededPlaces(ctx, viewer, asked, parsed, findings)
 }
 
 // locatePlace returns the position of the place that unknown names, or nil.

@@ -6,8 +6,9 @@ package guide
 const (
 	nearMePhrases = "near me, nearby, near by, nearest, closest, close to me, close by, around me, around here, near here, " +
 		"next to me, አቅራቢያ, በአቅራቢያ, በአቅራቢያዬ, አቅራቢያዬ, አጠገቤ, በአጠገቤ, ቅርብ, በቅርብ, ቅርቡ, የሚቀርበኝ, እዚህ አካባቢ, በዚህ አካባቢ"
-	openNowPhrases = "open now, open right now, still open, open, ክፍት, አሁን ክፍት, የተከፈተ"
-	bestPhrases    = "best, top, top rated, best rated, highest rated, ምርጥ, ምርጡ, የተሻለ, የተሻለው"
+	openNowPhrases      = "open now, open right now, still open, open, ክፍት, አሁን ክፍት, የተከፈተ"
+	questionWordPhrases = "what, where, which, ምን, የት, የትኛው"
+	bestPhrases         = "best, top, top rated, best rated, highest rated, ምርጥ, ምርጡ, የተሻለ, የተሻለው"
 )
 
 // fillerPhrases carry no request. Search ignores "i" and "a" too, but would read the two together as initials.
