@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useTranslation } from '../../hooks/use-translation';
 import { formatDistance, getDistanceMeters } from '../../utils/distance';
@@ -21,21 +22,19 @@ export const PlaceDetailsLine = ({ place, origin }) => {
 
   return (
     <View style={styles.line}>
-      {hasReviews && <Icon name="star" size={13} color="star" />}
-      {hasReviews && (
-        <Text variant="detailStrong" aria-label={t('common.starRating', { rating: place.avgRating })}>
-          {place.avgRating.toFixed(1)}
+      <View style={styles.summary}>
+        {hasReviews && <Icon name="star" size={13} color="star" />}
+        {hasReviews && (
+          <Text variant="detailStrong" aria-label={t('common.starRating', { rating: place.avgRating })}>
+            {place.avgRating.toFixed(1)}
+          </Text>
+        )}
+        <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.details}>
+          {details}
         </Text>
-      )}
-      <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.details}>
-        {status ? `${details} ·` : details}
-      </Text>
+      </View>
       {status && (
-        <Text
-          variant="detailStrong"
-          color={status.isOpen ? 'primaryText' : 'errorText'}
-          style={styles.status}
-        >
+        <Text variant="detailStrong" color={status.isOpen ? 'primaryText' : 'errorText'}>
           {t(status.isOpen ? 'place.open' : 'place.closed')}
         </Text>
       )}
@@ -44,7 +43,7 @@ export const PlaceDetailsLine = ({ place, origin }) => {
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
   details: { flexShrink: 1 },
-  status: { flexShrink: 0 },
 });
