@@ -36,6 +36,9 @@ var (
 )
 
 func findFreeAddress() (address, port string) {
+	// A child that another test forks meanwhile would hold the probing socket, and so the port, until its exec.
+	syscall.ForkLock.RLock()
+	defer syscall.ForkLock.RUnlock()
 	for {
 		port = strconv.Itoa(firstPort + int(triedPortCount.Add(1)))
 		address = net.JoinHostPort("127.0.0.1", port)
