@@ -48,17 +48,16 @@ func newAligner(parsed *query.Query) aligner {
 	return built
 }
 
-// alignNames compares the query with each name of candidate.
+// alignNames compares the query with each name of candidate that has one of its words.
 func (a aligner) alignNames(candidate Candidate) iter.Seq[alignment] {
 	return func(yield func(alignment) bool) {
 		for name := range strings.SplitSeq(candidate.Names, NameSeparator) {
 			name, isAlias := strings.CutPrefix(name, aliasMarker)
 			words := strings.Split(name, " ")
-			aligned := a.align(words)
-			if strings.HasPrefix(a.wholeName, words[0]) && term.Join(words) == a.wholeName {
-				aligned.isExact, aligned.isExactAlias = !isAlias, isAlias
-			}
-			if !yield(aligned) {
+			isWholeName := strings.HasPrefix(a.wholeName, words[0]) && term.Join(words) == a.wholeName
+			aligned, hasMatch := a.align(words)
+			aligned.isExact, aligned.isExactAlias = isWholeName && !isAlias, isWholeName && isAlias
+			if (hasMatch || isWholeName) && !yield(aligned) {
 				return
 			}
 		}
@@ -66,9 +65,9 @@ func (a aligner) alignNames(candidate Candidate) iter.Seq[alignment] {
 }
 
 // align matches each query word with its most similar word, or pair of words, of name.
-func (a aligner) align(name []string) alignment {
+func (a aligner) align(name []string) (result alignment, hasMatch bool) {
 	type span struct{ start, end int }
-	result := alignment{similarities: slices.Repeat([]term.Similarity{absent}, a.wordCount)}
+	result.similarities = slices.Repeat([]term.Similarity{absent}, a.wordCount)
 	spans := make([]span, a.wordCount)
 	record := func(hits []hit, matched span) {
 		for _, current := range hits {
@@ -83,6 +82,9 @@ func (a aligner) align(name []string) alignment {
 			record(a.hits[word+name[index+1]], span{index, index + 2})
 		}
 	}
+	if !slices.ContainsFunc(result.similarities, func(similarity term.Similarity) bool { return similarity != absent }) {
+		return result, false
+	}
 	for index := range name {
 		isMatched := slices.ContainsFunc(spans, func(matched span) bool { return matched.start <= index && index < matched.end })
 		if !isMatched && !isCommon(name, index) {
@@ -90,7 +92,7 @@ func (a aligner) align(name []string) alignment {
 			result.startsWithExtraWord = result.startsWithExtraWord || index == 0
 		}
 	}
-	return result
+	return result, true
 }
 
 // isCommon reports whether name[index] is a word of the lexicon or part of one of its phrases.

@@ -61,10 +61,11 @@ func listQueryTerms(parsed *query.Query, maxCandidateCount int) []string {
 	if wholeName := parsed.GetWholeName(); wholeName != "" {
 		terms = append(terms, WholeNameMarker+wholeName)
 	}
+	// Only a category, or another word, confirms a distant match of a name.
+	acceptsDistant := len(parsed.Words) > 1 && !parsed.IsListing()
 	for _, word := range listSelectiveWords(parsed, maxCandidateCount) {
 		for match, similarity := range word.Matches {
-			// Nothing confirms a distant match of the only word.
-			if similarity < term.Distant || len(parsed.Words) > 1 {
+			if similarity < term.Distant || acceptsDistant {
 				terms = append(terms, match)
 			}
 		}
@@ -82,6 +83,10 @@ func listSelectiveWords(parsed *query.Query, maxCandidateCount int) []query.Word
 	words = slices.DeleteFunc(words, func(word query.Word) bool { return word.IsQualifier })
 	hasNameWord := slices.ContainsFunc(words, func(word query.Word) bool { return word.Role == query.RoleName })
 	slices.SortStableFunc(words, func(a, b query.Word) int { return a.MatchCount - b.MatchCount })
+	if parsed.IsListing() {
+		// A name that a listing lifts has all of its topics, or all of its area words.
+		return selectRarestOfEachRole(words)
+	}
 	var selective []query.Word
 	candidateCount, hasKnownName := 0, false
 	for _, word := range words {
@@ -92,6 +97,16 @@ func listSelectiveWords(parsed *query.Query, maxCandidateCount int) []query.Word
 		}
 	}
 	return selective
+}
+
+func selectRarestOfEachRole(sorted []query.Word) []query.Word {
+	var rarest []query.Word
+	for _, role := range []query.Role{query.RoleTopic, query.RoleArea} {
+		if index := slices.IndexFunc(sorted, func(word query.Word) bool { return word.Role == role }); index >= 0 {
+			rarest = append(rarest, sorted[index])
+		}
+	}
+	return rarest
 }
 
 func isKnown(word string) bool {
