@@ -22,6 +22,7 @@ export const ResultsHeader = ({ page, search }) => {
   const { sort } = search.params;
   const hasNearbyRow = sort !== 'distance' && page.totalCount >= MIN_COUNT_FOR_NEARBY;
   const isBrowsingCountry =
+    !page.isApproximate &&
     Boolean(search.filters.category ?? page.reading.category) &&
     !hasAreaFilter(search.filters) &&
     !page.reading.area;
