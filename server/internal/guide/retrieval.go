@@ -179,10 +179,15 @@ func (s *Service) searchPlaces(ctx context.Context, request search.Request) (pla
 func (s *Service) searchWithinReach(ctx context.Context, request search.Request) ([]*model.Place, error) {
 	result, err := s.Search.Search(ctx, request)
 	return slices.DeleteFunc(slices.Clone(result.Places), func(place *model.Place) bool {
-		// A question that asks for a category or an area has other words that resemble some name by chance.
-		isChanceMatch := result.IsApproximate && (result.Category != "" || result.Area != nil) && place.Category != result.Category
-		return isChanceMatch || request.Position != nil && geo.Distance(*request.Position, orb.Point{place.Lng, place.Lat}) > search.NearbyRadiusMeters
+		isOutOfReach := request.Position != nil && geo.Distance(*request.Position, orb.Point{place.Lng, place.Lat}) > search.NearbyRadiusMeters
+		return isOutOfReach || isChanceMatch(result, place)
 	}), err
+}
+
+// isChanceMatch reports whether place, of another category, only resembles the other words of a question
+// that asks for a category or an area.
+func isChanceMatch(result search.Result, place *model.Place) bool {
+	return result.IsApproximate && (result.Category != "" || result.Area != nil) && place.Category != result.Category
 }
 
 func listTexts(parsed query.Query, roles ...query.Role) []string {
